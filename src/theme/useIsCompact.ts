@@ -1,0 +1,22 @@
+import { useWindowDimensions } from 'react-native';
+
+import { spacing } from './tokens';
+
+const NARROW_WIDTH = 360;
+const SHORT_HEIGHT = 700;
+
+/** True below 360 pt of width. */
+export function useIsNarrow(): boolean {
+  return useWindowDimensions().width < NARROW_WIDTH;
+}
+
+/** True below 360 pt of width or 700 pt of height. */
+export function useIsCompact(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width < NARROW_WIDTH || height < SHORT_HEIGHT;
+}
+
+/** The horizontal margin of screen content. */
+export function useScreenMargin(): number {
+  return useIsCompact() ? spacing.md : spacing.lg;
+}
