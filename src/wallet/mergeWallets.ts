@@ -1,0 +1,20 @@
+import { mergeDailyCounters } from './dailyCounter';
+import { mergeLedgers } from './ledger';
+import type { Wallet } from './walletSlice';
+
+/**
+ * Combines the two wallets of a restore. The inkwell comes from `chosen`. The ledger, the Lantern
+ * and the daily counters come from both, so a restore neither loses nor repeats them.
+ */
+export function mergeWallets(chosen: Wallet, other: Wallet): Wallet {
+  return {
+    ...chosen,
+    ledger: mergeLedgers(chosen.ledger, other.ledger),
+    lanternUntil:
+      (other.lanternUntil ?? 0) > (chosen.lanternUntil ?? 0)
+        ? other.lanternUntil
+        : chosen.lanternUntil,
+    freeExplains: mergeDailyCounters(chosen.freeExplains, other.freeExplains),
+    rewardedAds: mergeDailyCounters(chosen.rewardedAds, other.rewardedAds),
+  };
+}
