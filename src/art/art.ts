@@ -33,3 +33,8 @@ export interface Art {
 }
 
 export const DEFAULT_VIEW_BOX: ViewBox = [0, 0, 48, 48];
+
+/** Builds a single-colour drawing from a stroked path and a filled path. */
+export function createLineArt(strokeWidth: number, strokedPath: string, filledPath: string): Art {
+  return { paths: [{ d: strokedPath, fill: 'none', strokeWidth }, { d: filledPath }] };
+}

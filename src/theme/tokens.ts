@@ -6,7 +6,7 @@ export const fontSizes = { xs: 12, sm: 14, md: 16, lg: 20, xl: 26, xxl: 34, disp
 
 /**
  * One family per weight and style: never combine these with `fontWeight` or `fontStyle`. Every
- * family has lining digits, 0.64 em high, in `Text` and in SVG text.
+ * family has lining digits, 0.6 em high, in `Text` and in SVG text.
  */
 export const fontFamilies = {
   sans: 'AlegreyaSansLining-Medium',
