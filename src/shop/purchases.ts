@@ -1,5 +1,5 @@
 import type { ProductId, StoreResult, Transaction } from '../services/billing';
-import { flushSavedState } from '../state/persistence';
+import { flushSavedState } from '../state/persistence/thunks';
 import type { AppThunk } from '../state/store';
 import { hasGrant } from '../wallet/ledger';
 import { purchaseGranted } from './actions';

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Product, ProductId, PurchaseResult, StoreResult } from '../services/billing';
+import { inkSpent } from '../wallet/walletSlice';
 import { purchaseGranted } from './actions';
 
 export type RestoreStatus = 'restored' | 'nothingToRestore' | 'unavailable';
@@ -19,6 +20,8 @@ export interface ShopState {
   pendingProductIds: ProductId[];
   isRewardedAdActive: boolean;
   notice: ShopNotice | null;
+  /** The latest charge since launch, which the Ink meter animates. `index` counts the charges. */
+  lastCharge: { index: number; ink: number } | null;
 }
 
 const initialState: ShopState = {
@@ -28,6 +31,7 @@ const initialState: ShopState = {
   pendingProductIds: [],
   isRewardedAdActive: false,
   notice: null,
+  lastCharge: null,
 };
 
 export const shopSlice = createSlice({
@@ -70,6 +74,9 @@ export const shopSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
+    builder.addCase(inkSpent, (shop, action) => {
+      shop.lastCharge = { index: (shop.lastCharge?.index ?? 0) + 1, ink: action.payload.ink };
+    });
     builder.addCase(purchaseGranted, (shop, action) => {
       const { productId } = action.payload.transaction;
       shop.pendingProductIds = shop.pendingProductIds.filter((id) => id !== productId);

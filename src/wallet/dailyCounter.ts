@@ -16,7 +16,7 @@ export type DailyCounter = z.infer<typeof dailyCounterSchema>;
  */
 export function advanceDailyCounter(counter: DailyCounter, today: string): DailyCounter {
   if (counter.date === null || counter.date < today) return { date: today, usedCount: 0 };
-  if (getDayDifference(today, counter.date) > 1) return { ...counter, date: today };
+  if (getDayDifference(counter.date, today) > 1) return { ...counter, date: today };
   return counter;
 }
 

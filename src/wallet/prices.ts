@@ -39,7 +39,7 @@ export function selectInkPrice(
 
 function ensureInstallationId(): AppThunk<string> {
   return (dispatch, getState, { idGenerator }) => {
-    const installationId = getState().entitlement.installationId ?? idGenerator.createId();
+    const installationId = getState().entitlement.installationId ?? idGenerator.generateId();
     dispatch(installationIdAssigned(installationId));
     return installationId;
   };

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Art } from '../art/art';
+import { ArtIcon } from '../art/ArtIcon';
+import { AppText, RichText } from '../components';
+import { spacing, useIsNarrow, useTheme } from '../theme';
+
+interface ProductRowProps {
+  /** Paths without a fill of their own are drawn in the Ink colour. */
+  art: Art;
+  /** `**bold**` spans take the Ink colour. */
+  title: string;
+  description: string;
+  /** Shown below the description. */
+  details?: ReactNode;
+  /** The control at the end of the row. */
+  children: ReactNode;
+}
+
+export function ProductRow({
+  art,
+  title,
+  description,
+  details,
+  children,
+}: ProductRowProps): ReactElement {
+  const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
+  return (
+    <View style={styles.row}>
+      <ArtIcon art={art} size={isNarrow ? 40 : 48} color={colors.ink} />
+      <View style={styles.texts}>
+        <RichText variant="bodyBold" boldColor="ink">
+          {title}
+        </RichText>
+        <AppText variant="caption" color="textMuted" aria-live="polite">
+          {description}
+        </AppText>
+        {details}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 68, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: 10 },
+  texts: { flex: 1 },
+});
