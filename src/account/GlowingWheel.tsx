@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '../components';
+import { selectSolvedDayIndexes } from '../progress/selectors';
+import { useAppSelector } from '../state/hooks';
+import { createThemedStyles, useTheme } from '../theme';
+import { WheelGraphic } from '../wheel/WheelGraphic';
+
+const BADGE_SIZE = 46;
+
+interface GlowingWheelProps {
+  size: number;
+  hasCloudBadge?: boolean;
+}
+
+/** The player's wheel as an illustration. */
+export function GlowingWheel({ size, hasCloudBadge = false }: GlowingWheelProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const solvedDayIndexes = useAppSelector(selectSolvedDayIndexes);
+  return (
+    <View style={[styles.wheel, { width: size, height: size }]} aria-hidden>
+      <View style={[styles.glow, { borderRadius: size / 2 }]} />
+      <WheelGraphic size={size} solvedDayIndexes={solvedDayIndexes} />
+      {hasCloudBadge && (
+        <View style={styles.badge}>
+          <Icon icon="cloud-outline" size={24} color={colors.onPrimary} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  wheel: { alignSelf: 'center' },
+  glow: { position: 'absolute', inset: '4%', boxShadow: `0 0 44px 14px ${colors.primary}33` },
+  badge: {
+    position: 'absolute',
+    right: -8,
+    bottom: 0,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: BADGE_SIZE / 2,
+    borderWidth: 3,
+    borderColor: colors.background,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText, Backdrop, Screen, TextButton } from '../components';
+import { useAppSelector } from '../state/hooks';
+import { spacing, useIsCompact } from '../theme';
+import { selectSignOutReason } from './accountSlice';
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+import { GlowingWheel } from './GlowingWheel';
+import { Notice } from './Notice';
+import { PlatformSignInSection } from './PlatformSignInSection';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { useSignInForm } from './useSignInForm';
+
+const WHEEL_SIZE = 164;
+const COMPACT_WHEEL_SIZE = 112;
+/** From the top inset to the skyline's foot, without the wheel: the top bar and the gaps. */
+const HORIZON_OFFSET = 104;
+
+interface SignedOutViewProps {
+  header: ReactElement;
+  onDeleteData: () => void;
+}
+
+export function SignedOutView({ header, onDeleteData }: SignedOutViewProps): ReactElement {
+  const { t } = useTranslation('account');
+  const form = useSignInForm();
+  const signOutReason = useAppSelector(selectSignOutReason);
+  const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
+  const wheelSize = isCompact ? COMPACT_WHEEL_SIZE : WHEEL_SIZE;
+  // The introduction gives way, so that the field, its error and its button fit above the keyboard.
+  const hasIntroduction = !useIsKeyboardVisible();
+  const isEnteringEmail = form.codeRecipient === null;
+
+  return (
+    <Screen
+      header={header}
+      backdrop={hasIntroduction && <Backdrop horizonY={insets.top + wheelSize + HORIZON_OFFSET} />}
+      testID="account-screen"
+    >
+      {hasIntroduction && (
+        <View style={[styles.introduction, isCompact && styles.compactIntroduction]}>
+          <GlowingWheel size={wheelSize} hasCloudBadge />
+          <AppText
+            variant={isCompact ? 'heading' : 'title'}
+            align="center"
+            accessibilityRole="header"
+            style={isCompact ? styles.compactHeading : styles.heading}
+          >
+            {t('signIn.heading')}
+          </AppText>
+          {signOutReason === null && (isEnteringEmail || !isCompact) && (
+            <AppText variant={isCompact ? 'caption' : 'body'} color="textMuted" align="center">
+              {t('signIn.body')}
+            </AppText>
+          )}
+          {signOutReason !== null && isEnteringEmail && (
+            <Notice tone="info" message={t(`signOutReason.${signOutReason}`)} />
+          )}
+        </View>
+      )}
+      {isEnteringEmail ? <EmailStep form={form} /> : <CodeStep form={form} />}
+      <PlatformSignInSection form={form} />
+      <View style={styles.spacer} />
+      <TextButton
+        color="error"
+        label={t('deletion.open')}
+        accessibilityLabel={t('deletion.open')}
+        onPress={onDeleteData}
+        testID="delete-data"
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.xs, marginBottom: spacing.lg },
+  compactIntroduction: { marginBottom: 12 },
+  heading: { marginTop: spacing.lg },
+  compactHeading: { marginTop: spacing.sm },
+  spacer: { flexGrow: 1, minHeight: spacing.sm },
+});

@@ -1,0 +1,22 @@
+import { createElement } from 'react';
+import { Button } from 'react-native';
+
+import type { PlatformSignIn, PlatformSignInResult } from '../../src/services/platformSignIn';
+
+export interface FakePlatformSignIn extends PlatformSignIn {
+  /** Sets what `requestCredential` resolves to. The default is a cancelled dialog. */
+  setResult(result: PlatformSignInResult): void;
+}
+
+export const FAKE_PLATFORM_BUTTON_LABEL = 'Continue with the platform account';
+
+export function createFakePlatformSignIn(): FakePlatformSignIn {
+  let currentResult: PlatformSignInResult = { kind: 'cancelled' };
+  return {
+    Button: ({ onPress }) => createElement(Button, { title: FAKE_PLATFORM_BUTTON_LABEL, onPress }),
+    requestCredential: () => Promise.resolve(currentResult),
+    setResult(result) {
+      currentResult = result;
+    },
+  };
+}
