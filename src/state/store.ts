@@ -9,7 +9,6 @@ import {
 } from '@reduxjs/toolkit';
 
 import { matchLocale } from '../i18n/locales';
-import { describeError } from '../services/describeError';
 import type { Services } from '../services/services';
 import { createClockState } from './clockSlice';
 import { registerListeners } from './listeners';
@@ -31,13 +30,7 @@ export function createAppStore(services: Services, save: LoadedSave): AppStore {
   const saveWriter = new SaveWriter(services, save);
   const extra: AppExtra = { ...services, saveWriter };
 
-  const listenerMiddleware = createListenerMiddleware<RootState, AppDispatch, AppExtra>({
-    extra,
-    onError(error) {
-      services.monitoring.reportEvent('listenerFailed', describeError(error));
-      console.error(error);
-    },
-  });
+  const listenerMiddleware = createListenerMiddleware<RootState, AppDispatch, AppExtra>({ extra });
   registerListeners(listenerMiddleware.startListening);
 
   const store = configureStore({

@@ -4,7 +4,7 @@ import type { Storage, StorageEntry } from '../../services/storage';
 import type { SavedState } from '../savedState';
 import { inferManifest, readManifest, removeObsoleteRecords, type Manifest } from './manifest';
 import { assembleSavedState, decodeRecord, type RecordMap } from './records';
-import { parseRecordKeys } from './storageKeys';
+import { MANIFEST_KEY, parseRecordKeys } from './storageKeys';
 
 export interface LoadedSave {
   savedState: Partial<SavedState>;
@@ -24,7 +24,7 @@ export async function loadSave(services: LoadServices): Promise<LoadResult> {
   try {
     return await readSave(services);
   } catch (error) {
-    services.monitoring.reportEvent('saveLoadFailed', describeError(error));
+    services.monitoring.reportEvent('recordUnreadable', describeError(error));
     return { kind: 'storageUnavailable' };
   }
 }
@@ -56,14 +56,14 @@ async function readSave({ storage, monitoring }: LoadServices): Promise<LoadResu
   }
 
   for (const storageKey of unreadableKeys) {
-    monitoring.reportEvent('saveRecordUnreadable', { storageKey });
+    monitoring.reportEvent('recordUnreadable', { storageKey });
   }
   if (storedManifest === undefined) {
-    monitoring.reportEvent('saveManifestUnreadable');
+    monitoring.reportEvent('recordUnreadable', { storageKey: MANIFEST_KEY });
   }
   if (allLocations.length > locations.length) {
     await removeObsoleteRecords(storage, manifest).catch((error: unknown) =>
-      monitoring.reportEvent('saveCleanupFailed', describeError(error)),
+      monitoring.reportEvent('recordWriteFailed', describeError(error)),
     );
   }
   const requiresRewrite = unreadableKeys.length > 0 || storedManifest === undefined;

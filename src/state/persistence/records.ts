@@ -26,7 +26,10 @@ const KEYED_SLICE_NAMES: readonly SavedSliceName[] = [
 const envelopeSchema = z.object({ schemaVersion: z.number().int(), value: z.unknown() });
 
 /** Returns the records that differ by reference, so its cost is that of the changed slices. */
-export function findChangedRecords(previous: Partial<SavedState>, current: SavedState): RecordMap {
+export function findChangedRecords(
+  previous: Partial<SavedState>,
+  current: Partial<SavedState>,
+): RecordMap {
   const records: RecordMap = new Map();
   for (const name of SAVED_SLICE_NAMES) {
     if (previous[name] === current[name]) {

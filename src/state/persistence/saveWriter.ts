@@ -79,7 +79,7 @@ export class SaveWriter {
       this.pendingRecords = new Map([...pendingRecords, ...this.pendingRecords]);
       this.isRewritePending ||= isRewritePending;
       if (!selectHasWriteFailed(store.getState())) {
-        this.services.monitoring.reportEvent('saveWriteFailed', describeError(error));
+        this.services.monitoring.reportEvent('recordWriteFailed', describeError(error));
         store.dispatch(writeFailed());
       }
       return false;

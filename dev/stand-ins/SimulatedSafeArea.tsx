@@ -1,0 +1,19 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+const NOTCHED_PHONE_MIN_HEIGHT = 780;
+const NOTCHED_PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+const SMALL_PHONE_INSETS = { top: 20, right: 0, bottom: 0, left: 0 };
+
+/** Gives the browser preview the insets of a phone of the window's height. */
+export function SimulatedSafeArea({ children }: { children: ReactNode }): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const frame = useMemo(() => ({ x: 0, y: 0, width, height }), [width, height]);
+  const insets = height >= NOTCHED_PHONE_MIN_HEIGHT ? NOTCHED_PHONE_INSETS : SMALL_PHONE_INSETS;
+  return (
+    <SafeAreaFrameContext value={frame}>
+      <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
+    </SafeAreaFrameContext>
+  );
+}
