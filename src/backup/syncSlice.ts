@@ -50,7 +50,7 @@ export const syncSlice = createSlice({
     cloudCheckStarted(state) {
       state.isCloudCheckNeeded = false;
     },
-    conflictFound(state, action: PayloadAction<CloudCopy>) {
+    conflictFound(state: SyncState, action: PayloadAction<CloudCopy>) {
       state.conflict = action.payload;
       state.isChooserVisible = true;
     },

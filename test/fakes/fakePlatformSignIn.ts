@@ -1,5 +1,4 @@
 import { createElement } from 'react';
-import { Button } from 'react-native';
 
 import type { PlatformSignIn, PlatformSignInResult } from '../../src/services/platformSignIn';
 
@@ -13,7 +12,14 @@ export const FAKE_PLATFORM_BUTTON_LABEL = 'Continue with the platform account';
 export function createFakePlatformSignIn(): FakePlatformSignIn {
   let currentResult: PlatformSignInResult = { kind: 'cancelled' };
   return {
-    Button: ({ onPress }) => createElement(Button, { title: FAKE_PLATFORM_BUTTON_LABEL, onPress }),
+    // A host element, because logic tests load this file without React Native.
+    Button: ({ onPress }) =>
+      createElement('View', {
+        accessible: true,
+        accessibilityRole: 'button',
+        accessibilityLabel: FAKE_PLATFORM_BUTTON_LABEL,
+        onPress,
+      }),
     requestCredential: () => Promise.resolve(currentResult),
     setResult(result) {
       currentResult = result;
