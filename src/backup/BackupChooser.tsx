@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +14,9 @@ import { CopyOption } from './CopyOption';
 import { describeMoment } from './describeMoment';
 import { countExclusiveDays } from './mergeCopies';
 
+/** Screens that may show a day which the cloud copy has not opened or solved. */
+const DAY_ROUTE_NAMES: readonly string[] = ['Trecena', 'Puzzle', 'Solve'];
+
 interface BackupChooserProps {
   cloudCopy: CloudCopy;
   isVisible: boolean;
@@ -27,6 +31,7 @@ export function BackupChooser({
 }: BackupChooserProps): ReactElement {
   const { t } = useTranslation('backup');
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const { colors } = useTheme();
   const locale = useLocale();
   const isCompact = useIsCompact();
@@ -56,13 +61,22 @@ export function BackupChooser({
   const combineLabel = t('chooser.keepBoth', { dayCount: localDayIndexes.length + cloudOnlyCount });
   const postpone = (): void => void dispatch(postponeChoice());
 
+  function keepCopy(): void {
+    // The root navigator has no state until the first navigation.
+    const isDayShown = navigation
+      .getState()
+      ?.routes.some(({ name }) => DAY_ROUTE_NAMES.includes(name));
+    if (choice === 'cloud' && isDayShown) navigation.reset({ routes: [{ name: 'Wheel' }] });
+    void dispatch(chooseCopy(choice));
+  }
+
   const footer = (
     <>
       <Button
         size={buttonSize}
         label={keepLabel}
         accessibilityLabel={keepLabel}
-        onPress={() => void dispatch(chooseCopy(choice))}
+        onPress={keepCopy}
         testID="keep-copy"
       />
       {localOnlyCount > 0 && cloudOnlyCount > 0 && (
