@@ -1,0 +1,23 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join, relative } from 'node:path';
+
+import { findTranslationProblems } from '../../test/findTranslationProblems';
+import { LOCALES, type Locale } from './locales';
+
+const SOURCE_DIRECTORY = join(__dirname, '..');
+
+const localeDirectories = readdirSync(SOURCE_DIRECTORY, { recursive: true, withFileTypes: true })
+  .filter((entry) => entry.isDirectory() && entry.name === 'locales')
+  .map((entry) => relative(SOURCE_DIRECTORY, join(entry.parentPath, entry.name)));
+
+function readTranslations(directory: string, locale: Locale): object {
+  return JSON.parse(readFileSync(join(SOURCE_DIRECTORY, directory, `${locale}.json`), 'utf8'));
+}
+
+describe.each(localeDirectories)('%s', (directory) => {
+  it.each(LOCALES)('has the keys, plural forms and placeholders of English in %s', (locale) => {
+    const english = readTranslations(directory, 'en');
+
+    expect(findTranslationProblems(english, readTranslations(directory, locale))).toEqual([]);
+  });
+});
