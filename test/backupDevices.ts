@@ -3,21 +3,17 @@ import type { FakeServer } from '../dev/api/fakeServer';
 import { requestCode, signInWithCode } from '../src/account/session';
 import { dailyAssigned } from '../src/daily/dailyRecordsSlice';
 import { pieceSolved } from '../src/puzzle-session/actions';
-import type { Variant } from '../src/puzzles/puzzleType';
 import type { ProductId } from '../src/services/billing';
 import { purchaseGranted } from '../src/shop/actions';
 import { appResumed, appStarted } from '../src/state/clockSlice';
 import type { SavedState } from '../src/state/savedState';
 import { createTestStore, loadTestStore, type TestStore } from './createTestStore';
+import { SAMPLE_VARIANT } from './sampleSaves';
 
 export const PLAYER_EMAIL = 'ana@example.com';
 
 /** One phone: the real store and listeners on fake services, without screens. */
 export type Device = TestStore;
-
-export function createVariant(id: string): Variant {
-  return { id, typeId: 'bar-and-dot', tier: 1, givens: {}, solution: [1], canonicalHash: id };
-}
 
 /** The fakes use no timers, so all of their work is done after one turn of the event loop. */
 export function waitUntilIdle(): Promise<void> {
@@ -72,19 +68,21 @@ export async function reconnectDevice({ store, services }: Device): Promise<void
 
 export async function solveDays({ store, services }: Device, dayIndexes: number[]): Promise<void> {
   for (const dayIndex of dayIndexes) {
-    const variant = createVariant(`day-${dayIndex}`);
     const solvedAt = services.clock.getNow();
-    store.dispatch(pieceSolved({ source: { kind: 'wheel', dayIndex }, variant, solvedAt }));
+    store.dispatch(
+      pieceSolved({ source: { kind: 'wheel', dayIndex }, variant: SAMPLE_VARIANT, solvedAt }),
+    );
     await waitUntilIdle();
   }
 }
 
 export async function solveDaily({ store, services }: Device, date: string): Promise<void> {
-  const variant = createVariant(`daily-${date}`);
-  const { typeId, tier, id: variantId } = variant;
+  const { typeId, tier, id: variantId } = SAMPLE_VARIANT;
   const solvedAt = services.clock.getNow();
   store.dispatch(dailyAssigned({ date, typeId, tier, variantId }));
-  store.dispatch(pieceSolved({ source: { kind: 'daily', date }, variant, solvedAt }));
+  store.dispatch(
+    pieceSolved({ source: { kind: 'daily', date }, variant: SAMPLE_VARIANT, solvedAt }),
+  );
   await waitUntilIdle();
 }
 

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -66,7 +66,9 @@ export function BackupChooser({
     const isDayShown = navigation
       .getState()
       ?.routes.some(({ name }) => DAY_ROUTE_NAMES.includes(name));
-    if (choice === 'cloud' && isDayShown) navigation.reset({ routes: [{ name: 'Wheel' }] });
+    if (choice === 'cloud' && isDayShown) {
+      navigation.dispatch(CommonActions.reset({ routes: [{ name: 'Wheel' }] }));
+    }
     void dispatch(chooseCopy(choice));
   }
 

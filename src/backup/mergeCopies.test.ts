@@ -1,6 +1,5 @@
-import { createVariant } from '../../test/backupDevices';
-import { createSolvedPiece } from '../progress/solvedPiecesSlice';
-import { createLayerProgress, type Session } from '../puzzle-session/session';
+import { createSampleSession, createSampleSolves } from '../../test/sampleSaves';
+import type { Session } from '../puzzle-session/session';
 import { initialWallet } from '../wallet/walletSlice';
 import type { GameCopy } from './backupPayload';
 import { isUntouched, mergeCopies } from './mergeCopies';
@@ -13,18 +12,13 @@ const emptyCopy: GameCopy = {
   dailyRecords: {},
   wallet: initialWallet,
 };
-const openedSession: Session = {
-  ...createLayerProgress(0, [-1]),
-  variant: createVariant('opened'),
-  inputTokens: {},
-  lesson: null,
-};
+const openedSession = createSampleSession();
 const playedSession: Session = {
   ...openedSession,
-  values: [1],
-  undoStack: [{ values: [[0, -1, 1]], pencilMarks: [] }],
+  values: [1, 0],
+  undoStack: [{ values: [[0, 0, 1]], pencilMarks: [] }],
 };
-const solvedPieces = { 0: createSolvedPiece(createVariant('solved'), 1) };
+const solvedPieces = createSampleSolves(1);
 
 describe('isUntouched', () => {
   it('is true for a board that was only opened', () => {
