@@ -1,0 +1,120 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { AppText } from '../../components';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { selectPieceState, selectSolvedDayIndexes } from '../../progress/selectors';
+import { getPiece } from '../../puzzles/content';
+import { useAppSelector } from '../../state/hooks';
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { getDayName } from '../dayNames';
+import { usePieceName } from '../usePieceName';
+import { PiecePlate } from './PiecePlate';
+
+/** One piece of a trecena. A keystone also shows its source pieces and, while locked, explains itself. */
+export function PieceTile({ dayIndex }: { dayIndex: number }): ReactElement {
+  const { t } = useTranslation('wheel');
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const piece = getPiece(dayIndex);
+  const name = usePieceName(piece);
+  const pieceState = useAppSelector((state) => selectPieceState(state, dayIndex));
+  const solvedDayIndexes = useAppSelector(selectSolvedDayIndexes);
+  const missingCount = piece.dependsOn.filter(
+    (source) => !solvedDayIndexes.includes(source),
+  ).length;
+
+  const dayName = getDayName(dayIndex);
+  const subtitle =
+    missingCount > 0 ? t('keystone.needs', { dayName, count: missingCount }) : dayName;
+  const practiceLabel = piece.isPractice ? t('tile.practice') : undefined;
+  const isLocked = pieceState === 'locked';
+  const openPiece = (): void => {
+    if (isLocked) navigation.navigate('Article', { articleId: 'keystones' });
+    else navigation.navigate('Puzzle', { source: { kind: 'wheel', dayIndex } });
+  };
+
+  return (
+    <Pressable
+      accessibilityRole="button"
+      accessibilityLabel={[name, subtitle, practiceLabel, t(`tile.${pieceState}`)]
+        .filter(Boolean)
+        .join(', ')}
+      disabled={isLocked && !piece.isKeystone}
+      onPress={openPiece}
+      style={({ pressed }) => [
+        styles.tile,
+        piece.isKeystone && styles.keystone,
+        pieceState === 'inProgress' && styles.inProgress,
+        pressed && styles.pressed,
+      ]}
+      testID={`piece-${dayIndex}`}
+    >
+      <PiecePlate dayIndex={dayIndex} size={40} hasBadge />
+      <View style={styles.texts}>
+        <AppText variant="bodyBold" style={styles.name}>
+          {name}
+        </AppText>
+        <View style={styles.details}>
+          <AppText variant="caption" color="textMuted" style={styles.subtitle}>
+            {subtitle}
+          </AppText>
+          {practiceLabel !== undefined && (
+            <View style={styles.practice}>
+              <AppText variant="smallBold">{practiceLabel}</AppText>
+            </View>
+          )}
+        </View>
+      </View>
+      {piece.isKeystone && (
+        <View style={styles.sources} testID="keystone-sources">
+          {piece.dependsOn.map((source) => (
+            <PiecePlate key={source} dayIndex={source} size={28} />
+          ))}
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    flexGrow: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm + 1,
+    paddingVertical: spacing.xs,
+    paddingLeft: spacing.sm - 1,
+    paddingRight: spacing.xs,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  keystone: { borderColor: colors.textMuted, paddingRight: spacing.sm },
+  inProgress: { borderColor: colors.primary },
+  pressed: { backgroundColor: colors.surfaceRaised, transform: [{ scale: 0.98 }] },
+  texts: { flex: 1 },
+  name: { lineHeight: 19 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs + 1,
+  },
+  subtitle: { flexShrink: 1 },
+  practice: {
+    paddingHorizontal: spacing.xs + 1,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceRaised,
+  },
+  sources: {
+    maxWidth: '40%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
+}));
