@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { TRECENA_LENGTH } from '../calendar/tzolkin';
 import { getSessionId } from '../puzzle-session/puzzleSource';
 import { getPiece, PIECES } from '../puzzles/content';
 import { KEYSTONE_TYPE_ID } from '../puzzles/keystone';
@@ -15,12 +16,11 @@ import type { SolvedPiece } from './solvedPiecesSlice';
 export type PieceState = 'locked' | 'open' | 'inProgress' | 'solved';
 export type TrecenaState = 'locked' | 'open' | 'solved';
 
-const PIECES_PER_TRECENA = 13;
 const SCHEDULED_ACT_BY_FIRST_TRECENA: Partial<Record<number, number>> = { 11: 3, 16: 4 };
 
 /** Returns the 13 pieces of `trecena` (1 to 20). */
 export function getTrecenaPieces(trecena: number): Piece[] {
-  return PIECES.slice((trecena - 1) * PIECES_PER_TRECENA, trecena * PIECES_PER_TRECENA);
+  return PIECES.slice((trecena - 1) * TRECENA_LENGTH, trecena * TRECENA_LENGTH);
 }
 
 export function selectSolvedPiece(state: RootState, dayIndex: number): SolvedPiece | undefined {

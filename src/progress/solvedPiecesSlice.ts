@@ -17,8 +17,8 @@ export type SolvedPiece = z.infer<typeof solvedPiecesSchema>;
 /** Keyed by dayIndex. */
 export type SolvedPieces = Record<string, SolvedPiece>;
 
-export function getAnswerTokens({ solution, tokenCell }: Variant): number[] {
-  return tokenCell === undefined ? [] : [solution[tokenCell]];
+export function getAnswerTokens({ answerToken }: Variant): number[] {
+  return answerToken ? [answerToken.value] : [];
 }
 
 export function createSolvedPiece(

@@ -10,7 +10,9 @@ export const variantSchema: z.ZodType<Variant> = z.object({
   givens: z.unknown(),
   solution: z.array(z.int()),
   canonicalHash: z.string(),
-  tokenCell: z.int().optional(),
+  answerToken: z
+    .object({ value: z.int(), cell: z.int().optional(), clue: z.int().optional() })
+    .optional(),
 });
 
 /** The answer tokens that a keystone reads, by the dayIndex of their piece. */

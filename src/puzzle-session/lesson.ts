@@ -1,0 +1,37 @@
+import { findWrongCells } from '../engine/boardChecks';
+import type { AppThunk } from '../state/store';
+import { getHintStep } from './hintRules';
+import { startGuidedStep } from './lessonRules';
+import { clearWrongEntries, makeMove } from './moves';
+import { getActiveLayer } from './playableLayer';
+import { getSessionId, type PuzzleSource } from './puzzleSource';
+import { selectSession } from './selectors';
+import { lessonChanged } from './sessionsSlice';
+
+export function endLesson(source: PuzzleSource): AppThunk {
+  return (dispatch) => {
+    dispatch(lessonChanged({ sessionId: getSessionId(source), lesson: null }));
+  };
+}
+
+/** Turns the page. On a guided step it clears wrong entries, or else makes the step's move. */
+export function advanceLesson(source: PuzzleSource, introPageCount: number): AppThunk {
+  return (dispatch, getState) => {
+    const session = selectSession(getState(), source);
+    if (!session?.lesson) return;
+    const { lesson } = session;
+    const { model, solution } = getActiveLayer(session);
+
+    if (lesson.phase === 'closing') {
+      dispatch(endLesson(source));
+    } else if (lesson.phase === 'intro') {
+      const index = lesson.index + 1;
+      const next = index < introPageCount ? { ...lesson, index } : startGuidedStep(session, 0);
+      dispatch(lessonChanged({ sessionId: getSessionId(source), lesson: next }));
+    } else if (findWrongCells(solution, session.values).length > 0) {
+      dispatch(clearWrongEntries(source));
+    } else {
+      dispatch(makeMove(source, { placements: getHintStep(model, lesson.values).placements }));
+    }
+  };
+}

@@ -1,0 +1,47 @@
+import type { Guidance } from './guidance';
+
+const MIN_PYRAMID_WINDOW_HEIGHT = 800;
+
+interface LayoutConditions {
+  guidance: Guidance | undefined;
+  isCompact: boolean;
+  windowHeight: number;
+  hasTrayOverflowed: boolean;
+}
+
+export interface PuzzleLayout {
+  hasHintTray: boolean;
+  hasHintButton: boolean;
+  hasActionBar: boolean;
+  /** The rule summary, and the keystone parts attached to the board. */
+  hasBoardNotes: boolean;
+  hasPyramid: boolean;
+  /** The share of the board area that a type's Reference can take before it scrolls. */
+  referenceShare: number;
+}
+
+/** A tall card is one that the player reads at length while looking at the board. */
+function isTallCard(guidance: Guidance | undefined): boolean {
+  if (guidance?.kind === 'lesson') return guidance.lesson.phase !== 'closing';
+  return guidance?.kind === 'explain' || guidance?.kind === 'wrongEntries';
+}
+
+/** Decides which rows give way, so that the board stays as large as possible beside a card. */
+export function getPuzzleLayout({
+  guidance,
+  isCompact,
+  windowHeight,
+  hasTrayOverflowed,
+}: LayoutConditions): PuzzleLayout {
+  const hasCard = guidance !== undefined && guidance.kind !== 'reveal';
+  const hasTallCard = isTallCard(guidance);
+  const hasHintButton = isCompact || hasTrayOverflowed;
+  return {
+    hasHintTray: !hasHintButton && !hasTallCard,
+    hasHintButton,
+    hasActionBar: !(isCompact && hasTallCard),
+    hasBoardNotes: !(isCompact && hasCard),
+    hasPyramid: !isCompact && !hasCard && windowHeight >= MIN_PYRAMID_WINDOW_HEIGHT,
+    referenceShare: hasCard ? 0.32 : 0.45,
+  };
+}
