@@ -1,13 +1,12 @@
 import {
   createFailure,
   createSuccess,
+  REQUEST_TIMEOUT_MS,
   type Api,
   type ApiFailure,
   type ApiResult,
 } from '../../src/services/api/api';
 import { FakeServer } from './fakeServer';
-
-const TIMEOUT_MS = 10_000;
 
 /** One device's network conditions. Assign to a field at any time. */
 export interface FakeApiSwitches {
@@ -39,9 +38,9 @@ export function createFakeApi(server: FakeServer = new FakeServer()): FakeApi {
     const { delayMs, isOffline, refusal, isReplyLost } = switches;
     if (isOffline) return createFailure('offline');
     if (delayMs > 0) {
-      await new Promise((resolve) => setTimeout(resolve, Math.min(delayMs, TIMEOUT_MS)));
+      await new Promise((resolve) => setTimeout(resolve, Math.min(delayMs, REQUEST_TIMEOUT_MS)));
     }
-    if (delayMs >= TIMEOUT_MS) return createFailure('timeout');
+    if (delayMs >= REQUEST_TIMEOUT_MS) return createFailure('timeout');
     if (refusal) return { ok: false, failure: refusal };
     const result = handle();
     return isReplyLost ? createFailure('timeout') : result;

@@ -35,10 +35,6 @@ class WindowCounter {
     if (!window || window.count < this.limit) return 0;
     return Math.max(0, Math.ceil((window.expiresAt - now) / 1000));
   }
-
-  clear(email: string): void {
-    this.windows.delete(email);
-  }
 }
 
 /** Sign-in codes, with the real server's lifetime and per-address limits. */
@@ -70,7 +66,6 @@ export class FakeCodeStore {
       return createFailure('wrongCode');
     }
     this.codes.delete(email);
-    this.failures.clear(email);
     return createSuccess(null);
   }
 

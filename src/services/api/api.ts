@@ -1,3 +1,5 @@
+export const REQUEST_TIMEOUT_MS = 10_000;
+
 /** The server as the app sees it. No method rejects: every failure is an `ApiFailure` result. */
 export interface Api {
   /** Sends a sign-in code to `email`, written in `language` (en, de, es, fr or bg). */

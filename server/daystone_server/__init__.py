@@ -1,0 +1,1 @@
+"""Sign-in, backup, account deletion and the act schedule for Daystone."""

@@ -1,0 +1,3 @@
+from daystone_server.cli import main
+
+main()

@@ -1,0 +1,1 @@
+"""The dates on which later acts open."""

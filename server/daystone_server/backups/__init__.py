@@ -1,0 +1,1 @@
+"""Cloud backups and their change events."""

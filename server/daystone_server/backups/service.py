@@ -1,0 +1,85 @@
+from dataclasses import dataclass
+from uuid import uuid4
+
+from sqlalchemy import insert, select, update
+
+from daystone_server.auth.sessions import SessionClaims, require_stored_session
+from daystone_server.backups.models import Backup
+from daystone_server.backups.schemas import BackupReceipt
+from daystone_server.clock import get_now
+from daystone_server.database import Database
+from daystone_server.errors import ApiError, ErrorCode
+
+
+@dataclass(frozen=True)
+class SerializedUpload:
+    payload_json: bytes
+    schema_version: int
+
+
+@dataclass(frozen=True)
+class Precondition:
+    """The values of a request's If-Match and If-None-Match headers."""
+
+    if_match: str | None
+    if_none_match: str | None
+
+    def is_satisfied(self, revision: str | None) -> bool:
+        if self.if_match is not None and not _matches_revision(self.if_match, revision):
+            return False
+        return self.if_none_match is None or not _matches_revision(self.if_none_match, revision)
+
+
+def format_etag(revision: str) -> str:
+    return f'"{revision}"'
+
+
+def load_backup(database: Database, user_id: str) -> Backup:
+    with database.read() as transaction:
+        backup = transaction.get(Backup, user_id)
+    if backup is None:
+        raise ApiError(ErrorCode.BACKUP_NOT_FOUND)
+    return backup
+
+
+def load_revision(database: Database, session: SessionClaims) -> str | None:
+    """Return the stored revision, or raise SESSION_EXPIRED if `session` is revoked."""
+    with database.read() as transaction:
+        require_stored_session(transaction, session)
+        return transaction.scalar(select(Backup.revision).where(Backup.user_id == session.user_id))
+
+
+def store_backup(
+    database: Database, session: SessionClaims, upload: SerializedUpload, precondition: Precondition
+) -> BackupReceipt:
+    is_own_backup = Backup.user_id == session.user_id
+    # A random revision is never reused, even after the account is deleted and created again.
+    receipt = BackupReceipt(revision=uuid4().hex, updated_at=get_now())
+    values = {
+        "revision": receipt.revision,
+        "updated_at": receipt.updated_at,
+        "schema_version": upload.schema_version,
+        "payload_json": upload.payload_json,
+    }
+    with database.write() as transaction:
+        # The session can be revoked, or the account deleted, while the body is uploading.
+        require_stored_session(transaction, session)
+        stored = transaction.execute(
+            select(Backup.revision, Backup.schema_version).where(is_own_backup)
+        ).one_or_none()
+        if stored is not None and upload.schema_version < stored.schema_version:
+            raise ApiError(ErrorCode.NEWER_SCHEMA)
+        if not precondition.is_satisfied(stored.revision if stored else None):
+            raise ApiError(ErrorCode.REVISION_MISMATCH)
+        if stored is None:
+            transaction.execute(insert(Backup).values(user_id=session.user_id, **values))
+        else:
+            transaction.execute(update(Backup).where(is_own_backup).values(values))
+    return receipt
+
+
+def _matches_revision(header_value: str, revision: str | None) -> bool:
+    if revision is None:
+        return False
+    etags = [etag.strip() for etag in header_value.split(",")]
+    return "*" in etags or format_etag(revision) in etags

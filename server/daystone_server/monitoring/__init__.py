@@ -1,0 +1,1 @@
+"""Anonymous error reports from the app."""

@@ -1,0 +1,1 @@
+"""Hourly limits per e-mail address and per client."""
