@@ -3,7 +3,6 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { pieceSolved } from '../puzzle-session/actions';
 import { selectIsTrackingAllowed, settingsChanged } from '../settings/settingsSlice';
 import { appResumed, appStarted } from '../state/clockSlice';
-import { savedStateReplaced } from '../state/savedStateActions';
 import type { AppStartListening } from '../state/store';
 import { solveCounted } from './adStateSlice';
 
@@ -17,7 +16,7 @@ export function registerAdsListeners(startListening: AppStartListening): void {
 
   // The system permission can be withdrawn outside the app, and it overrides the setting.
   startListening({
-    matcher: isAnyOf(appStarted, appResumed, savedStateReplaced),
+    matcher: isAnyOf(appStarted, appResumed),
     effect: async (_action, { dispatch, getState, extra: { tracking } }) => {
       if (!selectIsTrackingAllowed(getState())) return;
       const isGranted = (await tracking.getPermissionStatus()) === 'granted';

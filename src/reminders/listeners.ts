@@ -3,7 +3,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { pieceSolved } from '../puzzle-session/actions';
 import { settingsChanged } from '../settings/settingsSlice';
 import { appResumed, appStarted } from '../state/clockSlice';
-import { savedStateCleared, savedStateReplaced } from '../state/savedStateActions';
+import { savedStateReplaced } from '../state/savedStateActions';
 import type { AppStartListening } from '../state/store';
 import { scheduleReminders } from './scheduleReminders';
 
@@ -12,14 +12,7 @@ export function registerRemindersListeners(startListening: AppStartListening): v
   let lastRebuild: Promise<unknown> = Promise.resolve();
 
   startListening({
-    matcher: isAnyOf(
-      appStarted,
-      appResumed,
-      pieceSolved,
-      settingsChanged,
-      savedStateReplaced,
-      savedStateCleared,
-    ),
+    matcher: isAnyOf(appStarted, appResumed, pieceSolved, settingsChanged, savedStateReplaced),
     effect: async (_action, { dispatch }) => {
       const rebuild = lastRebuild.then(() => dispatch(scheduleReminders()));
       // The listener middleware reports a failure; it must not also fail the next rebuild.
