@@ -9,7 +9,7 @@ async function storeWalletRecord(page: Page, text: string): Promise<void> {
 }
 
 test('failed write', async ({ page }) => {
-  await openApp(page, { solvedDayCount: 4 });
+  await openApp(page);
   await page.evaluate(() => {
     window.daystone.services.storage.areWritesFailing = true;
     window.daystone.commands.changeSettings({ haptics: false });

@@ -1,27 +1,28 @@
 import {
   DefaultTheme,
   NavigationContainer,
-  useNavigationContainerRef,
+  type NavigationContainerRefWithCurrent,
 } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { useServices } from '../services/useServices';
 import { useTheme } from '../theme';
-import type { RootNavigation, RootStackParamList } from './routes';
+import type { RootStackParamList } from './routes';
 
 interface AppNavigationContainerProps {
-  onReady: (navigation: RootNavigation) => void;
+  navigation: NavigationContainerRefWithCurrent<RootStackParamList>;
+  onReady: () => void;
   children: ReactNode;
 }
 
 /** Themes the navigator, and opens Daily when the player taps a reminder. */
 export function AppNavigationContainer({
+  navigation,
   onReady,
   children,
 }: AppNavigationContainerProps): ReactElement {
   const { notifications } = useServices();
   const { scheme, colors } = useTheme();
-  const navigation = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
 
   const navigationTheme = useMemo(
@@ -44,7 +45,7 @@ export function AppNavigationContainer({
 
   function handleReady(): void {
     setIsReady(true);
-    onReady(navigation);
+    onReady();
   }
 
   return (

@@ -17,7 +17,11 @@ export function RootNavigator(): ReactElement {
         getComponent={SCREEN_LOADERS.Wheel}
         options={DRAG_SCREEN_OPTIONS}
       />
-      <Stack.Screen name="Trecena" getComponent={SCREEN_LOADERS.Trecena} />
+      <Stack.Screen
+        name="Trecena"
+        getComponent={SCREEN_LOADERS.Trecena}
+        options={{ animation: 'fade' }}
+      />
       <Stack.Screen
         name="Puzzle"
         getComponent={SCREEN_LOADERS.Puzzle}
@@ -26,7 +30,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen
         name="Solve"
         getComponent={SCREEN_LOADERS.Solve}
-        options={{ animation: 'fade' }}
+        options={{ animation: 'fade', gestureEnabled: false }}
       />
       <Stack.Screen name="Daily" getComponent={SCREEN_LOADERS.Daily} />
       <Stack.Screen name="FieldNotes" getComponent={SCREEN_LOADERS.FieldNotes} />

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createSolvedPieces } from '../../dev/solvedPieces';
 import { createFakeServices } from '../../test/fakes/fakeServices';
 import { mountApp, renderApp, type RenderedApp } from '../../test/renderApp';
+import { createSampleSolves } from '../../test/sampleSaves';
 import { settingsChanged } from '../settings/settingsSlice';
 
 const WRITE_FAILED_TITLE = 'Your last moves aren’t saved';
@@ -93,7 +93,7 @@ describe('the recovery screen', () => {
 
   it('returns to the Wheel with the save intact after a render error', async () => {
     jest.spyOn(console, 'error').mockImplementation(() => undefined);
-    const solvedPieces = createSolvedPieces(2, 0);
+    const solvedPieces = createSampleSolves(2);
     const { store, navigation } = await renderApp({ savedState: { solvedPieces } });
     await act(async () => navigation.navigate('PuzzleGuide', { typeId: 'unknown-type' }));
 

@@ -1,9 +1,10 @@
+import { useNavigationContainerRef } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { BackupChooserHost } from '../backup/BackupChooserHost';
 import { AppNavigationContainer } from '../navigation/AppNavigationContainer';
 import { RootNavigator } from '../navigation/RootNavigator';
-import type { RootNavigation } from '../navigation/routes';
+import type { RootNavigation, RootStackParamList } from '../navigation/routes';
 import { useServices } from '../services/useServices';
 import { selectLocale, selectThemePreference } from '../settings/settingsSlice';
 import { useAppSelector, useAppStore } from '../state/hooks';
@@ -26,12 +27,16 @@ export interface GameProps {
 export function Game({ onReady }: GameProps): ReactElement {
   const { monitoring, timePicker } = useServices();
   const store = useAppStore();
+  const navigation = useNavigationContainerRef<RootStackParamList>();
   const locale = useAppSelector(selectLocale);
   const theme = useAppSelector(selectThemePreference);
   return (
     <PresentationProvider locale={locale} theme={theme}>
       <ErrorBoundary monitoring={monitoring}>
-        <AppNavigationContainer onReady={(navigation) => onReady?.({ store, navigation })}>
+        <AppNavigationContainer
+          navigation={navigation}
+          onReady={() => onReady?.({ store, navigation })}
+        >
           <RootNavigator />
           <BackupChooserHost />
         </AppNavigationContainer>
