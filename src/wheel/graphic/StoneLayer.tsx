@@ -54,10 +54,11 @@ export function StoneLayer({ gilded, openTrecena }: StoneLayerProps): ReactEleme
       <Circle r={196} fill={getPaint('rim')} />
       <Circle r={190} fill={getPaint('field')} />
       <Path
-        d={buildDaysPath(lockedTrecenas.flatMap(getStoneDays)) + STUDS}
+        d={buildDaysPath(lockedTrecenas.flatMap(getStoneDays))}
         fill={getPaint('relief')}
         testID="wheel-locked-days"
       />
+      <Path d={STUDS} fill={getPaint('relief')} />
       <Relief path={SLABS_AND_BANDS} fill={getPaint('slab')} edgeColor={stoneColors.edge} />
       <SlabSigns trecenas={lockedTrecenas} color={stoneColors.sign} />
       <Path
