@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { getSessionId } from '../puzzle-session/puzzleSource';
 import { selectLocalDate } from '../state/clockSlice';
-import type { LocalDate } from '../state/localDate';
+import { addDays, type LocalDate } from '../state/localDate';
 import type { RootState } from '../state/store';
 import {
   findDailyRecord,
@@ -37,3 +37,10 @@ export function selectIsDailyAvailable(state: RootState): boolean {
 }
 
 export const selectStreak = createSelector([selectDailyRecords, selectLocalDate], getStreak);
+
+/** Returns yesterday's record if its board was opened and is unsolved. */
+export function selectUnfinishedYesterdayRecord(state: RootState): DailyRecord | undefined {
+  const yesterday = addDays(selectLocalDate(state), -1);
+  const isUnfinished = selectDailyStatus(state, yesterday) === 'inProgress';
+  return isUnfinished ? selectDailyRecord(state, yesterday) : undefined;
+}

@@ -1,0 +1,60 @@
+import type { Page } from '@playwright/test';
+
+import { ARTICLE_IDS } from '../../src/field-notes/articles/articleIndex';
+import { PUZZLE_TYPES } from '../../src/puzzles/registry';
+import { captureScene } from '../support/captureScene';
+import { openApp, openRoute } from '../support/openApp';
+import { expect, test } from '../support/test';
+
+async function scrollToEnd(page: Page, screenTestId: string): Promise<void> {
+  await page.getByTestId(screenTestId).hover();
+  await page.mouse.wheel(0, 5000);
+}
+
+test('Field Notes on a fresh install', async ({ page }) => {
+  await openApp(page, { route: { name: 'FieldNotes' } });
+  await expect(page.getByText(/You have met 0/)).toBeVisible();
+  await captureScene(page, 'field-notes-fresh');
+});
+
+for (const locale of ['en', 'de', 'bg'] as const) {
+  test(`Field Notes in ${locale}`, async ({ page }) => {
+    await openApp(page, { locale, solvedDayCount: 13, route: { name: 'FieldNotes' } });
+    await expect(page.getByTestId('field-notes-screen')).toBeVisible();
+    await captureScene(page, `field-notes-${locale}`);
+    await scrollToEnd(page, 'field-notes-screen');
+    await captureScene(page, `field-notes-${locale}-end`);
+  });
+
+  test(`articles in ${locale}`, async ({ page }) => {
+    await openApp(page, { locale });
+    for (const articleId of ARTICLE_IDS) {
+      await openRoute(page, { name: 'Article', params: { articleId } });
+      await expect(page.getByTestId('article-screen')).toBeVisible();
+      await captureScene(page, `article-${articleId}-${locale}`);
+      await scrollToEnd(page, 'article-screen');
+      await captureScene(page, `article-${articleId}-${locale}-end`);
+    }
+  });
+}
+
+for (const puzzleType of PUZZLE_TYPES) {
+  const typeId = puzzleType.id;
+
+  test(`guide of ${typeId}`, async ({ page }) => {
+    await openApp(page, { route: { name: 'PuzzleGuide', params: { typeId } } });
+    await captureScene(page, `guide-${typeId}`);
+    await page.getByTestId('start-walkthrough').click();
+    await expect(page.getByTestId('step-explanation')).not.toBeEmpty();
+    await captureScene(page, `guide-${typeId}-step`);
+    await scrollToEnd(page, 'puzzle-guide-screen');
+    await captureScene(page, `guide-${typeId}-note`);
+  });
+
+  test(`hardest technique of ${typeId}`, async ({ page }) => {
+    const [techniqueKey] = puzzleType.loadLogic().techniqueKeys.slice(-1);
+    await openApp(page, { route: { name: 'Technique', params: { typeId, techniqueKey } } });
+    await expect(page.getByTestId('step-explanation')).not.toBeEmpty();
+    await captureScene(page, `technique-${typeId}`);
+  });
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ArtIcon } from '../../art/ArtIcon';
+import { icons } from '../../art/icons';
+import { AppText, ListGroup, ListRow } from '../../components';
+import { useTheme } from '../../theme';
+import { INK_PRICES, STANDARD_REFILL } from '../../wallet/inkRules';
+import { InkIllustration } from '../illustrations/InkIllustration';
+import { ArticleSection } from './ArticleSection';
+
+const MINUTE_MS = 60_000;
+const HINTS = [
+  { level: 'look', icon: icons.hintLook },
+  { level: 'explain', icon: icons.hintExplain },
+  { level: 'reveal', icon: icons.hintReveal },
+] as const;
+
+export function InkArticle(): ReactElement {
+  const { t } = useTranslation('fieldNotes', { keyPrefix: 'inkAndHints' });
+  const { colors } = useTheme();
+  const refill = { minutes: STANDARD_REFILL.intervalMs / MINUTE_MS, cap: STANDARD_REFILL.cap };
+  return (
+    <>
+      <InkIllustration />
+      <ArticleSection title={t('thinking.title')} body={t('thinking.body')} />
+      <ArticleSection
+        title={t('seal.title')}
+        body={t('seal.body', { price: INK_PRICES.wrongSeal })}
+      />
+      <ArticleSection title={t('hints.title')} body={t('hints.body')} />
+      <ListGroup>
+        {HINTS.map(({ level, icon }) => (
+          <ListRow
+            key={level}
+            leading={<ArtIcon art={icon} size={30} color={colors.ink} />}
+            title={`**${t(`${level}.title`)}**`}
+            subtitle={t(`${level}.body`)}
+            trailing={
+              <AppText variant="captionBold" color="ink">
+                {t('price', { price: INK_PRICES[level] })}
+              </AppText>
+            }
+          />
+        ))}
+      </ListGroup>
+      <ArticleSection title={t('refill.title')} body={t('refill.body', refill)} />
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { icons } from '../art/icons';
+import { AppText, EnterView, IconButton, RichText, Screen, TopBar } from '../components';
+import { DailyAction } from '../daily/DailyAction';
+import { DailyCard } from '../daily/DailyCard';
+import { DailyStela } from '../daily/DailyStela';
+import { getMayaDate } from '../daily/mayaDate';
+import { selectUnfinishedYesterdayRecord } from '../daily/selectors';
+import { StreakWeek } from '../daily/StreakWeek';
+import { useDailyAssignment } from '../daily/useDailyAssignment';
+import { YesterdayRow } from '../daily/YesterdayRow';
+import { HorizonSection } from '../field-notes/HorizonSection';
+import { formatDate } from '../i18n/format';
+import { useLocale } from '../i18n/useLocale';
+import type { ScreenProps } from '../navigation/routes';
+import { selectLocalDate } from '../state/clockSlice';
+import { useAppSelector } from '../state/hooks';
+import { addDays } from '../state/localDate';
+import { spacing, useIsCompact } from '../theme';
+
+const MIN_STELA_HEIGHT = 270;
+const MAX_STELA_HEIGHT = 420;
+/** The height of everything but the stela, at the default font size. */
+const CONTENT_HEIGHT = 402;
+const YESTERDAY_ROW_HEIGHT = 72;
+const LONG_COUNT_HEIGHT = 32;
+
+function useStelaHeight(hasYesterdayRow: boolean): number {
+  const { top, bottom } = useSafeAreaInsets();
+  const usedHeight = top + bottom + CONTENT_HEIGHT + (hasYesterdayRow ? YESTERDAY_ROW_HEIGHT : 0);
+  const freeHeight = useWindowDimensions().height - usedHeight;
+  return Math.min(MAX_STELA_HEIGHT, Math.max(MIN_STELA_HEIGHT, freeHeight));
+}
+
+export function DailyScreen({ navigation }: ScreenProps<'Daily'>): ReactElement {
+  const { t } = useTranslation('daily');
+  const locale = useLocale();
+  const isCompact = useIsCompact();
+  const today = useAppSelector(selectLocalDate);
+  const yesterdayRecord = useAppSelector(selectUnfinishedYesterdayRecord);
+  const stelaHeight = useStelaHeight(yesterdayRecord !== undefined);
+  useDailyAssignment(today);
+
+  const { dayName, longCount } = getMayaDate(today);
+  const action = <DailyAction date={today} />;
+  const header = (
+    <TopBar
+      onBack={() => navigation.goBack()}
+      overline={t('overline', {
+        date: formatDate(today, locale, isCompact ? 'dayMonth' : 'weekdayDayMonth'),
+      })}
+      trailing={
+        <IconButton
+          icon={icons.fieldNotes}
+          accessibilityLabel={t('aboutDate')}
+          onPress={() => navigation.navigate('Article', { articleId: 'dayCount' })}
+        />
+      }
+    >
+      <AppText
+        variant={isCompact ? 'headline' : 'display'}
+        align="center"
+        accessibilityRole="header"
+      >
+        {dayName}
+      </AppText>
+    </TopBar>
+  );
+
+  return (
+    <Screen
+      header={header}
+      footer={isCompact && action}
+      contentStyle={styles.content}
+      testID="daily-screen"
+    >
+      <HorizonSection horizonY={LONG_COUNT_HEIGHT + stelaHeight}>
+        <RichText
+          color="textMuted"
+          boldColor="text"
+          maxFontSizeMultiplier={1.3}
+          style={styles.longCount}
+        >
+          {t('longCount', { longCount })}
+        </RichText>
+        <View
+          accessible
+          accessibilityRole="image"
+          accessibilityLabel={t('stelaLabel', { longCount, dayName })}
+        >
+          <DailyStela date={today} height={stelaHeight} />
+        </View>
+      </HorizonSection>
+      <StreakWeek />
+      <EnterView style={styles.cards}>
+        <DailyCard date={today}>{!isCompact && action}</DailyCard>
+        {yesterdayRecord && (
+          <YesterdayRow date={addDays(today, -1)} typeId={yesterdayRecord.typeId} />
+        )}
+      </EnterView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0 },
+  longCount: { height: LONG_COUNT_HEIGHT },
+  cards: { marginTop: spacing.md, gap: spacing.md },
+});

@@ -1,0 +1,91 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type ScrollView } from 'react-native';
+
+import { AppText, ListGroup, Screen, SectionHeader, TopBar } from '../components';
+import { ARTICLE_IDS } from '../field-notes/articles/articleIndex';
+import { ArticleRow } from '../field-notes/articles/ArticleRow';
+import { Codex } from '../field-notes/Codex';
+import { groupTypesByFamily } from '../field-notes/families';
+import { FamilySection } from '../field-notes/FamilySection';
+import { HorizonSection } from '../field-notes/HorizonSection';
+import { useContentWidth } from '../field-notes/useContentWidth';
+import type { ScreenProps } from '../navigation/routes';
+import { selectMetTypeIds } from '../progress/selectors';
+import type { PuzzleFamily } from '../puzzles/puzzleType';
+import { PUZZLE_TYPES } from '../puzzles/registry';
+import { useAppSelector } from '../state/hooks';
+import { spacing, useIsCompact } from '../theme';
+
+const HORIZON_Y = 210;
+/** The height of the codex and of a collapsed row, on a compact screen. */
+const COMPACT_CODEX_HEIGHT = 150;
+const ROW_HEIGHT = 55;
+
+export function FieldNotesScreen({ navigation }: ScreenProps<'FieldNotes'>): ReactElement {
+  const { t } = useTranslation('fieldNotes');
+  const contentWidth = useContentWidth();
+  const isCompact = useIsCompact();
+  const scrollRef = useRef<ScrollView>(null);
+  const metTypeIds = useAppSelector(selectMetTypeIds);
+  const entries = groupTypesByFamily(PUZZLE_TYPES, metTypeIds);
+  const [expandedFamily, setExpandedFamily] = useState<PuzzleFamily | undefined>(
+    () => (entries.find(({ metCount }) => metCount > 0) ?? entries[0]).family,
+  );
+
+  /** Expands `family`. On a compact screen its plates would be out of view, so it also scrolls. */
+  function expandFamily(family: PuzzleFamily): void {
+    setExpandedFamily(family);
+    const rowIndex = entries.findIndex((entry) => entry.family === family);
+    if (isCompact) scrollRef.current?.scrollTo({ y: COMPACT_CODEX_HEIGHT + rowIndex * ROW_HEIGHT });
+  }
+
+  return (
+    <Screen
+      header={<TopBar title={t('title')} onBack={() => navigation.goBack()} />}
+      contentStyle={styles.content}
+      scrollRef={scrollRef}
+      testID="field-notes-screen"
+    >
+      <HorizonSection horizonY={HORIZON_Y}>
+        <AppText color="textMuted" align="center" style={styles.subtitle}>
+          {t('subtitle', { met: metTypeIds.length, total: PUZZLE_TYPES.length })}
+        </AppText>
+        <Codex
+          entries={entries}
+          maxWidth={contentWidth}
+          selectedFamily={expandedFamily}
+          onSelect={expandFamily}
+        />
+      </HorizonSection>
+      <ListGroup style={styles.families}>
+        {entries.map((entry) => {
+          const isExpanded = entry.family === expandedFamily;
+          return (
+            <FamilySection
+              key={entry.family}
+              entry={entry}
+              metTypeIds={metTypeIds}
+              isExpanded={isExpanded}
+              onToggle={() =>
+                isExpanded ? setExpandedFamily(undefined) : expandFamily(entry.family)
+              }
+            />
+          );
+        })}
+      </ListGroup>
+      <SectionHeader title={t('articlesTitle')} />
+      <ListGroup>
+        {ARTICLE_IDS.map((articleId) => (
+          <ArticleRow key={articleId} articleId={articleId} />
+        ))}
+      </ListGroup>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0 },
+  subtitle: { marginBottom: spacing.md },
+  families: { marginTop: spacing.lg },
+});

@@ -1,0 +1,44 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderApp, type RenderedApp } from '../../test/renderApp';
+import { stripMarkup } from '../components';
+import { skyscrapers } from '../puzzles/skyscrapers';
+import texts from '../puzzles/skyscrapers/locales/en.json';
+
+const [firstKey, secondKey] = skyscrapers.loadLogic()
+  .techniqueKeys as (keyof typeof texts.techniques)[];
+
+function renderTechnique(): Promise<RenderedApp> {
+  return renderApp({
+    route: { name: 'Technique', params: { typeId: skyscrapers.id, techniqueKey: firstKey } },
+  });
+}
+
+describe('TechniqueScreen', () => {
+  it('explains the worked position with its own values', async () => {
+    await renderTechnique();
+    expect(screen.getByTestId('step-explanation')).toHaveTextContent(/\d/);
+  });
+
+  it('ends on the outcome of the deduction', async () => {
+    await renderTechnique();
+    await fireEvent.press(screen.getByRole('button', { name: 'Next step' }));
+    expect(screen.getByText('The result')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Next step' })).toBeDisabled();
+  });
+
+  it('switches to another technique', async () => {
+    await renderTechnique();
+    await fireEvent.press(screen.getByTestId(`technique-${secondKey}`));
+    expect(screen.getByText(stripMarkup(texts.techniques[secondKey].summary))).toBeOnTheScreen();
+  });
+
+  it('opens the guide of its type', async () => {
+    const { navigation } = await renderTechnique();
+    await fireEvent.press(screen.getByTestId('open-guide'));
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'PuzzleGuide',
+      params: { typeId: skyscrapers.id },
+    });
+  });
+});
