@@ -8,7 +8,7 @@ import { useLocale } from '../i18n/useLocale';
 import { selectLocalDate } from '../state/clockSlice';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { spacing, useIsCompact, useTheme } from '../theme';
-import { chooseCopy, postponeChoice } from './backupCommands';
+import { chooseCopy, postponeChoice, type CopyChoice } from './backupCommands';
 import type { CloudCopy } from './backupPayload';
 import { CopyOption } from './CopyOption';
 import { describeMoment } from './describeMoment';
@@ -61,15 +61,17 @@ export function BackupChooser({
   const combineLabel = t('chooser.keepBoth', { dayCount: localDayIndexes.length + cloudOnlyCount });
   const postpone = (): void => void dispatch(postponeChoice());
 
-  function keepCopy(): void {
+  function applyChoice(copyChoice: CopyChoice): void {
+    // A tap on the closing sheet must not answer a newer conflict.
+    if (!isVisible) return;
     // The root navigator has no state until the first navigation.
     const isDayShown = navigation
       .getState()
       ?.routes.some(({ name }) => DAY_ROUTE_NAMES.includes(name));
-    if (choice === 'cloud' && isDayShown) {
+    if (copyChoice === 'cloud' && isDayShown) {
       navigation.dispatch(CommonActions.reset({ routes: [{ name: 'Wheel' }] }));
     }
-    void dispatch(chooseCopy(choice));
+    void dispatch(chooseCopy(copyChoice));
   }
 
   const footer = (
@@ -78,7 +80,7 @@ export function BackupChooser({
         size={buttonSize}
         label={keepLabel}
         accessibilityLabel={keepLabel}
-        onPress={keepCopy}
+        onPress={() => applyChoice(choice)}
         testID="keep-copy"
       />
       {localOnlyCount > 0 && cloudOnlyCount > 0 && (
@@ -88,7 +90,7 @@ export function BackupChooser({
           icon="git-merge-outline"
           label={combineLabel}
           accessibilityLabel={combineLabel}
-          onPress={() => void dispatch(chooseCopy('both'))}
+          onPress={() => applyChoice('both')}
           testID="combine-copies"
         />
       )}
