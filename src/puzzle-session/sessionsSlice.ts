@@ -45,7 +45,7 @@ function deleteOldDailySessions(sessions: Sessions, openedSessionId: string): vo
   const otherDailyIds = Object.keys(sessions).filter(
     (id) => id.startsWith(DAILY_SESSION_ID_PREFIX) && id !== openedSessionId,
   );
-  for (const id of otherDailyIds.sort().slice(0, -MAX_DAILY_SESSIONS)) delete sessions[id];
+  for (const id of otherDailyIds.sort().slice(0, 1 - MAX_DAILY_SESSIONS)) delete sessions[id];
 }
 
 const initialState: Sessions = {};
