@@ -6,7 +6,7 @@ import { daySigns } from '../art/daySigns';
 import { useSvgIdPrefix } from '../art/useSvgIdPrefix';
 import { boardColors } from '../theme';
 
-const AJAW_SIGN_INDEX = 19;
+const FLINT_SIGN_INDEX = 17;
 const CRACK = 'M66 0L60 26L68 40L54 58L63 74L52 92L57 120';
 const HALVES = [
   { name: 'left', outline: `${CRACK}H0V0Z`, transform: 'translate(-1.5 0) rotate(-3 55 108)' },
@@ -28,10 +28,26 @@ export function CrackedStone({ size }: { size: number }): ReactElement {
       {HALVES.map(({ name, transform }) => (
         <G key={name} transform={transform}>
           <G clipPath={`url(#${idPrefix}${name})`}>
-            <Rect x={12} y={16} width={96} height={94} rx={24} fill={boardColors.base} />
-            <Rect x={12} y={10} width={96} height={94} rx={24} fill={boardColors.board} />
+            <Rect
+              x={12}
+              y={16}
+              width={96}
+              height={94}
+              rx={24}
+              fill={boardColors.base}
+              stroke={boardColors.base}
+            />
+            <Rect
+              x={12}
+              y={10}
+              width={96}
+              height={94}
+              rx={24}
+              fill={boardColors.board}
+              stroke={boardColors.edge}
+            />
             <ArtShape
-              art={daySigns[AJAW_SIGN_INDEX]}
+              art={daySigns[FLINT_SIGN_INDEX]}
               x={60}
               y={57}
               size={78}

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText, Backdrop, Button, Screen } from '../components';
+import { daySigns } from '../art/daySigns';
+import { AppText, Backdrop, Button, Plate, Screen } from '../components';
 import { spacing } from '../theme';
 import { CrackedStone } from './CrackedStone';
 
@@ -11,8 +12,10 @@ interface RecoveryScreenProps {
   onRetry: () => void;
 }
 
+// Shares of the window's height.
 const HORIZON_SHARE = 0.52;
 const STONE_SHARE = 0.27;
+const PLATE_SHARE = 0.2;
 
 /** Shown in place of the game. It uses neither the store nor the navigator. */
 export function RecoveryScreen({ reason, onRetry }: RecoveryScreenProps): ReactElement {
@@ -25,7 +28,11 @@ export function RecoveryScreen({ reason, onRetry }: RecoveryScreenProps): ReactE
       footer={<Button label={actionLabel} accessibilityLabel={actionLabel} onPress={onRetry} />}
     >
       <View style={[styles.illustration, { height: height * HORIZON_SHARE }]}>
-        <CrackedStone size={height * STONE_SHARE} />
+        {reason === 'newerVersion' ? (
+          <Plate art={daySigns[0]} size={height * PLATE_SHARE} variant="jade" />
+        ) : (
+          <CrackedStone size={height * STONE_SHARE} />
+        )}
       </View>
       <View style={styles.text}>
         <AppText variant="title" align="center" accessibilityRole="header">

@@ -181,6 +181,23 @@ describe('replaceSavedState', () => {
     expect((await loadStoredState(app)).settings.theme).toBe('light');
   });
 
+  it('keeps the save when a manifest write that reported failure did take effect', async () => {
+    const app = createApp();
+    const { storage } = app.services;
+    const { setEntries } = storage;
+    let hasWrittenManifest = false;
+    storage.setEntries = async (entries) => {
+      if (!hasWrittenManifest) await setEntries(entries);
+      hasWrittenManifest = storage.entries.has('manifest');
+      if (hasWrittenManifest) throw new Error('Simulated write failure');
+    };
+
+    await app.store.dispatch(replaceSavedState(replacement));
+    await app.store.dispatch(flushSavedState());
+
+    expect((await loadStoredState(app)).solvedPieces).toEqual(replacement.solvedPieces);
+  });
+
   it('removes the old records', async () => {
     const { store, services } = createApp();
 

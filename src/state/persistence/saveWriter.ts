@@ -5,7 +5,7 @@ import type { Services } from '../../services/services';
 import type { StorageEntry } from '../../services/storage';
 import type { RootState } from '../rootReducer';
 import type { LoadedSave } from './loadSave';
-import { removeObsoleteRecords, writeManifest } from './manifest';
+import { readManifest, removeObsoleteRecords, writeManifest } from './manifest';
 import { encodeRecord, findChangedRecords, type RecordMap } from './records';
 import { selectHasWriteFailed, writeFailed, writeRecovered } from './saveStatusSlice';
 import { formatRecordKey, parseRecordKeys } from './storageKeys';
@@ -120,8 +120,9 @@ export class SaveWriter {
       generation: Math.max(this.generation, ...usedGenerations) + 1,
       retainedKeys: this.retainedKeys,
     };
-    // Frees the space of an earlier attempt that failed part of the way through.
-    await removeObsoleteRecords(storage, { ...manifest, generation: this.generation });
+    // Frees the space of an earlier failed attempt, unless its manifest write did take effect.
+    const committedGeneration = (await readManifest(storage))?.generation ?? this.generation;
+    await removeObsoleteRecords(storage, { ...manifest, generation: committedGeneration });
     await this.writeRecords(manifest.generation, findChangedRecords({}, state));
     await writeManifest(storage, manifest);
     this.generation = manifest.generation;
