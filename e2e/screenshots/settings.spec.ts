@@ -11,7 +11,7 @@ for (const locale of ['en', 'de', 'es', 'fr', 'bg'] satisfies Locale[]) {
     await page.evaluate(() => {
       const { notifications, tracking } = window.daystone.services;
       for (const service of [notifications, tracking]) {
-        service.requestPermission = async () => 'denied';
+        service.requestPermission = async () => 'denied' as const;
       }
     });
     await page.getByTestId('settings-reminder').click();
