@@ -1,0 +1,79 @@
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+
+import type { Message } from '../../engine/message';
+import type { BoardProps } from '../boardProps';
+import { selectFrames, type BoardLayout, type Frame } from '../geometry';
+import { AccessibleElement, type ElementStatus } from './AccessibleElement';
+import type { BoardInteraction, BoardTarget } from './boardInteraction';
+
+interface AccessibilityLayerProps {
+  readonly board: BoardProps;
+  readonly layout: BoardLayout;
+  readonly scale: number;
+  readonly targets: readonly (BoardTarget | undefined)[];
+  readonly getClueLabel?: (clue: number) => Message;
+  readonly interaction?: BoardInteraction;
+}
+
+/** Presents a board's clues and targets to screen readers. Activating a target taps it. */
+export function AccessibilityLayer({
+  board,
+  layout,
+  scale,
+  targets,
+  getClueLabel,
+  interaction,
+}: AccessibilityLayerProps): ReactElement {
+  const { typeId, highlights, completedClues, input } = board;
+  const latestInteraction = useRef(interaction);
+  useEffect(() => {
+    latestInteraction.current = interaction;
+  });
+  const tapTarget = useCallback((target: number) => latestInteraction.current?.onTap(target), []);
+
+  const errorFrames = selectFrames(layout.cellFrames, highlights.errorCells);
+  const hintedFrames = selectFrames(layout.cellFrames, highlights.targetCells);
+  function getTargetStatus(frame: Frame): ElementStatus | undefined {
+    if (errorFrames.includes(frame)) return 'wrong';
+    return hintedFrames.includes(frame) ? 'hinted' : undefined;
+  }
+  function getClueStatus(clue: number): ElementStatus | undefined {
+    if (highlights.errorClues?.includes(clue)) return 'unmet';
+    if (highlights.evidenceClues?.includes(clue)) return 'hinted';
+    return completedClues.has(clue) ? 'completed' : undefined;
+  }
+
+  return (
+    <>
+      {getClueLabel &&
+        layout.clueFrames.map(
+          (frame, clue) =>
+            frame && (
+              <AccessibleElement
+                key={clue}
+                {...{ typeId, frame, scale }}
+                testID={`clue-${clue}`}
+                index={clue}
+                label={getClueLabel(clue)}
+                status={getClueStatus(clue)}
+              />
+            ),
+        )}
+      {targets.map(
+        (target, index) =>
+          target && (
+            <AccessibleElement
+              key={index}
+              {...{ typeId, index, scale }}
+              testID={`target-${index}`}
+              frame={target.frame}
+              label={target.label}
+              status={getTargetStatus(target.frame)}
+              isSelected={input?.selection.target === index}
+              onActivate={input && interaction && tapTarget}
+            />
+          ),
+      )}
+    </>
+  );
+}

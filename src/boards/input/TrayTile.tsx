@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { PressableBase } from '../../components/PressableBase';
+import { boardColors, durations, radii } from '../../theme';
+import type { WindowPoint } from '../boardProps';
+import { FACE_SIZE, FaceCanvas } from './Key';
+
+const DRAG_THRESHOLD = 8;
+const CHOSEN_TILE_COLOR = '#C9EEDF';
+
+interface TrayTileProps {
+  readonly testID: string;
+  readonly label: string;
+  readonly isChosen: boolean;
+  readonly onPress: () => void;
+  readonly onDrop: (point: WindowPoint) => void;
+  readonly children: ReactNode;
+}
+
+/** A tile that can be tapped, or dragged onto the board. It follows the finger on the UI thread. */
+export function TrayTile({
+  testID,
+  label,
+  isChosen,
+  onPress,
+  onDrop,
+  children,
+}: TrayTileProps): ReactElement {
+  const offsetX = useSharedValue(0);
+  const offsetY = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({
+    zIndex: offsetY.get() === 0 ? 0 : 1,
+    transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }],
+  }));
+  const dragGesture = Gesture.Pan()
+    .minDistance(DRAG_THRESHOLD)
+    .maxPointers(1)
+    .onUpdate(({ translationX, translationY }) => {
+      offsetX.set(translationX);
+      offsetY.set(translationY);
+    })
+    .onEnd(({ absoluteX, absoluteY }, isSuccess) => {
+      if (isSuccess) scheduleOnRN(onDrop, { x: absoluteX, y: absoluteY });
+    })
+    .onFinalize(() => {
+      offsetX.set(withTiming(0, { duration: durations.pressOut }));
+      offsetY.set(withTiming(0, { duration: durations.pressOut }));
+    });
+
+  return (
+    <GestureDetector gesture={dragGesture}>
+      <Animated.View style={[styles.tile, dragStyle]}>
+        <PressableBase
+          testID={testID}
+          accessibilityLabel={label}
+          aria-selected={isChosen}
+          depth={3}
+          hitSlop={2}
+          radius={radii.sm}
+          faceColor={isChosen ? CHOSEN_TILE_COLOR : boardColors.tile}
+          baseColor={isChosen ? boardColors.entry : boardColors.line}
+          borderColor={isChosen ? boardColors.selection : boardColors.recess}
+          faceStyle={styles.face}
+          onPress={onPress}
+        >
+          <FaceCanvas>{children}</FaceCanvas>
+        </PressableBase>
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1 },
+  face: { height: FACE_SIZE },
+});
