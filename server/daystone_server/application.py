@@ -6,6 +6,7 @@ from importlib.metadata import version
 from typing import Literal
 
 import httpx2
+from anyio import CapacityLimiter, to_thread
 from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic.alias_generators import to_camel
@@ -27,6 +28,12 @@ from daystone_server.providers.key_sets import PROVIDER_TIMEOUT_SECONDS, KeySetC
 from daystone_server.schemas import ApiModel
 from daystone_server.settings import Settings
 
+# These threads run SQLite and hashing. With AnyIO's default of 40, the one that holds the write
+# lock waits behind the others for the GIL, which more than doubles the p99 latency of uploads.
+DEFAULT_THREAD_COUNT = 4
+# Platform sign-in waits on Apple and Google, so it must not occupy the default threads.
+PROVIDER_THREAD_COUNT = 16
+
 health_router = APIRouter(tags=["health"])
 
 
@@ -40,7 +47,8 @@ async def get_health() -> Health:
 
 
 @asynccontextmanager
-async def close_context_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    to_thread.current_default_thread_limiter().total_tokens = DEFAULT_THREAD_COUNT
     yield
     context: AppContext = app.state.context
     context.http_client.close()
@@ -52,7 +60,7 @@ def create_routed_app() -> FastAPI:
     app = FastAPI(
         title="Daystone API",
         version=version("daystone-server"),
-        lifespan=close_context_on_shutdown,
+        lifespan=manage_lifespan,
         docs=None,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: to_camel(route.name),
@@ -82,6 +90,7 @@ def create_app(settings: Settings, http_transport: httpx2.BaseTransport | None =
         database=Database(settings.database_path),
         http_client=http_client,
         key_sets=KeySetCache(http_client),
+        provider_thread_limiter=CapacityLimiter(PROVIDER_THREAD_COUNT),
         event_hub=EventHub(),
     )
     app.add_middleware(BodyLimitMiddleware)

@@ -1,6 +1,7 @@
 """The operator's commands."""
 
 import argparse
+import gc
 import json
 import logging
 import sys
@@ -79,8 +80,13 @@ def run_server(arguments: argparse.Namespace) -> None:
     settings = load_settings()
     require_current_schema(settings.database_path)
     logging.basicConfig(level=logging.WARNING, format=LOG_FORMAT)
+    app = create_app(settings)
+    # Parsing a backup allocates enough objects to trigger full collections, which would
+    # otherwise scan every object of the imported libraries each time.
+    gc.collect()
+    gc.freeze()
     uvicorn.run(
-        create_app(settings),
+        app,
         host=arguments.host,
         port=arguments.port,
         log_config=None,

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from typing import Annotated
 
 import httpx2
+from anyio import CapacityLimiter
 from fastapi import Depends, Header
 from starlette.requests import HTTPConnection
 
@@ -20,6 +21,7 @@ class AppContext:
     database: Database
     http_client: httpx2.Client
     key_sets: KeySetCache
+    provider_thread_limiter: CapacityLimiter
     event_hub: EventHub
 
 

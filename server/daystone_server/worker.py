@@ -21,8 +21,11 @@ from daystone_server.providers.revocations import process_due_revocations
 from daystone_server.rate_limits.models import RateLimitCounter
 from daystone_server.settings import Settings
 
-PURGE_INTERVAL = timedelta(minutes=10)
-REVOCATION_INTERVAL = timedelta(minutes=1)
+TASK_INTERVALS = {
+    "purge_expired_rows": timedelta(minutes=10),
+    "purge_broker_messages": timedelta(minutes=10),
+    "revoke_apple_tokens": timedelta(minutes=1),
+}
 # python-jose compares `exp` in whole seconds, so a token outlives its expiry by up to a second.
 # Rows are kept past that, or a purged nonce would allow a replay.
 PURGE_DELAY = timedelta(minutes=1)
@@ -35,15 +38,17 @@ def create_worker(settings: Settings, http_transport: httpx2.BaseTransport | Non
         task_ignore_result=True,
         beat_schedule_filename=str(settings.data_directory / "beat-schedule"),
         beat_schedule={
-            "purge": {"task": "purge", "schedule": PURGE_INTERVAL},
-            "revoke_apple_tokens": {"task": "revoke_apple_tokens", "schedule": REVOCATION_INTERVAL},
+            name: {"task": name, "schedule": interval} for name, interval in TASK_INTERVALS.items()
         },
     )
 
-    @worker.task(name="purge", shared=False)
-    def purge() -> None:
+    @worker.task(name="purge_expired_rows", shared=False)
+    def purge_expired_rows() -> None:
         with closing(Database(settings.database_path)) as database:
             delete_expired_rows(database)
+
+    @worker.task(name="purge_broker_messages", shared=False)
+    def purge_broker_messages() -> None:
         if settings.broker_url is None:
             with closing(Database(settings.broker_path)) as broker_database:
                 delete_consumed_messages(broker_database)

@@ -55,7 +55,7 @@ def _start_due_attempts(database: Database) -> list[PendingRevocation]:
         query = select(PendingRevocation).where(PendingRevocation.next_attempt_at <= now)
         revocations = list(transaction.scalars(query))
         for revocation in revocations:
-            retry_delay = FIRST_RETRY_DELAY * 2 ** min(revocation.attempt_count, MAX_ATTEMPTS)
+            retry_delay = FIRST_RETRY_DELAY * 2**revocation.attempt_count
             revocation.next_attempt_at = now + min(retry_delay, MAX_RETRY_DELAY)
             revocation.attempt_count += 1
         return revocations

@@ -1,3 +1,4 @@
+from anyio import to_thread
 from fastapi import APIRouter
 
 from daystone_server.auth.schemas import AuthSession
@@ -10,9 +11,11 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 
 @router.post("/platform")
-def sign_in_with_platform(
+async def sign_in_with_platform(
     context: Context, client_key: ClientKey, body: PlatformCredential
 ) -> AuthSession:
     """Exchange an Apple or Google ID token for a session."""
-    count_client_request(context, client_key, "platform_sign_in")
-    return exchange_credential(context, body)
+    await to_thread.run_sync(count_client_request, context, client_key, "platform_sign_in")
+    return await to_thread.run_sync(
+        exchange_credential, context, body, limiter=context.provider_thread_limiter
+    )
