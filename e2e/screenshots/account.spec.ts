@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { FakeApiSwitches } from '../../dev/api/fakeApi';
 import type { Locale } from '../../src/i18n/locales';
 import { createSolvedPiece } from '../../src/progress/solvedPiecesSlice';
+import { initialWallet } from '../../src/wallet/walletSlice';
 import { SAMPLE_VARIANT } from '../../test/sampleSaves';
 import { captureScene } from '../support/captureScene';
 import { openApp } from '../support/openApp';
@@ -13,7 +14,12 @@ const EMAIL = 'ana@example.com';
 function openAccount(page: Page, locale: Locale = 'en'): Promise<void> {
   const piece = createSolvedPiece(SAMPLE_VARIANT, Date.UTC(2027, 0, 14, 9, 32));
   const solvedPieces = Object.fromEntries(Array.from({ length: 71 }, (_, index) => [index, piece]));
-  return openApp(page, { locale, savedState: { solvedPieces }, route: { name: 'Account' } });
+  const wallet = { ...initialWallet, ledger: { grants: { inkPot: 40 }, spentByInstallation: {} } };
+  return openApp(page, {
+    locale,
+    savedState: { solvedPieces, wallet },
+    route: { name: 'Account' },
+  });
 }
 
 async function setSwitches(page: Page, switches: Partial<FakeApiSwitches>): Promise<void> {
@@ -131,10 +137,13 @@ test('account: no backup, and local deletion', async ({ page }) => {
   await captureScene(page, 'account-delete-local');
 });
 
-for (const locale of ['en', 'de', 'bg'] as const) {
-  test(`account: chooser and deletion in ${locale}`, async ({ page }) => {
+for (const locale of ['en', 'de', 'es', 'fr', 'bg'] as const) {
+  test(`account: code, chooser and deletion in ${locale}`, async ({ page }) => {
     await openAccount(page, locale);
-    await signIn(page);
+    await submitEmail(page);
+    await captureScene(page, `account-code-sent-${locale}`);
+    await enterSentCode(page);
+    await expect(page.getByTestId('back-up-now')).toBeEnabled();
     await changeCloudCopy(page, 'otherDays');
     await captureScene(page, `account-chooser-${locale}`);
     await page.getByTestId('decide-later').click();

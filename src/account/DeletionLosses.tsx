@@ -10,12 +10,13 @@ export function DeletionLosses({ summary }: { summary: DeletionSummary }): React
   const { t } = useTranslation('account');
   const { colors } = useTheme();
   const styles = useStyles();
+  const { scope, solvedDayIndexes, streak, bottledInk } = summary;
   const losses = [
-    t('deletion.days', { count: summary.solvedDayIndexes.length }),
-    ...(summary.streak > 0 ? [t('deletion.streak', { count: summary.streak })] : []),
-    t('deletion.bottledInk', { ink: summary.bottledInk }),
-    t(summary.scope === 'account' ? 'deletion.account' : 'deletion.local'),
-  ];
+    solvedDayIndexes.length > 0 && t('deletion.days', { count: solvedDayIndexes.length }),
+    streak > 0 && t('deletion.streak', { count: streak }),
+    bottledInk > 0 && t('deletion.bottledInk', { ink: bottledInk }),
+    t(scope === 'account' ? 'deletion.account' : 'deletion.local'),
+  ].filter((loss) => loss !== false);
 
   return (
     <View style={styles.list}>

@@ -123,9 +123,11 @@ export function DeletionSheet({ summary, onFinished }: DeletionSheetProps): Reac
       ) : (
         <>
           <DeletionLosses summary={summary} />
-          <AppText variant="caption" color="textMuted" align="center" style={styles.warning}>
-            {t('deletion.warning')}
-          </AppText>
+          {failure === null && (
+            <AppText variant="caption" color="textMuted" align="center" style={styles.warning}>
+              {t('deletion.warning')}
+            </AppText>
+          )}
         </>
       )}
     </Sheet>

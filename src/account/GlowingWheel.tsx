@@ -16,13 +16,18 @@ interface GlowingWheelProps {
 
 /** The player's wheel as an illustration. */
 export function GlowingWheel({ size, hasCloudBadge = false }: GlowingWheelProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const styles = useStyles();
   const solvedDayIndexes = useAppSelector(selectSolvedDayIndexes);
+  const glowColor = scheme === 'dark' ? `${colors.primary}33` : colors.surface;
+  // A wide glow would be cut off where the badged wheel meets the top bar.
+  const glowShadow = `0 0 ${hasCloudBadge ? '14px 2px' : '44px 14px'} ${glowColor}`;
   return (
     <View style={[styles.wheel, { width: size, height: size }]} aria-hidden>
-      <View style={[styles.glow, { borderRadius: size / 2 }]} />
-      <WheelGraphic size={size} solvedDayIndexes={solvedDayIndexes} />
+      <View style={[styles.glow, { borderRadius: size / 2, boxShadow: glowShadow }]} />
+      <View>
+        <WheelGraphic size={size} solvedDayIndexes={solvedDayIndexes} />
+      </View>
       {hasCloudBadge && (
         <View style={styles.badge}>
           <Icon icon="cloud-outline" size={24} color={colors.onPrimary} />
@@ -34,7 +39,7 @@ export function GlowingWheel({ size, hasCloudBadge = false }: GlowingWheelProps)
 
 const useStyles = createThemedStyles((colors) => ({
   wheel: { alignSelf: 'center' },
-  glow: { position: 'absolute', inset: '4%', boxShadow: `0 0 44px 14px ${colors.primary}33` },
+  glow: { position: 'absolute', inset: '4%' },
   badge: {
     position: 'absolute',
     right: -8,

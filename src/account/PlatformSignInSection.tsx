@@ -24,6 +24,11 @@ export function PlatformSignInSection({ form }: { form: SignInForm }): ReactElem
         </AppText>
         <View style={styles.line} />
       </View>
+      {form.error?.request === 'platform' && (
+        <View style={styles.error}>
+          <FieldError message={describeFailure(form.error.failure, t)} />
+        </View>
+      )}
       {form.pendingRequest === 'platform' ? (
         <View style={styles.progress}>
           <ActivityIndicator color={colors.primary} />
@@ -32,15 +37,13 @@ export function PlatformSignInSection({ form }: { form: SignInForm }): ReactElem
       ) : (
         <platformSignIn.Button scheme={scheme} onPress={form.submitPlatformSignIn} />
       )}
-      {form.error?.request === 'platform' && (
-        <FieldError message={describeFailure(form.error.failure, t)} />
-      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   divider: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginVertical: 12 },
+  error: { marginTop: -spacing.sm, marginBottom: spacing.sm },
   line: { flex: 1, height: 1, backgroundColor: colors.border },
   progress: {
     minHeight: 52,

@@ -4,8 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BackupCard } from '../backup/BackupCard';
 import { BackupNotice } from '../backup/BackupNotice';
+import { selectIsBackupBlocked } from '../backup/syncSlice';
 import { AppText, Backdrop, ListGroup, ListRow, Screen } from '../components';
-import { useAppDispatch } from '../state/hooks';
+import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { spacing } from '../theme';
 import { describeFailure, type AccountFailure } from './accountFailure';
 import type { Profile } from './accountSlice';
@@ -25,6 +26,7 @@ interface SignedInViewProps {
 export function SignedInView({ profile, header, onDeleteData }: SignedInViewProps): ReactElement {
   const { t } = useTranslation('account');
   const dispatch = useAppDispatch();
+  const isBackupBlocked = useAppSelector(selectIsBackupBlocked);
   const { height } = useWindowDimensions();
   const [signOutFailure, setSignOutFailure] = useState<AccountFailure | null>(null);
   const [freeHeight, setFreeHeight] = useState(MIN_WHEEL_SIZE);
@@ -32,7 +34,7 @@ export function SignedInView({ profile, header, onDeleteData }: SignedInViewProp
   return (
     <Screen
       header={header}
-      backdrop={<Backdrop horizonY={height * 0.94} />}
+      backdrop={<Backdrop horizonY={height * 0.93} />}
       contentStyle={styles.content}
       testID="account-screen"
     >
@@ -61,12 +63,14 @@ export function SignedInView({ profile, header, onDeleteData }: SignedInViewProp
         onLayout={(event) => setFreeHeight(event.nativeEvent.layout.height)}
       >
         <View style={[StyleSheet.absoluteFill, styles.illustration]}>
-          <GlowingWheel size={Math.min(MAX_WHEEL_SIZE, Math.floor(freeHeight))} />
+          <GlowingWheel size={Math.min(MAX_WHEEL_SIZE, Math.floor(freeHeight) - spacing.md)} />
         </View>
       </View>
-      <AppText variant="caption" color="textMuted" align="center">
-        {t('signedIn.footer')}
-      </AppText>
+      {!isBackupBlocked && (
+        <AppText variant="caption" color="textMuted" align="center">
+          {t('signedIn.footer')}
+        </AppText>
+      )}
     </Screen>
   );
 }

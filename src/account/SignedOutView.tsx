@@ -18,7 +18,8 @@ import { useSignInForm } from './useSignInForm';
 const WHEEL_SIZE = 164;
 const COMPACT_WHEEL_SIZE = 112;
 /** From the top inset to the skyline's foot, without the wheel: the top bar and the gaps. */
-const HORIZON_OFFSET = 104;
+const HORIZON_OFFSET = 96;
+const COMPACT_HORIZON_OFFSET = 80;
 
 interface SignedOutViewProps {
   header: ReactElement;
@@ -32,6 +33,7 @@ export function SignedOutView({ header, onDeleteData }: SignedOutViewProps): Rea
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompact();
   const wheelSize = isCompact ? COMPACT_WHEEL_SIZE : WHEEL_SIZE;
+  const horizonY = insets.top + wheelSize + (isCompact ? COMPACT_HORIZON_OFFSET : HORIZON_OFFSET);
   // The introduction gives way, so that the field, its error and its button fit above the keyboard.
   const hasIntroduction = !useIsKeyboardVisible();
   const isEnteringEmail = form.codeRecipient === null;
@@ -39,7 +41,7 @@ export function SignedOutView({ header, onDeleteData }: SignedOutViewProps): Rea
   return (
     <Screen
       header={header}
-      backdrop={hasIntroduction && <Backdrop horizonY={insets.top + wheelSize + HORIZON_OFFSET} />}
+      backdrop={hasIntroduction && <Backdrop horizonY={horizonY} />}
       testID="account-screen"
     >
       {hasIntroduction && (
@@ -59,7 +61,9 @@ export function SignedOutView({ header, onDeleteData }: SignedOutViewProps): Rea
             </AppText>
           )}
           {signOutReason !== null && isEnteringEmail && (
-            <Notice tone="info" message={t(`signOutReason.${signOutReason}`)} />
+            <View style={styles.notice}>
+              <Notice tone="info" message={t(`signOutReason.${signOutReason}`)} />
+            </View>
           )}
         </View>
       )}
@@ -82,5 +86,6 @@ const styles = StyleSheet.create({
   compactIntroduction: { marginBottom: 12 },
   heading: { marginTop: spacing.lg },
   compactHeading: { marginTop: spacing.sm },
+  notice: { marginTop: spacing.xs },
   spacer: { flexGrow: 1, minHeight: spacing.sm },
 });

@@ -10,7 +10,7 @@ import { createThemedStyles, spacing, useIsNarrow, useTheme } from '../theme';
 import { backUpNow, restoreBackup } from './backupCommands';
 import { selectLastBackupAt } from './backupStatusSlice';
 import { describeMoment } from './describeMoment';
-import { selectSync } from './syncSlice';
+import { selectIsBackupBlocked, selectSync } from './syncSlice';
 
 const BADGE_SIZE = 44;
 
@@ -37,9 +37,8 @@ export function BackupCard({ title }: { title: string }): ReactElement {
   const isNarrow = useIsNarrow();
   const statusText = useStatusText();
   const lastBackupAt = useAppSelector(selectLastBackupAt);
-  const { operation, conflict, failure } = useAppSelector(selectSync);
-  const isBusy = operation !== null;
-  const isBlocked = conflict !== null || failure !== null;
+  const isBusy = useAppSelector(selectSync).operation !== null;
+  const isBlocked = useAppSelector(selectIsBackupBlocked);
   const idleIcon: IconSource = lastBackupAt === null ? 'cloud-outline' : 'cloud-done-outline';
 
   return (

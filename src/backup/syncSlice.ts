@@ -88,3 +88,8 @@ export const {
 export function selectSync(state: RootState): SyncState {
   return state.sync;
 }
+
+/** True while a conflict or a failure keeps the cloud copy from being updated. */
+export function selectIsBackupBlocked(state: RootState): boolean {
+  return state.sync.conflict !== null || state.sync.failure !== null;
+}

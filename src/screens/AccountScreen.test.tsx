@@ -122,7 +122,7 @@ describe('when signed in', () => {
     await screen.findByText(/^Last backup/);
     app.services.api.switches.isOffline = true;
     await pressButton('Back up now');
-    expect(await screen.findByText('Your latest progress isn’t backed up yet')).toBeOnTheScreen();
+    expect(await screen.findByText('Backup is waiting')).toBeOnTheScreen();
   });
 
   it('asks for an update when the backup is from a newer version', async () => {
