@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +18,8 @@ import {
 import { AppText } from './AppText';
 
 const SCRIM_OPACITY = 0.72;
+const HANDLE_HEIGHT = 24;
+const HANDLE_HIT_SLOP = { bottom: MIN_TOUCH_TARGET - HANDLE_HEIGHT };
 
 export interface SheetProps {
   isVisible: boolean;
@@ -76,53 +79,56 @@ export function Sheet({
       avoidKeyboard
       style={[styles.modal, { paddingTop: insets.top + spacing.sm }]}
     >
-      <View
-        onAccessibilityEscape={onClose}
-        style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
-        testID={testID}
-      >
-        <Pressable
-          accessibilityRole="button"
-          accessibilityLabel={t('close')}
-          onPress={onClose}
-          hitSlop={HANDLE_HIT_SLOP}
-          style={styles.handleTarget}
+      <GestureHandlerRootView style={styles.gestureRoot}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+          testID={testID}
         >
-          <View style={styles.handle} />
-        </Pressable>
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroll}
-          contentContainerStyle={[styles.content, { paddingHorizontal: margin }]}
-        >
-          {title !== undefined && (
-            <AppText variant="title" align="center" accessibilityRole="header" style={styles.title}>
-              {title}
-            </AppText>
-          )}
-          {children}
-        </ScrollView>
-        {footer ? (
-          <View style={[styles.footer, { paddingHorizontal: margin }]}>{footer}</View>
-        ) : null}
-      </View>
+          <Pressable
+            accessibilityRole="button"
+            accessibilityLabel={t('close')}
+            onPress={onClose}
+            hitSlop={HANDLE_HIT_SLOP}
+            style={styles.handleTarget}
+          >
+            <View style={styles.handle} />
+          </Pressable>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroll}
+            contentContainerStyle={[styles.content, { paddingHorizontal: margin }]}
+          >
+            {title !== undefined && (
+              <AppText
+                variant="title"
+                align="center"
+                accessibilityRole="header"
+                style={styles.title}
+              >
+                {title}
+              </AppText>
+            )}
+            {children}
+          </ScrollView>
+          {footer ? (
+            <View style={[styles.footer, { paddingHorizontal: margin }]}>{footer}</View>
+          ) : null}
+        </View>
+      </GestureHandlerRootView>
       {overlay}
     </Modal>
   );
 }
 
-const HANDLE_HEIGHT = 24;
-const HANDLE_HIT_SLOP = { bottom: MIN_TOUCH_TARGET - HANDLE_HEIGHT };
-
 const useStyles = createThemedStyles((colors) => ({
   modal: { margin: 0, justifyContent: 'flex-end' },
   scrim: { flex: 1, backgroundColor: colors.scrim },
+  // On Android, gestures in a modal need a root view of their own.
+  gestureRoot: { flexShrink: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   sheet: {
     flexShrink: 1,
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
     borderWidth: 1,

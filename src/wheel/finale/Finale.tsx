@@ -28,6 +28,7 @@ export function Finale({ onClose }: { onClose: () => void }): ReactElement {
   return (
     <Screen
       testID="wheel-finale"
+      isScrollable={false}
       backdrop={
         <TimelineView
           timeline={timeline}
@@ -54,11 +55,11 @@ export function Finale({ onClose }: { onClose: () => void }): ReactElement {
     >
       <View style={styles.counter}>
         <DayCounter timeline={timeline} />
-        <AppText variant="overline" align="center">
+        <AppText variant="overline" maxFontSizeMultiplier={1.15} align="center">
           {t('finale.counterCaption')}
         </AppText>
       </View>
-      <View style={[styles.stage, { minHeight: wheelSize * 1.2 }]}>
+      <View style={styles.stage}>
         <FinaleWheel size={wheelSize} timeline={timeline} />
       </View>
       <TimelineView {...reveal} startMs={MESSAGE_START_MS} style={styles.message}>
@@ -69,7 +70,7 @@ export function Finale({ onClose }: { onClose: () => void }): ReactElement {
         >
           {t('header.complete')}
         </AppText>
-        <AppText variant={isCompact ? 'prose' : 'note'} align="center">
+        <AppText variant={isCompact ? 'prose' : 'note'} maxFontSizeMultiplier={1.15} align="center">
           {t('finale.message')}
         </AppText>
       </TimelineView>
@@ -78,7 +79,7 @@ export function Finale({ onClose }: { onClose: () => void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  counter: { zIndex: 1 },
-  stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  message: { gap: spacing.xs },
+  counter: { zIndex: 1, paddingTop: spacing.sm },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  message: { gap: spacing.xs, paddingBottom: spacing.sm },
 });

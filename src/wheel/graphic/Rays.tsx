@@ -22,7 +22,7 @@ const RAYS_PATH = Array.from({ length: TZOLKIN_LENGTH }, (_, index) => {
   const outerRadius = innerRadius + RAY_LENGTHS[DAY_LEVELS[index % TRECENA_LENGTH]];
   return buildSectorPath({
     startAngle,
-    endAngle: startAngle + 0.6 * RAY_ANGLE,
+    endAngle: startAngle + 0.5 * RAY_ANGLE,
     innerRadius,
     outerRadius,
   });

@@ -30,7 +30,7 @@ import { CompactWheelHeading, WheelHeading } from './WheelHeading';
 import { WheelPanel } from './WheelPanel';
 import { WheelTouchArea } from './WheelTouchArea';
 
-const MAX_WHEEL_SIZE = 760;
+const MAX_WHEEL_SIZE = 680;
 
 /** `panelHeight` fits the chip and the card; `horizonOffset` puts the skyline's foot behind the card. */
 const REGULAR_METRICS = {
@@ -116,7 +116,7 @@ export function WheelHome(): ReactElement {
           <Glow
             size={wheelSize}
             color={isComplete ? goldRamp.dark : stoneGlowColor}
-            opacity={isComplete ? 0.7 : 0.5}
+            opacity={isComplete ? 0.6 : 0.35}
           />
           <WheelTouchArea size={wheelSize} selectedTrecena={lockedTrecena} onSelect={selectTrecena}>
             <GildingWheel

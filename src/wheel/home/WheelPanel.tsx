@@ -35,7 +35,7 @@ export function WheelPanel({
   const actToAnnounce = useAppSelector(selectActToAnnounce);
   const nextDayIndex = useAppSelector(selectNextDayIndex);
 
-  if (lockedTrecena !== undefined) {
+  if (lockedTrecena !== undefined && lockedTrecena !== currentTrecena) {
     return <LockedNotice key={lockedTrecena} trecena={lockedTrecena} onClose={onCloseNotice} />;
   }
   if (currentTrecena !== undefined && openTrecena === null) {

@@ -72,7 +72,9 @@ export function Medallion({ size, date, typeId, timeline }: MedallionProps): Rea
       >
         <Rays size={(size * 1.02) / RAYS_INNER_RATIO} />
       </TimelineView>
-      <Disc size={size} />
+      <View style={styles.layer}>
+        <Disc size={size} />
+      </View>
       <View style={styles.layer}>
         <DayGlyph {...glyph} material="stone" />
       </View>

@@ -32,9 +32,9 @@ const GRADIENTS: readonly ArtGradient[] = [
     x2: 0,
     y2: 100,
     stops: [
-      { offset: 0.73, color, opacity: 0 },
-      { offset: 0.82, color, opacity: 0.88 },
-      { offset: 0.92, color },
+      { offset: 0.725, color, opacity: 0 },
+      { offset: 0.79, color, opacity: 0.85 },
+      { offset: 0.88, color },
     ],
   },
 ];

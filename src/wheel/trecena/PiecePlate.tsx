@@ -15,7 +15,7 @@ const PLATE_VARIANTS: Record<PieceState, PlateVariant> = {
 };
 
 const BADGES: Partial<Record<PieceState, { icon: IconSource; color: ColorName }>> = {
-  solved: { icon: 'checkmark-sharp', color: 'goldText' },
+  solved: { icon: 'checkmark-circle', color: 'goldText' },
   inProgress: { icon: 'contrast', color: 'primary' },
   locked: { icon: 'lock-closed', color: 'textMuted' },
 };
@@ -41,7 +41,7 @@ export function PiecePlate({ dayIndex, size, hasBadge = false }: PiecePlateProps
       />
       {badge && (
         <View style={styles.badge}>
-          <Icon icon={badge.icon} size={12} color={colors[badge.color]} />
+          <Icon icon={badge.icon} size={14} color={colors[badge.color]} />
         </View>
       )}
     </View>

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectPieceState, selectSolvedDayIndexes } from '../../progress/selectors';
 import { getPiece } from '../../puzzles/content';
 import { useAppSelector } from '../../state/hooks';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, MAX_CONTENT_WIDTH, radii, spacing } from '../../theme';
 import { getDayName } from '../dayNames';
 import { usePieceName } from '../usePieceName';
 import { PiecePlate } from './PiecePlate';
@@ -17,6 +17,7 @@ export function PieceTile({ dayIndex }: { dayIndex: number }): ReactElement {
   const { t } = useTranslation('wheel');
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isTablet = useWindowDimensions().width > MAX_CONTENT_WIDTH;
   const piece = getPiece(dayIndex);
   const name = usePieceName(piece);
   const pieceState = useAppSelector((state) => selectPieceState(state, dayIndex));
@@ -46,14 +47,15 @@ export function PieceTile({ dayIndex }: { dayIndex: number }): ReactElement {
       style={({ pressed }) => [
         styles.tile,
         piece.isKeystone && styles.keystone,
+        isTablet && styles.tablet,
         pieceState === 'inProgress' && styles.inProgress,
         pressed && styles.pressed,
       ]}
       testID={`piece-${dayIndex}`}
     >
-      <PiecePlate dayIndex={dayIndex} size={40} hasBadge />
+      <PiecePlate dayIndex={dayIndex} size={isTablet ? 58 : 40} hasBadge />
       <View style={styles.texts}>
-        <AppText variant="bodyBold" style={styles.name}>
+        <AppText variant={isTablet ? 'heading' : 'bodyBold'} style={!isTablet && styles.name}>
           {name}
         </AppText>
         <View style={styles.details}>
@@ -70,7 +72,7 @@ export function PieceTile({ dayIndex }: { dayIndex: number }): ReactElement {
       {piece.isKeystone && (
         <View style={styles.sources} testID="keystone-sources">
           {piece.dependsOn.map((source) => (
-            <PiecePlate key={source} dayIndex={source} size={28} />
+            <PiecePlate key={source} dayIndex={source} size={isTablet ? 40 : 28} />
           ))}
         </View>
       )}
@@ -94,6 +96,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   keystone: { borderColor: colors.textMuted, paddingRight: spacing.sm },
+  tablet: { gap: spacing.md, paddingLeft: spacing.md, paddingRight: spacing.md },
   inProgress: { borderColor: colors.primary },
   pressed: { backgroundColor: colors.surfaceRaised, transform: [{ scale: 0.98 }] },
   texts: { flex: 1 },
