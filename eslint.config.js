@@ -76,9 +76,10 @@ module.exports = defineConfig([
     // These files call require() inside a function, so that a module is evaluated on first use.
     files: [
       '**/*{Loader,Loaders,loaders}.ts',
-      'src/puzzles/{registry,content}.ts',
+      'src/puzzles/content.ts',
       'src/puzzles/*/index.ts',
-      'src/**/locales/index.ts',
+      'tools/puzzleModules.ts',
+      'test/boardInput.ts',
     ],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

@@ -87,7 +87,7 @@ export function HintOverlay({
         />
       )}
       {questionFrames.length > 0 && (
-        <Path d={getFramesPath(questionFrames)} fill={NOTE_BACKGROUND} fillOpacity={0.85} />
+        <Path d={getFramesPath(questionFrames)} fill={NOTE_BACKGROUND} fillOpacity={0.92} />
       )}
       {questionFrames.map((frame, index) => (
         <BoardText

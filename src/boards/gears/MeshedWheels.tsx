@@ -45,7 +45,7 @@ interface Drag {
 
 /** A wheel that has turned less than this, in teeth, keeps an empty value empty. */
 const MIN_TURN = 0.2;
-const READOUT_FRAME = createCenteredFrame(SIGN_GEOMETRY.center, 104, 70);
+const READOUT_FRAME = createCenteredFrame({ ...SIGN_GEOMETRY.center, x: 284 }, 108, 70);
 
 /** A 13-wheel meshed with a 20-wheel. A drag at the mesh turns both; elsewhere, one. */
 export function MeshedWheels({

@@ -29,7 +29,9 @@ function createVisibilityRule({ clue, cells, visibleCount }: CluedSightLine): Ru
       // Everything behind the tallest temple is hidden, so those plots may still be empty.
       const heights = cells.map((cell) => values[cell]);
       const frontHeights = heights.slice(0, heights.indexOf(cells.length) + 1);
-      return !frontHeights.includes(EMPTY) && countVisible(frontHeights) === visibleCount;
+      const isFilled = !frontHeights.includes(EMPTY);
+      const hasRepeat = new Set(frontHeights).size < frontHeights.length;
+      return isFilled && !hasRepeat && countVisible(frontHeights) === visibleCount;
     },
   };
 }

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { Path } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 
 import { getGearPath } from '../../boards/gears/wheelGeometry';
 import { getCenter, getFramePath, type Frame } from '../../boards/geometry';
@@ -57,6 +57,7 @@ interface SlotProps {
   readonly value: number;
 }
 
+/** A sign carries its position on the 20-wheel, so that steps can be counted without the wheel. */
 export const DateSlot = memo(function DateSlot({
   frame,
   kind,
@@ -73,7 +74,15 @@ export const DateSlot = memo(function DateSlot({
         </BoardText>
       )}
       {kind !== 'empty' && wheel === NUMBER_WHEEL && <Numeral {...face} value={value} />}
-      {kind !== 'empty' && wheel === SIGN_WHEEL && <DaySign {...face} signIndex={value} />}
+      {kind !== 'empty' && wheel === SIGN_WHEEL && (
+        <>
+          <DaySign {...face} signIndex={value} />
+          <Circle cx={frame.x + 4} cy={frame.y + 6} r={7.5} fill={boardColors.base} />
+          <BoardText x={frame.x + 4} y={frame.y + 6} size={11.5} color={boardColors.tile}>
+            {value + 1}
+          </BoardText>
+        </>
+      )}
     </>
   );
 });
