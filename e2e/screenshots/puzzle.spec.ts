@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { GILDING_DURATION_MS } from '../../src/boards/boardProps';
 import { createSolvedPiece } from '../../src/progress/solvedPiecesSlice';
 import type { PuzzleSource } from '../../src/puzzle-session/puzzleSource';
 import type { Session } from '../../src/puzzle-session/session';
@@ -136,6 +137,8 @@ test('keystone', async ({ page }) => {
   await openScene(page, { source: getSource(KEYSTONE_PIECE), session });
   await captureScene(page, 'puzzle-keystone');
   await click(page, 'seal-button');
+  await page.waitForTimeout(GILDING_DURATION_MS);
+  await page.screenshot({ path: 'screenshots/390x844-dark/puzzle-layer-sealed.png' });
   await expect(page.getByTestId('keystone-carry')).toBeVisible();
   await captureScene(page, 'puzzle-keystone-layer-2');
 });

@@ -1,11 +1,8 @@
 import type { Guidance } from './guidance';
 
-const MIN_PYRAMID_WINDOW_HEIGHT = 800;
-
 interface LayoutConditions {
   guidance: Guidance | undefined;
   isCompact: boolean;
-  windowHeight: number;
   hasTrayOverflowed: boolean;
 }
 
@@ -15,7 +12,6 @@ export interface PuzzleLayout {
   hasActionBar: boolean;
   /** The rule summary, and the keystone parts attached to the board. */
   hasBoardNotes: boolean;
-  hasPyramid: boolean;
   /** The share of the board area that a type's Reference can take before it scrolls. */
   referenceShare: number;
 }
@@ -30,7 +26,6 @@ function isTallCard(guidance: Guidance | undefined): boolean {
 export function getPuzzleLayout({
   guidance,
   isCompact,
-  windowHeight,
   hasTrayOverflowed,
 }: LayoutConditions): PuzzleLayout {
   const hasCard = guidance !== undefined && guidance.kind !== 'reveal';
@@ -41,7 +36,6 @@ export function getPuzzleLayout({
     hasHintButton,
     hasActionBar: !(isCompact && hasTallCard),
     hasBoardNotes: !(isCompact && hasCard),
-    hasPyramid: !isCompact && !hasCard && windowHeight >= MIN_PYRAMID_WINDOW_HEIGHT,
     referenceShare: hasCard ? 0.32 : 0.45,
   };
 }

@@ -20,7 +20,7 @@ import { GildingOverlay } from './GildingOverlay';
 import { GuidanceCard } from './GuidanceCard';
 import { HintTray } from './HintTray';
 import { AnswerTokenNote, KeystoneInputs } from './KeystoneInputs';
-import { LayerPyramid, LayerRow } from './LayerPyramid';
+import { canFitPyramid, LayerPyramid, LayerRow } from './LayerPyramid';
 import { PuzzleFrame } from './PuzzleFrame';
 import { PuzzleSheets } from './PuzzleSheets';
 
@@ -69,14 +69,15 @@ export function ActivePuzzle({
   const boardInput = isGilding ? undefined : input;
 
   const isCompact = useIsCompact();
-  const windowHeight = useWindowDimensions().height;
   const [hasTrayOverflowed, reportTrayOverflow] = useTrayOverflow();
-  const layout = getPuzzleLayout({ guidance, isCompact, windowHeight, hasTrayOverflowed });
+  const layout = getPuzzleLayout({ guidance, isCompact, hasTrayOverflowed });
 
-  function renderBelowBoard(): ReactNode {
+  function renderBelowBoard(stageHeight: number): ReactNode {
     if (!layout.hasBoardNotes) return null;
     if (isKeystone) {
-      const Layers = layout.hasPyramid && hasNextLayer ? LayerPyramid : LayerRow;
+      const stepCount = layers.length - 1 - layerIndex;
+      const hasPyramid = !isCompact && !Reference && canFitPyramid(stageHeight, stepCount);
+      const Layers = hasPyramid ? LayerPyramid : LayerRow;
       return <Layers layers={layers} layerIndex={layerIndex} />;
     }
     const hasToken = source.kind === 'wheel' && session.variant.answerToken !== undefined;
@@ -106,7 +107,7 @@ export function ActivePuzzle({
           isKeystone &&
           layout.hasBoardNotes && <KeystoneInputs layers={layers} layerIndex={layerIndex} />
         }
-        below={renderBelowBoard()}
+        renderBelow={renderBelowBoard}
         reference={Reference && <Reference {...viewProps} input={boardInput} />}
         referenceShare={layout.referenceShare}
       />

@@ -17,7 +17,7 @@ export interface BoardArea {
 interface BoardStageProps {
   renderBoard(area: BoardArea): ReactNode;
   above?: ReactNode;
-  below?: ReactNode;
+  renderBelow(stageHeight: number): ReactNode;
   /** Scrolls when it is taller than `referenceShare` of the stage. */
   reference?: ReactNode;
   referenceShare?: number;
@@ -27,7 +27,7 @@ interface BoardStageProps {
 export function BoardStage({
   renderBoard,
   above,
-  below,
+  renderBelow,
   reference,
   referenceShare = 0.45,
 }: BoardStageProps): ReactElement {
@@ -55,7 +55,7 @@ export function BoardStage({
         })}
       </View>
       <View onLayout={({ nativeEvent }) => setBelowHeight(nativeEvent.layout.height)}>
-        {below}
+        {renderBelow(size.height)}
         {reference ? (
           <ScrollView
             alwaysBounceVertical={false}

@@ -12,6 +12,9 @@ import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import { getOutputLetters } from '../keystoneMarkers';
 
 const STEP_INSET = 10;
+const STEP_HEIGHT = 40;
+/** The height that the board and the inputs above it keep. */
+const MIN_HEIGHT_ABOVE_PYRAMID = 335;
 const MAX_FONT_SCALE = 1.15;
 
 interface LayersProps {
@@ -84,6 +87,10 @@ function PyramidStep({
   );
 }
 
+export function canFitPyramid(stageHeight: number, stepCount: number): boolean {
+  return stepCount > 0 && stageHeight - stepCount * STEP_HEIGHT >= MIN_HEIGHT_ABOVE_PYRAMID;
+}
+
 /** The layers still to come, as the steps of a pyramid under the board. */
 export const LayerPyramid = memo(function LayerPyramid({
   layers,
@@ -140,7 +147,7 @@ const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
   // Each step starts behind the one above it.
   step: {
-    height: 48,
+    height: STEP_HEIGHT + spacing.sm,
     marginTop: -spacing.sm,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.md,

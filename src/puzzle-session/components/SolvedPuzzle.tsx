@@ -88,7 +88,9 @@ export function SolvedPuzzle({ source, boards }: SolvedPuzzleProps): ReactElemen
       <BoardStage
         renderBoard={(area) => <Board key={layerIndex} {...viewProps} {...area} isGilding />}
         above={isKeystone && <KeystoneInputs layers={layers} layerIndex={layerIndex} />}
-        below={source.kind === 'wheel' && <AnswerTokenNote dayIndex={source.dayIndex} />}
+        renderBelow={() =>
+          source.kind === 'wheel' && <AnswerTokenNote dayIndex={source.dayIndex} />
+        }
         reference={Reference && <Reference {...viewProps} />}
       />
       {isKeystone && (
