@@ -1,18 +1,30 @@
 import type { Page } from '@playwright/test';
 
+import { LOCALES, type Locale } from '../../src/i18n/locales';
 import { addDays } from '../../src/state/localDate';
-import { createDailyRecords } from '../../test/dailyFixtures';
+import { createDailyRecords, createSingleSolve } from '../../test/dailyFixtures';
 import { captureScene } from '../support/captureScene';
-import { openApp, type OpenAppOptions } from '../support/openApp';
+import { openApp } from '../support/openApp';
 import { expect, test } from '../support/test';
 
 const DAY_MS = 86_400_000;
 const TODAY = '2027-01-14';
 const STREAK_DATES = Array.from({ length: 9 }, (_, index) => addDays(TODAY, index - 9));
 
-async function openDaily(page: Page, options: OpenAppOptions = {}): Promise<void> {
-  const savedState = { dailyRecords: createDailyRecords(STREAK_DATES) };
-  await openApp(page, { solvedDayCount: 1, savedState, route: { name: 'Daily' }, ...options });
+interface DailySceneOptions {
+  locale?: Locale;
+  solvedDates?: string[];
+}
+
+async function openDaily(
+  page: Page,
+  { locale, solvedDates = STREAK_DATES }: DailySceneOptions = {},
+): Promise<void> {
+  const savedState = {
+    solvedPieces: createSingleSolve('skyscrapers'),
+    dailyRecords: createDailyRecords(solvedDates),
+  };
+  await openApp(page, { locale, savedState, route: { name: 'Daily' } });
 }
 
 async function openAndLeaveBoard(page: Page): Promise<void> {
@@ -27,7 +39,7 @@ test('before the first solve', async ({ page }) => {
   await captureScene(page, 'daily-locked');
 });
 
-for (const locale of ['en', 'de', 'es', 'fr', 'bg'] as const) {
+for (const locale of LOCALES) {
   test(`open, in ${locale}`, async ({ page }) => {
     await openDaily(page, { locale });
     await expect(page.getByTestId('daily-card')).toBeVisible();
@@ -43,9 +55,7 @@ test('in progress', async ({ page }) => {
 });
 
 test('solved', async ({ page }) => {
-  await openDaily(page, {
-    savedState: { dailyRecords: createDailyRecords([...STREAK_DATES, TODAY]) },
-  });
+  await openDaily(page, { solvedDates: [...STREAK_DATES, TODAY] });
   await expect(page.getByText('10-day streak')).toBeVisible();
   await captureScene(page, 'daily-solved');
 });

@@ -6,6 +6,13 @@ import { captureScene } from '../support/captureScene';
 import { openApp, openRoute } from '../support/openApp';
 import { expect, test } from '../support/test';
 
+const ACT_ONE_SEEN = Object.fromEntries(
+  PUZZLE_TYPES.filter(({ act }) => act === 1).map(({ id }) => [
+    id,
+    { hash: { firstSeenAt: 0, lastSeenAt: 0 } },
+  ]),
+);
+
 async function scrollToEnd(page: Page, screenTestId: string): Promise<void> {
   await page.getByTestId(screenTestId).hover();
   await page.mouse.wheel(0, 5000);
@@ -19,7 +26,11 @@ test('Field Notes on a fresh install', async ({ page }) => {
 
 for (const locale of ['en', 'de', 'bg'] as const) {
   test(`Field Notes in ${locale}`, async ({ page }) => {
-    await openApp(page, { locale, solvedDayCount: 13, route: { name: 'FieldNotes' } });
+    await openApp(page, {
+      locale,
+      savedState: { seenSolutions: ACT_ONE_SEEN },
+      route: { name: 'FieldNotes' },
+    });
     await expect(page.getByTestId('field-notes-screen')).toBeVisible();
     await captureScene(page, `field-notes-${locale}`);
     await scrollToEnd(page, 'field-notes-screen');
@@ -47,7 +58,7 @@ for (const puzzleType of PUZZLE_TYPES) {
     await page.getByTestId('start-walkthrough').click();
     await expect(page.getByTestId('step-explanation')).not.toBeEmpty();
     await captureScene(page, `guide-${typeId}-step`);
-    await scrollToEnd(page, 'puzzle-guide-screen');
+    await page.getByTestId('field-note').evaluate((element) => element.scrollIntoView());
     await captureScene(page, `guide-${typeId}-note`);
   });
 

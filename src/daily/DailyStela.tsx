@@ -41,8 +41,8 @@ function GlyphBlock({
   const top = RECESS_GRID.top + Math.floor(index / 2) * RECESS_GRID.rowStep;
   return (
     <G transform={`translate(${left} ${top})`}>
-      <NumeralShape value={value} x={21} y={30} size={42} color={color} isUpright />
-      <ArtShape art={art} x={62} y={30} size={48} color={color} />
+      <NumeralShape value={value} x={20} y={30} size={36} color={color} isUpright />
+      <ArtShape art={art} x={63} y={30} size={48} color={color} />
       <Text
         x={RECESS_GRID.width / 2}
         y={69}
@@ -112,5 +112,5 @@ export const DailyStela = memo(function DailyStela({
 
 const styles = StyleSheet.create({
   scene: { alignItems: 'center' },
-  treeline: { position: 'absolute', bottom: -1, pointerEvents: 'none' },
+  treeline: { position: 'absolute', bottom: -10, pointerEvents: 'none' },
 });

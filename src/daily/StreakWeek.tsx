@@ -9,9 +9,15 @@ import { formatDate } from '../i18n/format';
 import { useLocale } from '../i18n/useLocale';
 import { selectLocalDate } from '../state/clockSlice';
 import { useAppSelector } from '../state/hooks';
+import { addDays } from '../state/localDate';
 import { spacing, useIsNarrow, useTheme } from '../theme';
 import { getMayaDate } from './mayaDate';
-import { selectDailyRecords, selectDailyStatus, selectStreak } from './selectors';
+import {
+  selectDailyRecords,
+  selectDailyStatus,
+  selectStreak,
+  selectUnfinishedYesterdayRecord,
+} from './selectors';
 import { getStreakThrough } from './streak';
 import { getWeekDays, type WeekDay, type WeekDayStatus } from './week';
 
@@ -60,8 +66,11 @@ export function StreakWeek(): ReactElement {
   const records = useAppSelector(selectDailyRecords);
   const streak = useAppSelector(selectStreak);
   const status = useAppSelector((state) => selectDailyStatus(state, today));
+  const hasUnfinishedYesterday = useAppSelector(selectUnfinishedYesterdayRecord) !== undefined;
 
   function getPrompt(): string {
+    if (hasUnfinishedYesterday)
+      return t('streak.rescue', { length: getStreakThrough(records, addDays(today, -1)) });
     if (status === 'solved') return t('streak.kept');
     if (streak === 0) return t('streak.start');
     return t('streak.extend', { length: getStreakThrough(records, today) });

@@ -73,6 +73,15 @@ describe('DailyScreen', () => {
     expect(screen.getByText('Cities · matched to your progress')).toBeOnTheScreen();
   });
 
+  it('shows the streak that yesterday’s unfinished piece would restore', async () => {
+    const app = await renderDaily({
+      dailyRecords: createDailyRecords(['2027-01-12', '2027-01-13']),
+    });
+    await openTodaysSession(app);
+    await tickAtMidnight(app);
+    expect(screen.getByText('Finish yesterday to make it 3')).toBeOnTheScreen();
+  });
+
   it('reopens a piece that was unfinished at midnight', async () => {
     const app = await renderDaily();
     await openTodaysSession(app);

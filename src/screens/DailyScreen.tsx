@@ -22,7 +22,7 @@ import { useAppSelector } from '../state/hooks';
 import { addDays } from '../state/localDate';
 import { spacing, useIsCompact } from '../theme';
 
-const MIN_STELA_HEIGHT = 270;
+const MIN_STELA_HEIGHT = 250;
 const MAX_STELA_HEIGHT = 420;
 /** The height of everything but the stela, at the default font size. */
 const CONTENT_HEIGHT = 402;
@@ -95,13 +95,14 @@ export function DailyScreen({ navigation }: ScreenProps<'Daily'>): ReactElement 
           <DailyStela date={today} height={stelaHeight} />
         </View>
       </HorizonSection>
-      <StreakWeek />
-      <EnterView style={styles.cards}>
+      {!isCompact && <StreakWeek />}
+      <EnterView style={[styles.cards, isCompact ? styles.cardsFirst : styles.cardsLast]}>
         <DailyCard date={today}>{!isCompact && action}</DailyCard>
         {yesterdayRecord && (
           <YesterdayRow date={addDays(today, -1)} typeId={yesterdayRecord.typeId} />
         )}
       </EnterView>
+      {isCompact && <StreakWeek />}
     </Screen>
   );
 }
@@ -109,5 +110,7 @@ export function DailyScreen({ navigation }: ScreenProps<'Daily'>): ReactElement 
 const styles = StyleSheet.create({
   content: { paddingTop: 0 },
   longCount: { height: LONG_COUNT_HEIGHT },
-  cards: { marginTop: spacing.md, gap: spacing.md },
+  cards: { gap: spacing.md },
+  cardsFirst: { marginBottom: spacing.md },
+  cardsLast: { marginTop: spacing.md },
 });

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ArtIcon } from '../../art/ArtIcon';
 import { icons } from '../../art/icons';
 import { AppText, ListGroup, ListRow } from '../../components';
+import { useAppSelector } from '../../state/hooks';
 import { useTheme } from '../../theme';
-import { INK_PRICES, STANDARD_REFILL } from '../../wallet/inkRules';
+import { INK_PRICES } from '../../wallet/inkRules';
+import { selectRefillPlan } from '../../wallet/selectors';
 import { InkIllustration } from '../illustrations/InkIllustration';
 import { ArticleSection } from './ArticleSection';
 
@@ -19,7 +21,8 @@ const HINTS = [
 export function InkArticle(): ReactElement {
   const { t } = useTranslation('fieldNotes', { keyPrefix: 'inkAndHints' });
   const { colors } = useTheme();
-  const refill = { minutes: STANDARD_REFILL.intervalMs / MINUTE_MS, cap: STANDARD_REFILL.cap };
+  const { intervalMs, cap } = useAppSelector(selectRefillPlan);
+  const refill = { minutes: intervalMs / MINUTE_MS, cap };
   return (
     <>
       <InkIllustration />

@@ -10,6 +10,8 @@ import { boardColors, createThemedStyles, radii, useTheme } from '../../theme';
 
 export const LANDSCAPE_WIDTH = 350;
 const SKYLINE_HEIGHT = (LANDSCAPE_WIDTH * 200) / 390;
+/** Lowers the nearest trees, so that they hide only the foot of the subject. */
+const TREELINE_OFFSET = 12;
 
 interface LandscapeProps {
   /** In the units of `LANDSCAPE_WIDTH`. The drawing scales to its parent's width. */
@@ -48,7 +50,12 @@ export function Landscape({ height, children }: LandscapeProps): ReactElement {
         <ArtShape art={skyline.far} {...frame} color={colors.skylineFar} />
         <ArtShape art={skyline.middle} {...frame} color={colors.skylineMiddle} />
         {children}
-        <ArtShape art={skyline.near} {...frame} color={boardColors.forest} />
+        <ArtShape
+          art={skyline.near}
+          {...frame}
+          y={frame.y + TREELINE_OFFSET}
+          color={boardColors.forest}
+        />
       </Svg>
     </View>
   );
