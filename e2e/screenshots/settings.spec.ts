@@ -1,11 +1,16 @@
 import type { Locale } from '../../src/i18n/locales';
+import { createSampleSolves } from '../../test/sampleSaves';
 import { captureScene } from '../support/captureScene';
 import { openApp, openRoute } from '../support/openApp';
 import { expect, test } from '../support/test';
 
 for (const locale of ['en', 'de', 'es', 'fr', 'bg'] satisfies Locale[]) {
   test(`settings in ${locale}`, async ({ page }) => {
-    await openApp(page, { locale, solvedDayCount: 71, route: { name: 'Settings' } });
+    await openApp(page, {
+      locale,
+      savedState: { solvedPieces: createSampleSolves(71) },
+      route: { name: 'Settings' },
+    });
     await captureScene(page, `settings-${locale}`);
 
     await page.evaluate(() => {

@@ -29,9 +29,11 @@ async function dismissNotice(page: Page): Promise<void> {
   await page.getByTestId('shop-notice').getByRole('button').click();
 }
 
-async function scrollToEnd(page: Page): Promise<void> {
+/** `captureScene` resizes the window, which resets the scroll position of a small screen. */
+async function captureSmallScreenEnd(page: Page, name: string): Promise<void> {
   await page.setViewportSize({ width: 320, height: 568 });
   await page.getByTestId('restore-purchases').scrollIntoViewIfNeeded();
+  await page.screenshot({ path: `screenshots/320x568-dark/${name}.png` });
 }
 
 for (const locale of ['en', 'de', 'es', 'fr', 'bg'] satisfies Locale[]) {
@@ -46,8 +48,7 @@ for (const locale of ['en', 'de', 'es', 'fr', 'bg'] satisfies Locale[]) {
     }
     await page.getByTestId('pass-card').scrollIntoViewIfNeeded();
     await captureScene(page, `shop-owned-${locale}`);
-    await scrollToEnd(page);
-    await captureScene(page, `shop-owned-end-${locale}`);
+    await captureSmallScreenEnd(page, `shop-owned-end-${locale}`);
   });
 }
 

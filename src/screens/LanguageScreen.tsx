@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText, Backdrop, Icon, ListGroup, ListRow, Screen, TopBar } from '../components';
 import { LOCALE_NAMES, LOCALES, type Locale } from '../i18n/locales';
+import { useLocale } from '../i18n/useLocale';
 import type { ScreenProps } from '../navigation/routes';
 import { settingsChanged } from '../settings/settingsSlice';
 import { selectDeviceLocale } from '../state/deviceSlice';
@@ -46,6 +47,7 @@ function LocaleRow({ locale, title, subtitle }: LocaleRowProps): ReactElement {
 export function LanguageScreen({ navigation }: ScreenProps<'Language'>): ReactElement {
   const { t } = useTranslation('settings');
   const deviceLocale = useAppSelector(selectDeviceLocale);
+  const currentLocale = useLocale();
   const { height } = useWindowDimensions();
   return (
     <Screen
@@ -67,7 +69,7 @@ export function LanguageScreen({ navigation }: ScreenProps<'Language'>): ReactEl
             key={locale}
             locale={locale}
             title={LOCALE_NAMES[locale]}
-            subtitle={t(`language.names.${locale}`)}
+            subtitle={locale === currentLocale ? undefined : t(`language.names.${locale}`)}
           />
         ))}
       </ListGroup>

@@ -56,7 +56,8 @@ export function AccountCard({ onPress }: { onPress: () => void }): ReactElement 
 
 const styles = StyleSheet.create({
   face: { minHeight: 128, alignItems: 'stretch', overflow: 'hidden' },
-  wheel: { position: 'absolute' },
+  // The rotation brings the first act, which is restored first, into the visible quarter.
+  wheel: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
   texts: { paddingLeft: spacing.md + 4, paddingVertical: 12 },
   action: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.sm },
   actionLabel: { flexShrink: 1 },

@@ -19,7 +19,7 @@ export function InkProductCard({ productId, ink }: InkProductCardProps): ReactEl
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <ArtIcon art={shopArt[productId]} size={isNarrow ? 52 : 68} />
+        <ArtIcon art={shopArt[productId]} size={isNarrow ? 52 : 60} />
         <View style={styles.texts}>
           <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
             {t(`products.${productId}`)}

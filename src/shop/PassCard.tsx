@@ -26,25 +26,40 @@ export function PassCard(): ReactElement {
     t('pass.fieldKit', { ink: FIELD_KIT_INK }),
     t('pass.noAds'),
   ];
+  const title = (
+    <AppText variant="title" accessibilityRole="header" style={styles.title}>
+      {t('pass.title')}
+    </AppText>
+  );
+  const benefitRows = benefits.map((benefit) => (
+    <View key={benefit} style={styles.benefit}>
+      <Icon icon="checkmark" size={17} color={colors.primary} />
+      <AppText variant="caption" style={styles.benefitText}>
+        {benefit}
+      </AppText>
+    </View>
+  ));
+
   return (
     <Card borderColor="primary" style={styles.card} testID="pass-card">
       <SkyFill radius={radii.xl - 1} />
-      <View style={styles.summary}>
-        <View style={styles.texts}>
-          <AppText variant={isNarrow ? 'heading' : 'title'} accessibilityRole="header">
-            {t('pass.title')}
-          </AppText>
-          {benefits.map((benefit) => (
-            <View key={benefit} style={styles.benefit}>
-              <Icon icon="checkmark" size={17} color={colors.primary} />
-              <AppText variant="caption" style={styles.benefitText}>
-                {benefit}
-              </AppText>
-            </View>
-          ))}
+      {isNarrow ? (
+        <View style={styles.narrowSummary}>
+          <View style={styles.summary}>
+            {title}
+            <ArtIcon art={shopArt.expeditionPass} size={64} />
+          </View>
+          {benefitRows}
         </View>
-        <ArtIcon art={shopArt.expeditionPass} size={isNarrow ? 78 : 108} />
-      </View>
+      ) : (
+        <View style={styles.summary}>
+          <View style={styles.texts}>
+            {title}
+            {benefitRows}
+          </View>
+          <ArtIcon art={shopArt.expeditionPass} size={108} />
+        </View>
+      )}
       {activePass ? <PassStatus pass={activePass} /> : <PassOffer />}
     </Card>
   );
@@ -52,7 +67,9 @@ export function PassCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, paddingBottom: 0 },
-  summary: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  narrowSummary: { gap: 3, marginTop: -spacing.sm },
+  title: { flexShrink: 1 },
   texts: { flex: 1, gap: 3, paddingLeft: 2 },
   benefit: { flexDirection: 'row', gap: 5 },
   benefitText: { flex: 1 },

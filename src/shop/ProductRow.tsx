@@ -45,6 +45,13 @@ export function ProductRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 68, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: 10 },
+  row: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.sm,
+  },
   texts: { flex: 1 },
 });
