@@ -61,10 +61,10 @@ export function ActivePuzzle({
   const input = useBoardInput(commands.makeMove);
   const boardState = useBoardState(layer, session.values, session.pencilMarks);
   const guidance = useMemo(() => findGuidance(session, guidanceState), [session, guidanceState]);
-  const highlights = useMemo(
-    () => (isGilding ? {} : getBoardHighlights(session, guidance)),
-    [isGilding, session, guidance],
-  );
+  const highlights = useMemo(() => {
+    const boardHighlights = getBoardHighlights(session, guidance);
+    return isGilding ? { markers: boardHighlights.markers } : boardHighlights;
+  }, [isGilding, session, guidance]);
   const viewProps = { ...boardState, highlights };
   const boardInput = isGilding ? undefined : input;
 
@@ -152,5 +152,5 @@ export function ActivePuzzle({
 const styles = StyleSheet.create({
   controls: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', gap: spacing.sm },
   compact: { gap: spacing.xs + 1 },
-  inactive: { opacity: 0.2, pointerEvents: 'none' },
+  inactive: { opacity: 0, pointerEvents: 'none' },
 });

@@ -29,13 +29,16 @@ export function GildingOverlay({ layer, layerNumber, onEnd }: GildingOverlayProp
   const title = layerNumber
     ? t('keystone.layerSealed', { layer: layerNumber })
     : t('solved.sealed');
-  const hasBanner = caption !== undefined || layerNumber !== undefined;
+  const needsReadingTime = caption !== undefined || layerNumber !== undefined;
   useAnnouncement(caption ? `${title}. ${caption}` : title);
 
   useEffect(() => {
-    const timeout = setTimeout(onEnd, GILDING_DURATION_MS + (hasBanner ? READING_DURATION_MS : 0));
+    const timeout = setTimeout(
+      onEnd,
+      GILDING_DURATION_MS + (needsReadingTime ? READING_DURATION_MS : 0),
+    );
     return () => clearTimeout(timeout);
-  }, [hasBanner, onEnd]);
+  }, [needsReadingTime, onEnd]);
 
   return (
     <Pressable
@@ -45,11 +48,9 @@ export function GildingOverlay({ layer, layerNumber, onEnd }: GildingOverlayProp
       style={[StyleSheet.absoluteFill, styles.overlay, { paddingBottom: insets.bottom }]}
       testID="gilding-overlay"
     >
-      {hasBanner && (
-        <EnterView style={styles.banner}>
-          <SolvedBanner title={title} lines={[caption]} />
-        </EnterView>
-      )}
+      <EnterView style={styles.banner}>
+        <SolvedBanner title={title} lines={[caption]} />
+      </EnterView>
     </Pressable>
   );
 }

@@ -7,11 +7,13 @@ import { useSvgIdPrefix } from '../../art/useSvgIdPrefix';
 import { AppText, Icon, PressableBase } from '../../components';
 import { goldRamp, radii, spacing } from '../../theme';
 
+const MAX_NARROW_LABEL_LENGTH = 6;
+
 interface SealButtonProps {
   label: string;
   accessibilityLabel: string;
   height: number;
-  /** Drops the icon and uses smaller type. */
+  /** Uses smaller type, and drops the icon beside a long label. */
   isNarrow: boolean;
   onPress(): void;
 }
@@ -63,8 +65,6 @@ export function SealButton({
     </PressableBase>
   );
 }
-
-const MAX_NARROW_LABEL_LENGTH = 6;
 
 const styles = StyleSheet.create({
   button: { flex: 1, maxWidth: 240 },
