@@ -123,7 +123,7 @@ describe('solving', () => {
 
   it('keeps a bounded number of unsolved sessions', () => {
     listDates(3 * MAX_DAILY_SESSIONS).forEach(openDaily);
-    expect(Object.keys(getState().sessions)).toHaveLength(MAX_DAILY_SESSIONS + 1);
+    expect(Object.keys(getState().sessions)).toHaveLength(MAX_DAILY_SESSIONS);
   });
 });
 
