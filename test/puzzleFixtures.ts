@@ -1,5 +1,6 @@
 import { getHintPath } from '../src/engine/hints';
 import { EMPTY, type Placement } from '../src/engine/model';
+import { getHintStep } from '../src/puzzle-session/hintRules';
 import { createSession } from '../src/puzzle-session/openSession';
 import { getActiveLayer } from '../src/puzzle-session/playableLayer';
 import { getSessionId, type PuzzleSource } from '../src/puzzle-session/puzzleSource';
@@ -68,6 +69,15 @@ export function getWrongPlacement(
 ): Placement {
   const { model, solution } = getActiveLayer(session);
   return { cell, value: model.domains[cell].filter((value) => value !== solution[cell])[0] };
+}
+
+/** Returns a wrong value for an empty cell that the next hint does not place. */
+export function getUnhintedWrongPlacement(session: Session): Placement {
+  const { placements } = getHintStep(getActiveLayer(session).model, session.values);
+  const [{ cell }] = listCorrectPlacements(session).filter((correct) =>
+    placements.every((placement) => placement.cell !== correct.cell),
+  );
+  return getWrongPlacement(session, cell);
 }
 
 export function fillCorrectly(session: Session): Session {

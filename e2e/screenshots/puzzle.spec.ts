@@ -15,7 +15,7 @@ import {
   fillWithOneError,
   findMultiPageSession,
   getSource,
-  getWrongPlacement,
+  getUnhintedWrongPlacement,
   KEYSTONE_PIECE,
   LESSON_PIECE,
   listCorrectPlacements,
@@ -117,7 +117,7 @@ test('lesson', async ({ page }) => {
   const session = createTestSession();
   const source = getSource(LESSON_PIECE);
   const wrongValues = [...session.values];
-  const { cell, value } = getWrongPlacement(session);
+  const { cell, value } = getUnhintedWrongPlacement(session);
   wrongValues[cell] = value;
   const guidedLesson = { phase: 'guided', index: 0, values: session.values } as const;
   const scenes: Record<string, Partial<Session>> = {

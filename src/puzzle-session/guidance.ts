@@ -4,6 +4,7 @@ import type { HintPage, HintStep } from '../engine/hints';
 import { EMPTY } from '../engine/model';
 import { findActiveHint, getHintStep } from './hintRules';
 import { getBoardMarkers } from './keystoneMarkers';
+import { hasUnrelatedError } from './lessonRules';
 import { getActiveLayer } from './playableLayer';
 import type { HintOutcome } from './requestHint';
 import { getSealShading } from './sealShading';
@@ -21,7 +22,7 @@ export interface LessonGuidance {
   readonly lesson: LessonProgress;
   /** Defined on a guided step. */
   readonly step?: HintStep;
-  readonly wrongCells: readonly number[];
+  readonly hasUnrelatedError: boolean;
 }
 
 /** The one card under the board. A `reveal` has no card: it only marks its cells. */
@@ -74,10 +75,9 @@ function findWrongSealGuidance(session: Session): Guidance | undefined {
 function findLessonGuidance(session: Session): Guidance | undefined {
   const { lesson } = session;
   if (!lesson) return undefined;
-  if (lesson.phase !== 'guided') return { kind: 'lesson', lesson, wrongCells: [] };
-  const { model, solution } = getActiveLayer(session);
-  const wrongCells = findWrongCells(solution, session.values);
-  return { kind: 'lesson', lesson, step: getHintStep(model, lesson.values), wrongCells };
+  if (lesson.phase !== 'guided') return { kind: 'lesson', lesson, hasUnrelatedError: false };
+  const step = getHintStep(getActiveLayer(session).model, lesson.values);
+  return { kind: 'lesson', lesson, step, hasUnrelatedError: hasUnrelatedError(session, step) };
 }
 
 /** An open hint covers a wrong Seal, which covers the lesson. */
@@ -120,13 +120,12 @@ function getGuidanceHighlights(session: Session, guidance?: Guidance): BoardHigh
     case 'reveal':
       return { evidenceCells: guidance.cells };
     case 'lesson': {
-      const { lesson, step, wrongCells } = guidance;
-      if (wrongCells.length > 0) return { errorCells: wrongCells };
+      const { lesson, step } = guidance;
       if (!step || lesson.phase !== 'guided') return {};
-      return {
-        ...getPageHighlights(getLastPage(step), lesson.values, session.values),
-        isLesson: true,
-      };
+      const errorCells = findWrongCells(getActiveLayer(session).solution, session.values);
+      if (guidance.hasUnrelatedError) return { errorCells };
+      const pageHighlights = getPageHighlights(getLastPage(step), lesson.values, session.values);
+      return { ...pageHighlights, errorCells, isLesson: true };
     }
     default:
       return {};

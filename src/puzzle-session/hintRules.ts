@@ -15,12 +15,13 @@ export const getHintStep = weakMapMemoize(
 );
 
 /**
- * Any entry in the step's cells answers it, right or wrong. If only the right value did, the
- * disappearance of the hint would check entries for free. Clearing the cells restores the hint.
+ * Explain and Reveal tell the value, so only that value answers them. Any entry answers a step on
+ * which only Look here is paid: otherwise its disappearance would check entries for free.
  */
 function isHintAnswered(model: PuzzleModel, hint: PaidHint, values: readonly number[]): boolean {
-  const openPlacements = hint.placements.filter(({ cell }) => values[cell] === EMPTY);
-  return isHintStepDone(model, { pages: [], placements: openPlacements }, values);
+  const isValueKnown = hint.levels.some((level) => level !== 'look');
+  const placements = hint.placements.filter(({ cell }) => isValueKnown || values[cell] === EMPTY);
+  return isHintStepDone(model, { pages: [], placements }, values);
 }
 
 /** Returns the oldest paid hint that the board has not answered. */

@@ -63,6 +63,13 @@ test('Next removes a wrong entry', () => {
   expect(puzzle.getSession().values).toEqual(emptySession.values);
 });
 
+test('Next replaces a wrong value in the cell of the step', () => {
+  const puzzle = startGuidedSteps();
+  puzzle.place(getWrongPlacement(emptySession, guidedPlacements[0].cell));
+  pressNext(puzzle);
+  expect(puzzle.getSession().lesson).toMatchObject({ phase: 'guided', index: 1 });
+});
+
 test('a step completed beside a wrong entry advances once the entry is corrected', () => {
   const puzzle = startGuidedSteps();
   puzzle.place(getWrongPlacement(emptySession, otherPlacement.cell), ...guidedPlacements);

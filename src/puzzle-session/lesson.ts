@@ -1,7 +1,6 @@
-import { findWrongCells } from '../engine/boardChecks';
 import type { AppThunk } from '../state/store';
 import { getHintStep } from './hintRules';
-import { startGuidedStep } from './lessonRules';
+import { hasUnrelatedError, startGuidedStep } from './lessonRules';
 import { clearWrongEntries, makeMove } from './moves';
 import { getActiveLayer } from './playableLayer';
 import { getSessionId, type PuzzleSource } from './puzzleSource';
@@ -20,7 +19,6 @@ export function advanceLesson(source: PuzzleSource, introPageCount: number): App
     const session = selectSession(getState(), source);
     if (!session?.lesson) return;
     const { lesson } = session;
-    const { model, solution } = getActiveLayer(session);
 
     if (lesson.phase === 'closing') {
       dispatch(endLesson(source));
@@ -28,10 +26,10 @@ export function advanceLesson(source: PuzzleSource, introPageCount: number): App
       const index = lesson.index + 1;
       const next = index < introPageCount ? { ...lesson, index } : startGuidedStep(session, 0);
       dispatch(lessonChanged({ sessionId: getSessionId(source), lesson: next }));
-    } else if (findWrongCells(solution, session.values).length > 0) {
-      dispatch(clearWrongEntries(source));
     } else {
-      dispatch(makeMove(source, { placements: getHintStep(model, lesson.values).placements }));
+      const step = getHintStep(getActiveLayer(session).model, lesson.values);
+      if (hasUnrelatedError(session, step)) dispatch(clearWrongEntries(source));
+      else dispatch(makeMove(source, { placements: step.placements }));
     }
   };
 }

@@ -1,5 +1,5 @@
 import { findWrongCells } from '../engine/boardChecks';
-import { findHint, isHintStepDone } from '../engine/hints';
+import { findHint, isHintStepDone, type HintStep } from '../engine/hints';
 import { getHintStep } from './hintRules';
 import { getActiveLayer } from './playableLayer';
 import type { LessonProgress, Session } from './session';
@@ -17,6 +17,16 @@ export function startGuidedStep(session: Session, index: number): LessonProgress
   );
   const hasStep = findHint(model, solution, values).kind === 'step';
   return hasStep ? { phase: 'guided', index, values } : { phase: 'closing' };
+}
+
+/**
+ * Whether a cell outside `step` holds a wrong entry. A wrong value in the step's own cell is not
+ * one: a gear or a cycling tap passes through such values on the way to the right one.
+ */
+export function hasUnrelatedError(session: Session, step: HintStep): boolean {
+  return findWrongCells(getActiveLayer(session).solution, session.values).some((wrongCell) =>
+    step.placements.every(({ cell }) => cell !== wrongCell),
+  );
 }
 
 /** Returns the next page if the board completes the guided step and has no wrong entry. */

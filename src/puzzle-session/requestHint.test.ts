@@ -126,7 +126,14 @@ describe('a paid hint', () => {
     expect(getInk()).toBe(17);
   });
 
-  test('returns when a wrong answer to it is undone', () => {
+  test('of level Explain stays while its cell holds a wrong value', () => {
+    const puzzle = createPuzzleStore();
+    const outcome = puzzle.dispatch(requestHint(puzzle.source, 'explain'));
+    puzzle.place(getWrongPlacement(emptySession, getHintedPlacements(puzzle)[0].cell));
+    expect(puzzle.dispatch(requestHint(puzzle.source, 'explain'))).toEqual(outcome);
+  });
+
+  test('of level Look here returns when a wrong answer to it is undone', () => {
     const puzzle = createPuzzleStore();
     puzzle.dispatch(requestHint(puzzle.source, 'look'));
     puzzle.place(getWrongPlacement(emptySession, getHintedPlacements(puzzle)[0].cell));
@@ -211,7 +218,7 @@ describe('correctness stays secret', () => {
     expect(getInk()).toBe(2);
   });
 
-  test('a right and a wrong answer to a paid hint leave the same prices', () => {
+  test('a right and a wrong answer to Look here leave the same prices', () => {
     const [afterRight, afterWrong] = [true, false].map((isRight) => {
       const puzzle = createPuzzleStore();
       puzzle.dispatch(requestHint(puzzle.source, 'look'));

@@ -8,6 +8,7 @@ import {
   fillWithOneError,
   findMultiPageSession,
   getSource,
+  getUnhintedWrongPlacement,
   getWrongPlacement,
   KEYSTONE_PIECE,
   LESSON_PIECE,
@@ -175,7 +176,7 @@ describe('the lesson', () => {
   test('explains a wrong move on a guided step', async () => {
     const lesson = { phase: 'guided', index: 0, values: emptySession.values } as const;
     await renderPuzzle({ session: { ...emptySession, lesson } });
-    await enterValues(getWrongPlacement(emptySession));
+    await enterValues(getUnhintedWrongPlacement(emptySession));
     expect(screen.getByText('That doesn’t fit')).toBeOnTheScreen();
   });
 });

@@ -27,7 +27,7 @@ interface LessonPage extends IntroPage {
 
 function useLessonPage(
   { typeId, givens }: PlayableLayer,
-  { lesson, step, wrongCells }: LessonGuidance,
+  { lesson, step, hasUnrelatedError }: LessonGuidance,
   introPages: readonly IntroPage[],
 ): LessonPage {
   const { t } = useTranslation('puzzleSession');
@@ -47,7 +47,7 @@ function useLessonPage(
     };
   }
   const pageIndex = introPages.length + lesson.index;
-  if (wrongCells.length > 0) {
+  if (hasUnrelatedError) {
     return {
       title: t('lesson.wrongTitle'),
       body: t('lesson.wrongBody'),
@@ -108,7 +108,7 @@ export function LessonCard({ source, layer, guidance }: LessonCardProps): ReactE
             label={nextLabel}
             accessibilityLabel={nextLabel}
             // On a guided step the main action is on the board.
-            color={guidance.step && guidance.wrongCells.length === 0 ? undefined : 'primary'}
+            color={guidance.step && !guidance.hasUnrelatedError ? undefined : 'primary'}
             onPress={() => dispatch(advanceLesson(source, introPages.length))}
             testID="lesson-next"
           />
