@@ -77,9 +77,9 @@ export function Sheet({
       useNativeDriver
       useNativeDriverForBackdrop
       avoidKeyboard
-      style={[styles.modal, { paddingTop: insets.top + spacing.sm }]}
+      style={styles.modal}
     >
-      <GestureHandlerRootView style={styles.gestureRoot}>
+      <GestureHandlerRootView style={[styles.gestureRoot, { marginTop: insets.top + spacing.sm }]}>
         <View
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}

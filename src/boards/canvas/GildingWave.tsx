@@ -6,6 +6,7 @@ import Animated, {
   useReducedMotion,
   useSharedValue,
   withDelay,
+  withSequence,
   withTiming,
 } from 'react-native-reanimated';
 
@@ -15,20 +16,31 @@ import { getCenter, type BoardLayout, type Frame } from '../geometry';
 import { getFrameStyle } from './frameStyle';
 
 const BAND_COUNT = 10;
-const GOLD_OPACITY = 0.62;
+const PEAK_OPACITY = 0.8;
+/** Low enough to keep the solved board readable. */
+const RESTING_OPACITY = 0.3;
 
 interface GildingBandProps {
   readonly frames: readonly Frame[];
   readonly scale: number;
-  readonly delay: number;
+  readonly band: number;
 }
 
-function GildingBand({ frames, scale, delay }: GildingBandProps): ReactElement {
+function GildingBand({ frames, scale, band }: GildingBandProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
   const opacity = useSharedValue(0);
   useEffect(() => {
     const fade = { duration: durations.crossFade, reduceMotion: ReduceMotion.Never };
-    opacity.set(withDelay(delay, withTiming(GOLD_OPACITY, fade), ReduceMotion.Never));
-  }, [opacity, delay]);
+    const settle = withTiming(RESTING_OPACITY, fade);
+    opacity.set(
+      isMotionReduced
+        ? settle
+        : withDelay(
+            band * durations.gildStagger,
+            withSequence(withTiming(PEAK_OPACITY, fade), settle),
+          ),
+    );
+  }, [opacity, band, isMotionReduced]);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
@@ -47,7 +59,6 @@ interface GildingWaveProps {
 
 /** Turns `frames` gold in diagonal bands; all at once with reduced motion. */
 export function GildingWave({ layout, frames, scale }: GildingWaveProps): ReactElement {
-  const stagger = useReducedMotion() ? 0 : durations.gildStagger;
   const getBand = (frame: Frame): number => {
     const { x, y } = getCenter(frame);
     return Math.floor(((x + y) / (layout.width + layout.height)) * BAND_COUNT);
@@ -59,7 +70,7 @@ export function GildingWave({ layout, frames, scale }: GildingWaveProps): ReactE
           key={band}
           frames={frames.filter((frame) => getBand(frame) === band)}
           scale={scale}
-          delay={band * stagger}
+          band={band}
         />
       ))}
     </>

@@ -5,6 +5,8 @@ import { boardColors } from '../../theme';
 import { getCenter, type Frame } from '../geometry';
 import { BoardText } from './BoardText';
 
+/** A plain space is too narrow to tell "1 2" from "12". */
+const SEPARATOR = '·';
 const MAX_TEXT_SIZE = 16;
 const CHARACTER_WIDTH_RATIO = 0.46;
 
@@ -25,7 +27,7 @@ export function CandidateList({
     (3 * labels.length * frame.width) / frame.height / (longestLength + 1),
   );
   const lines = splitIntoRows(labels, Math.max(1, Math.round(idealColumnCount))).map((row) =>
-    row.join(' '),
+    row.join(SEPARATOR),
   );
   const size = Math.min(
     MAX_TEXT_SIZE,

@@ -137,7 +137,7 @@ export function createLineOrders(near: CluedSightLine, far?: CluedSightLine): Te
             side: getSideName(near.side),
             nearCount: near.visibleCount,
             farCount: far?.visibleCount ?? 0,
-            orders: orders.map((heights) => heights.join('‑')),
+            orders: orders.map((heights) => heights.join('·')),
           },
         },
       };
