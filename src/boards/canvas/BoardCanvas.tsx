@@ -22,6 +22,8 @@ export interface CanvasProps {
   readonly getClueLabel?: (clue: number) => Message;
   /** Names a candidate that a hint shows in a cell. Default: the number itself. */
   readonly formatNote?: NoteFormatter;
+  /** For empty cells with printed content, which a hint's "?" would cover. */
+  readonly hidesQuestionMarks?: boolean;
   /** Returns native views that lie over the drawing, such as a wheel with its own gesture. */
   readonly renderOverlay?: (scale: number) => ReactNode;
 }
@@ -44,6 +46,7 @@ export function BoardCanvas({
   interaction,
   getClueLabel,
   formatNote,
+  hidesQuestionMarks,
   renderOverlay,
   selectedFrame,
   relatedFrames = [],
@@ -61,7 +64,7 @@ export function BoardCanvas({
           <Path d={getFramesPath(relatedFrames)} fill={boardColors.selection} fillOpacity={0.14} />
         )}
         {highlights.markers && <MarkerOverlay markers={highlights.markers} layout={layout} />}
-        <HintOverlay board={board} layout={layout} formatNote={formatNote} />
+        <HintOverlay {...{ board, layout, formatNote, hidesQuestionMarks }} />
         <ErrorOverlay highlights={highlights} layout={layout} />
         {selectedFrame && !isGilding && (
           <Path

@@ -27,6 +27,7 @@ interface HintOverlayProps {
   readonly board: BoardProps;
   readonly layout: BoardLayout;
   readonly formatNote?: NoteFormatter;
+  readonly hidesQuestionMarks?: boolean;
 }
 
 /** A straight run of frames becomes one band; any other region keeps its frames. */
@@ -43,6 +44,7 @@ export function HintOverlay({
   board,
   layout,
   formatNote = String,
+  hidesQuestionMarks = false,
 }: HintOverlayProps): ReactElement {
   const { highlights, model, values } = board;
   const { isLesson, notes = [], targetCells = [] } = highlights;
@@ -59,7 +61,8 @@ export function HintOverlay({
   const questionFrames = selectFrames(
     cellFrames,
     targetCells.filter(
-      (cell) => values[cell] === EMPTY && !notes.some((note) => note.cell === cell),
+      (cell) =>
+        !hidesQuestionMarks && values[cell] === EMPTY && !notes.some((note) => note.cell === cell),
     ),
   ).filter((frame) => Math.min(frame.width, frame.height) >= MIN_QUESTION_MARK_SIDE);
   const focusFrames = [...regionFrames, ...evidenceFrames, ...targetFrames];
