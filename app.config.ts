@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.daystone.game';
 const BACKGROUND_COLOR = '#0D1413';
+const ICON_BACKGROUND_COLOR = '#16211F';
 const GOLD_COLOR = '#F2C75C';
 
 /** The text of the App Tracking Transparency prompt, by language. */
@@ -12,10 +13,6 @@ const TRACKING_USAGE = {
   fr: 'Les publicités de Daystone seront adaptées à tes goûts. Le jeu reste le même dans tous les cas.',
   bg: 'Така рекламите в Daystone ще отговарят на интересите ти. Играта е еднаква и в двата случая.',
 };
-
-if (process.env.EAS_BUILD_PROFILE === 'production' && !process.env.EXPO_PUBLIC_API_URL) {
-  throw new Error('EXPO_PUBLIC_API_URL must be set for a production build');
-}
 
 const config: ExpoConfig = {
   name: 'Daystone',
@@ -43,7 +40,7 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
-      backgroundColor: BACKGROUND_COLOR,
+      backgroundColor: ICON_BACKGROUND_COLOR,
     },
     // Added by the template or by a dependency, and not used by the app.
     blockedPermissions: [

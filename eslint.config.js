@@ -11,7 +11,7 @@ const NO_DEVELOPMENT_CODE = {
   message: 'src must not import from dev, test, tools or e2e.',
 };
 const NO_GENERATORS = {
-  regex: '/(generator[^/]*|testInput)$',
+  regex: '/(generator[^/]*|puzzleGenerator|testInput)$',
   message: 'Only tools and tests may import a generator or testInput.',
 };
 const NO_REACT = {

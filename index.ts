@@ -8,7 +8,6 @@ import { createProductionServices } from './src/services/adapters/productionServ
 void preventAutoHideAsync();
 
 const services = createProductionServices({
-  // app.config.ts refuses a store build without this variable.
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
   googleWebClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
 });

@@ -2,6 +2,7 @@ import type { Browser, Page } from '@playwright/test';
 
 import { createSampleSolves } from '../test/sampleSaves';
 import { openApp, restartApp } from './support/openApp';
+import { openAccount, signIn } from './support/signIn';
 import { startServer, type TestServer } from './support/startServer';
 import { expect, test } from './support/test';
 
@@ -27,18 +28,6 @@ async function openSecondDevice(browser: Browser, solvedDayCount = 0): Promise<P
   return page;
 }
 
-async function openAccount(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: /^Account/ }).click();
-}
-
-async function signIn(page: Page, email: string): Promise<void> {
-  await openAccount(page);
-  await page.getByTestId('email-input').fill(email);
-  await page.getByRole('button', { name: 'Send me a code' }).click();
-  await page.getByLabel('6-digit code').fill(await server.readCode(email));
-}
-
 async function confirmDeletion(page: Page): Promise<void> {
   await page.getByTestId('delete-data').click();
   await page.getByTestId('continue-deletion').click();
@@ -54,11 +43,11 @@ async function countGoldSegments(page: Page): Promise<number> {
 
 test('acceptance check 11: a new device shows the 20 gold days', async ({ page, browser }) => {
   await openDevice(page, 20);
-  await signIn(page, 'restore@example.com');
+  await signIn(page, server, 'restore@example.com');
   await expect(page.getByTestId('backup-status')).toContainText('Last backup');
 
   const newDevice = await openSecondDevice(browser);
-  await signIn(newDevice, 'restore@example.com');
+  await signIn(newDevice, server, 'restore@example.com');
   await expect(newDevice.getByText('Your wheel is back from the cloud.')).toBeVisible();
   await restartApp(newDevice);
   await expect.poll(() => countGoldSegments(newDevice)).toBe(20);
@@ -67,24 +56,24 @@ test('acceptance check 11: a new device shows the 20 gold days', async ({ page, 
 
 test('acceptance check 12: deletion leaves a fresh app and no backup', async ({ page }) => {
   await openDevice(page, 20);
-  await signIn(page, 'delete@example.com');
+  await signIn(page, server, 'delete@example.com');
   await expect(page.getByTestId('backup-status')).toContainText('Last backup');
 
   await confirmDeletion(page);
   await expect(page.getByTestId('account-screen')).toHaveCount(0);
   await expect.poll(() => countGoldSegments(page)).toBe(0);
 
-  await signIn(page, 'delete@example.com');
+  await signIn(page, server, 'delete@example.com');
   await expect(page.getByTestId('backup-status')).toHaveText('No backup yet');
 });
 
 test('a choice on one device reaches the other open device', async ({ page, browser }) => {
   await openDevice(page, 5);
-  await signIn(page, 'live@example.com');
+  await signIn(page, server, 'live@example.com');
   await expect(page.getByTestId('backup-status')).toContainText('Last backup');
 
   const secondDevice = await openSecondDevice(browser, 9);
-  await signIn(secondDevice, 'live@example.com');
+  await signIn(secondDevice, server, 'live@example.com');
   await secondDevice.getByRole('button', { name: 'Keep this phone’s copy' }).click();
   await expect.poll(() => countGoldSegments(page)).toBe(9);
   await secondDevice.context().close();
@@ -92,7 +81,7 @@ test('a choice on one device reaches the other open device', async ({ page, brow
 
 test('a deletion without a network wipes nothing', async ({ page, context }) => {
   await openDevice(page, 5);
-  await signIn(page, 'offline@example.com');
+  await signIn(page, server, 'offline@example.com');
   await expect(page.getByTestId('backup-status')).toContainText('Last backup');
 
   await context.setOffline(true);
