@@ -1,0 +1,157 @@
+import { useState, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { ArtIcon } from '../../art/ArtIcon';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { RichText, stripMarkup } from '../../components/RichText';
+import { EMPTY } from '../../engine/model';
+import { getLordClue, type DateClues } from '../../puzzles/stela/dates';
+import { getDigitCells, KIN_PERIOD, PERIOD_COUNT } from '../../puzzles/stela/digits';
+import { usePuzzleText } from '../../puzzles/usePuzzleText';
+import { createThemedStyles, radii, spacing, useIsCompact, useTheme } from '../../theme';
+import type { ReferenceProps } from '../boardProps';
+import { listReferenceTables, type ReferenceColumn } from './referenceTables';
+
+/** Nine columns have no room to grow; the label of the strip carries the whole table. */
+const MAX_FONT_SCALE = 1.1;
+
+type StelaReferenceProps = ReferenceProps<{ readonly dates: readonly DateClues[] }>;
+
+/** The date that the strip follows, and whether its sign or its Lord is of interest. */
+interface Focus {
+  readonly dateIndex: number;
+  readonly showsLord: boolean;
+}
+
+function findFocus({ givens, values, highlights, input }: StelaReferenceProps): Focus | undefined {
+  const [clue] = highlights.evidenceClues ?? [];
+  if (clue !== undefined) {
+    const dateIndex = Math.floor(clue / 2);
+    return { dateIndex, showsLord: clue === getLordClue(dateIndex) };
+  }
+  const cell = input?.selection.target;
+  if (cell === undefined) return undefined;
+  const dateIndex = Math.floor(cell / PERIOD_COUNT);
+  const { sign, lord } = givens.dates[dateIndex];
+  const needsSign = sign !== null && values[getDigitCells(dateIndex)[KIN_PERIOD]] === EMPTY;
+  return { dateIndex, showsLord: lord !== null && !needsSign };
+}
+
+function Column({ column }: { readonly column: ReferenceColumn }): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const isCompact = useIsCompact();
+  const { art, heading, digits, isActive } = column;
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  const headingColor = isActive ? 'text' : 'textMuted';
+  return (
+    <View style={[styles.column, isActive && styles.activeColumn]}>
+      <View style={[styles.heading, { height: isCompact ? 16 : 22 }]}>
+        <AppText variant="smallBold" color={headingColor} {...textProps}>
+          {heading}
+        </AppText>
+        {art && <ArtIcon art={art} size={isCompact ? 16 : 21} color={colors[headingColor]} />}
+      </View>
+      <AppText
+        variant={isCompact ? 'smallBold' : 'captionBold'}
+        color={isActive ? 'primary' : 'text'}
+        {...textProps}
+      >
+        {digits.join()}
+      </AppText>
+    </View>
+  );
+}
+
+/** Converts signs to k'ins and Lords to winals. It follows the selection; a tap switches tables. */
+export function ReferenceStrip(props: StelaReferenceProps): ReactElement | null {
+  const { typeId, givens, values } = props;
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const isCompact = useIsCompact();
+  const { getText, formatMessage } = usePuzzleText(typeId);
+  const focus = findFocus(props);
+  const focusKey = JSON.stringify(focus);
+  const tables = listReferenceTables(givens.dates, values, focus?.dateIndex);
+  const [view, setView] = useState<{ focusKey?: string; tableIndex: number }>({ tableIndex: 0 });
+  if (focusKey !== view.focusKey) {
+    const focusIndex = focus?.showsLord
+      ? tables.findIndex(({ dateIndex }) => dateIndex === focus.dateIndex)
+      : 0;
+    // Placing a tile clears the selection, and the table stays.
+    setView({ focusKey, tableIndex: focus ? focusIndex : view.tableIndex });
+  }
+  if (tables.length === 0) return null;
+
+  const tableIndex = view.tableIndex % tables.length;
+  const { title, columns } = tables[tableIndex];
+  const titleText = formatMessage(title);
+  const spokenColumns = columns.map(
+    ({ heading, spokenHeading = heading, digits }) => `${spokenHeading}: ${digits.join(', ')}`,
+  );
+  const canSwitch = tables.length > 1;
+  return (
+    <Pressable
+      testID="reference-strip"
+      accessibilityRole={canSwitch ? 'button' : 'text'}
+      accessibilityLabel={`${stripMarkup(titleText)} ${spokenColumns.join('; ')}`}
+      accessibilityHint={canSwitch ? getText('reference.next') : undefined}
+      onPress={() => setView({ focusKey, tableIndex: tableIndex + 1 })}
+      style={({ pressed }) => [
+        styles.strip,
+        isCompact && styles.compact,
+        pressed && styles.pressed,
+      ]}
+    >
+      <View style={styles.titleRow}>
+        <RichText
+          variant={isCompact ? 'small' : 'caption'}
+          color="textMuted"
+          boldColor="text"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.title}
+        >
+          {titleText}
+        </RichText>
+        {canSwitch && (
+          <>
+            <AppText variant="smallBold" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {`${tableIndex + 1}/${tables.length}`}
+            </AppText>
+            <Icon icon="chevron-forward" size={13} color={colors.primary} />
+          </>
+        )}
+      </View>
+      <View style={styles.columns}>
+        {columns.map((column) => (
+          <Column key={column.heading} column={column} />
+        ))}
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  strip: {
+    padding: spacing.xs,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  compact: { paddingVertical: 1, paddingHorizontal: 2, borderRadius: radii.sm },
+  pressed: { backgroundColor: colors.surfaceRaised },
+  titleRow: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs + 2 },
+  title: { flex: 1 },
+  columns: { flexDirection: 'row' },
+  column: {
+    flexGrow: 1,
+    alignItems: 'center',
+    borderRadius: radii.sm - 2,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  activeColumn: { borderColor: colors.primary, backgroundColor: `${colors.primary}1F` },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+}));

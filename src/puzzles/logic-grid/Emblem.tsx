@@ -1,0 +1,95 @@
+import { memo, type ReactElement } from 'react';
+
+import type { Art } from '../../art/art';
+import { ArtShape } from '../../art/ArtShape';
+import { boardPieces } from '../../art/boardPieces';
+import { rulerEmblems } from '../../art/rulerEmblems';
+import { getCenter, type Frame, type Point } from '../../boards/geometry';
+import { BoardText } from '../../boards/shapes/BoardText';
+import { CellFace } from '../../boards/shapes/CellFace';
+import { EMPTY } from '../../engine/model';
+import { boardColors } from '../../theme';
+import { ITEM_KEYS, RULER_COUNT } from './givens';
+
+const ITEM_ART: Record<(typeof ITEM_KEYS)[number], Art> = {
+  ...rulerEmblems,
+  cacao: boardPieces.cacaoPod,
+  ceiba: boardPieces.tree,
+  lily: boardPieces.waterLily,
+  maize: boardPieces.maize,
+  torch: boardPieces.torch,
+};
+
+/** The average width of a letter of a name, in ems. */
+const LETTER_WIDTH = 0.5;
+const PENCIL_COLUMN_COUNT = 3;
+
+interface EmblemProps extends Point {
+  readonly item: number;
+  readonly size: number;
+  /** The colour of a ruler. A city has its own colours. */
+  readonly color?: string;
+}
+
+export function Emblem({ item, color = boardColors.given, ...shape }: EmblemProps): ReactElement {
+  const artColor = item < RULER_COUNT ? color : boardColors.forest;
+  return <ArtShape art={ITEM_ART[ITEM_KEYS[item]]} {...shape} color={artColor} />;
+}
+
+interface EmblemSlotProps {
+  readonly frame: Frame;
+  readonly item: number;
+  /** The name of `item`, or what an empty slot waits for. */
+  readonly caption: string;
+  readonly pencilMarks?: readonly number[];
+}
+
+export const EmblemSlot = memo(function EmblemSlot({
+  frame,
+  item,
+  caption,
+  pencilMarks = [],
+}: EmblemSlotProps): ReactElement {
+  const { x, y } = getCenter(frame);
+  const captionSize = Math.min(14, (frame.width - 2) / (LETTER_WIDTH * caption.length));
+  if (item !== EMPTY) {
+    const size = frame.height - 21;
+    return (
+      <>
+        <CellFace frame={frame} kind="entry" />
+        <Emblem item={item} x={x} y={y - 7.5} size={size} color={boardColors.entry} />
+        <BoardText
+          x={x}
+          y={y + size / 2}
+          size={captionSize}
+          color={boardColors.entry}
+          font="sansBoldItalic"
+        >
+          {caption}
+        </BoardText>
+      </>
+    );
+  }
+  const markPitch = Math.min(frame.width / PENCIL_COLUMN_COUNT, frame.height / 2) - 1;
+  const rowCount = Math.ceil(pencilMarks.length / PENCIL_COLUMN_COUNT);
+  return (
+    <>
+      <CellFace frame={frame} kind="empty" />
+      {pencilMarks.length === 0 && (
+        <BoardText x={x} y={y} size={captionSize} color={boardColors.pencil} font="serifItalic">
+          {caption}
+        </BoardText>
+      )}
+      {pencilMarks.map((mark, index) => (
+        <Emblem
+          key={mark}
+          item={mark}
+          x={x + ((index % PENCIL_COLUMN_COUNT) - 1) * markPitch}
+          y={y + 1 + (Math.floor(index / PENCIL_COLUMN_COUNT) - (rowCount - 1) / 2) * markPitch}
+          size={markPitch - 1}
+          color={boardColors.pencil}
+        />
+      ))}
+    </>
+  );
+});

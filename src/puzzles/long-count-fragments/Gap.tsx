@@ -1,0 +1,49 @@
+import { memo, type ReactElement } from 'react';
+import { Path } from 'react-native-svg';
+
+import { getCenter, type Frame } from '../../boards/geometry';
+import { CandidateList } from '../../boards/shapes/CandidateList';
+import { Numeral } from '../../boards/shapes/Numeral';
+import { Erosion } from '../../boards/stela/ErodedDigit';
+import { getRoughFramePath } from '../../boards/stela/stonePaths';
+import { EMPTY } from '../../engine/model';
+import { boardColors } from '../../theme';
+import { splitDigitPair } from '../stela/dateParts';
+import { formatFragment } from './givens';
+
+interface GapProps {
+  readonly frame: Frame;
+  readonly fragment: number;
+  readonly pencilMarks?: readonly number[];
+}
+
+/** A break two digits wide, or the shard that fills it. */
+export const Gap = memo(function Gap({ frame, fragment, pencilMarks }: GapProps): ReactElement {
+  if (fragment === EMPTY) {
+    return (
+      <>
+        <Erosion frame={frame} />
+        {pencilMarks && <CandidateList frame={frame} labels={pencilMarks.map(formatFragment)} />}
+      </>
+    );
+  }
+  const { x, y } = getCenter(frame);
+  const outline = getRoughFramePath(frame, 3.5);
+  return (
+    <>
+      <Path d={outline} fill={boardColors.edge} transform="translate(0 2)" />
+      <Path d={outline} fill={boardColors.tile} stroke={boardColors.line} strokeWidth={0.8} />
+      <Path d={`M${x} ${y - 12}v24`} stroke={boardColors.line} strokeDasharray="1.5 3" />
+      {splitDigitPair(fragment).map((digit, side) => (
+        <Numeral
+          key={side}
+          x={x + ((2 * side - 1) * frame.width) / 4}
+          y={y}
+          size={frame.height}
+          value={digit}
+          isEntry
+        />
+      ))}
+    </>
+  );
+});

@@ -1,0 +1,41 @@
+import type { BoardInput, BoardState } from '../../boards/boardProps';
+import { EMPTY, type Placement } from '../../engine/model';
+import { createGroupRule, type ValueGroup } from '../../engine/techniques/valueGroups';
+import { joinDigitPair, splitDigitPair } from '../stela/dateParts';
+import { listFragmentValues, listGapStarts, type FragmentsGivens } from './givens';
+
+// The tile components expect one cell per tile, but a fragment fills two digit cells. These
+// adapters present the first cell of each gap as if it held the whole fragment.
+
+export function getFragmentTray(givens: FragmentsGivens): ValueGroup {
+  return { cells: listGapStarts(givens.dates), values: listFragmentValues(givens) };
+}
+
+/** Returns the fragment in the gap that begins at `startCell`, or EMPTY. */
+export function getFragment(values: readonly number[], startCell: number): number {
+  const digits = values.slice(startCell, startCell + 2);
+  return digits.includes(EMPTY) ? EMPTY : joinDigitPair(digits);
+}
+
+export function toFragmentBoard<Board extends BoardState>(board: Board, tray: ValueGroup): Board {
+  return {
+    ...board,
+    model: { ...board.model, rules: [createGroupRule('tileUsedOnce', tray)] },
+    values: board.values.map((value, cell) =>
+      tray.cells.includes(cell) ? getFragment(board.values, cell) : value,
+    ),
+  };
+}
+
+function toDigitPlacements({ cell, value }: Placement): Placement[] {
+  const digits = value === EMPTY ? [EMPTY, EMPTY] : splitDigitPair(value);
+  return digits.map((digit, side) => ({ cell: cell + side, value: digit }));
+}
+
+export function toFragmentInput(input: BoardInput): BoardInput {
+  return {
+    ...input,
+    makeMove: (move) =>
+      input.makeMove({ ...move, placements: move.placements?.flatMap(toDigitPlacements) }),
+  };
+}

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { ControlsProps, PuzzleView } from '../../boards/boardProps';
+import { FACE_CENTER, FACE_SIZE, MAX_KEYS_PER_ROW } from '../../boards/input/Key';
+import { TileTray } from '../../boards/input/TileTray';
+import { Numeral } from '../../boards/shapes/Numeral';
+import { ReferenceStrip } from '../../boards/stela/ReferenceStrip';
+import { splitDigitPair } from '../stela/dateParts';
+import { usePuzzleText } from '../usePuzzleText';
+import { Board } from './Board';
+import { getFragmentTray, toFragmentBoard, toFragmentInput } from './fragmentInput';
+import type { FragmentsGivens } from './givens';
+
+function renderFragmentFace(fragment: number): ReactNode {
+  return splitDigitPair(fragment).map((digit, side) => (
+    <Numeral
+      key={side}
+      x={FACE_SIZE * (0.23 + 0.54 * side)}
+      y={FACE_CENTER.y}
+      size={33}
+      value={digit}
+      isEntry
+    />
+  ));
+}
+
+function Controls(controls: ControlsProps<FragmentsGivens>): ReactElement {
+  const { getText } = usePuzzleText(controls.typeId);
+  const tray = getFragmentTray(controls.givens);
+  // A fragment is wider than a numeral, so the tiles and the pencil spread over the whole tray.
+  const keyCount = tray.values.length + 1;
+  const rowCount = Math.ceil(keyCount / MAX_KEYS_PER_ROW);
+
+  function getTileLabel(fragment: number): string {
+    const [first, second] = splitDigitPair(fragment);
+    return getText('labels.fragment', { first, second });
+  }
+
+  return (
+    <TileTray
+      controls={{ ...toFragmentBoard(controls, tray), input: toFragmentInput(controls.input) }}
+      trays={[tray]}
+      slotsPerRow={Math.ceil(keyCount / rowCount)}
+      getTileLabel={getTileLabel}
+      renderFace={renderFragmentFace}
+    />
+  );
+}
+
+export const view: PuzzleView<FragmentsGivens> = { Board, Controls, Reference: ReferenceStrip };
