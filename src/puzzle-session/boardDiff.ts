@@ -11,10 +11,13 @@ export function createBoardDiff(
   { placements = [], pencilChanges = [] }: Move,
 ): BoardDiff | undefined {
   const isEditable = ({ cell }: { cell: number }): boolean => model.givenValues[cell] === EMPTY;
+  // A derived cell takes no entry, but a board can keep the player's notes on it.
+  const acceptsMarks = ({ cell }: { cell: number }): boolean =>
+    (model.givenValues[cell] ?? EMPTY) === EMPTY;
   // The maps keep the last change of a cell that a drag crossed twice.
   const nextValues = new Map(placements.filter(isEditable).map(({ cell, value }) => [cell, value]));
   const nextMarks = new Map(
-    pencilChanges.filter(isEditable).map(({ cell, values }) => [cell, values]),
+    pencilChanges.filter(acceptsMarks).map(({ cell, values }) => [cell, values]),
   );
 
   const diff: BoardDiff = { values: [], pencilMarks: [] };

@@ -56,11 +56,15 @@ export function isBoardUntouched(session: Session): boolean {
 /** Clears every entry and pencil mark as one undo step. */
 export function resetBoard(source: PuzzleSource): AppThunk {
   return (dispatch, getState) => {
-    const cells = selectSession(getState(), source)?.values.map((_value, cell) => cell) ?? [];
+    const session = selectSession(getState(), source);
+    if (!session) return;
     dispatch(
       makeMove(source, {
-        placements: cells.map((cell) => ({ cell, value: EMPTY })),
-        pencilChanges: cells.map((cell) => ({ cell, values: [] })),
+        placements: session.values.map((_value, cell) => ({ cell, value: EMPTY })),
+        pencilChanges: Object.keys(session.pencilMarks).map((cell) => ({
+          cell: Number(cell),
+          values: [],
+        })),
       }),
     );
   };

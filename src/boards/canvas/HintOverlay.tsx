@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { EMPTY } from '../../engine/model';
-import { boardColors, radii } from '../../theme';
+import { boardColors, useTheme } from '../../theme';
 import type { BoardProps } from '../boardProps';
 import {
   getBoundingFrame,
@@ -46,6 +46,7 @@ export function HintOverlay({
   formatNote = String,
   hidesQuestionMarks = false,
 }: HintOverlayProps): ReactElement {
+  const { colors } = useTheme();
   const { highlights, model, values } = board;
   const { isLesson, notes = [], targetCells = [] } = highlights;
   const { cellFrames, clueFrames, width, height } = layout;
@@ -72,11 +73,11 @@ export function HintOverlay({
       {isLesson && focusFrames.length > 0 && (
         <Path
           d={getFramesPath([
-            { x: 0, y: 0, width, height, radius: radii.xl },
+            { x: 0, y: 0, width, height, radius: 0 },
             insetFrame(getBoundingFrame(focusFrames), -4),
           ])}
           fillRule="evenodd"
-          fill={boardColors.board}
+          fill={colors.background}
           fillOpacity={0.3}
         />
       )}

@@ -6,7 +6,7 @@ import { getRemainingValues, type ValueGroup } from '../../engine/techniques/val
 import { createThemedStyles, radii, spacing } from '../../theme';
 import type { ControlsProps } from '../boardProps';
 import { Numeral } from '../shapes/Numeral';
-import { FACE_CENTER, FACE_SIZE, KeyRow, MAX_KEYS_PER_ROW } from './Key';
+import { FACE_CENTER, FACE_SIZE, FaceCanvas, KeyRow, MAX_KEYS_PER_ROW } from './Key';
 import { PencilKey } from './PencilKey';
 import { placeTile } from './tileMoves';
 import { TrayTile } from './TrayTile';
@@ -64,7 +64,7 @@ export function TileTray({
         onPress={() => pressTile(value)}
         onDrop={(point) => input.dropValue(point, value)}
       >
-        {renderFace(value)}
+        <FaceCanvas>{renderFace(value)}</FaceCanvas>
       </TrayTile>
     );
   });

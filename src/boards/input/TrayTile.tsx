@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { PressableBase } from '../../components/PressableBase';
 import { boardColors, durations, radii } from '../../theme';
 import type { WindowPoint } from '../boardProps';
-import { FACE_SIZE, FaceCanvas } from './Key';
+import { FACE_SIZE } from './Key';
 
 const DRAG_THRESHOLD = 8;
 const CHOSEN_TILE_COLOR = '#C9EEDF';
@@ -67,7 +67,7 @@ export function TrayTile({
           faceStyle={styles.face}
           onPress={onPress}
         >
-          <FaceCanvas>{children}</FaceCanvas>
+          {children}
         </PressableBase>
       </Animated.View>
     </GestureDetector>
