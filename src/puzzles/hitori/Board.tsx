@@ -1,0 +1,54 @@
+import { useMemo, type ReactElement } from 'react';
+
+import type { BoardProps } from '../../boards/boardProps';
+import { BOARD_WIDTH, createGridFrames } from '../../boards/geometry';
+import { PaintBoard } from '../../boards/input/PaintBoard';
+import { getDaySignName } from '../../calendar/tzolkin';
+import { getGridSize, getPositionParams } from '../../engine/grid';
+import type { Message } from '../../engine/message';
+import { EMPTY } from '../../engine/model';
+import { Codex, createGrid, getBoardHeight } from './Codex';
+import { KEPT, SHADED, type HitoriGivens } from './givens';
+import { SignCell } from './SignCell';
+
+const CELL_GAP = 2;
+const LABEL_CONTEXTS: Readonly<Record<number, string>> = {
+  [EMPTY]: 'open',
+  [KEPT]: 'kept',
+  [SHADED]: 'shaded',
+};
+
+export function Board(props: BoardProps<HitoriGivens>): ReactElement {
+  const { givens } = props;
+  // A note would cover its sign. The explanations say why a sign without a ring stays.
+  const board = { ...props, highlights: { ...props.highlights, notes: [] } };
+  const signs = givens.grid.flat();
+  const grid = useMemo(() => createGrid(getGridSize(givens.grid)), [givens]);
+  const cellFrames = useMemo(
+    () => createGridFrames(grid.size, grid.origin, grid.pitch, CELL_GAP),
+    [grid],
+  );
+  const layout = { width: BOARD_WIDTH, height: getBoardHeight(grid), cellFrames, clueFrames: [] };
+
+  const getCellLabel = (cell: number): Message => ({
+    key: 'labels.cell',
+    params: {
+      ...getPositionParams(grid.size, cell),
+      context: LABEL_CONTEXTS[board.values[cell]],
+      sign: getDaySignName(signs[cell]),
+    },
+  });
+
+  return (
+    <PaintBoard {...{ board, layout, getCellLabel }} initialTool={SHADED} hidesQuestionMarks>
+      {(values) => (
+        <>
+          <Codex grid={grid} />
+          {cellFrames.map((frame, cell) => (
+            <SignCell key={cell} frame={frame} signIndex={signs[cell]} value={values[cell]} />
+          ))}
+        </>
+      )}
+    </PaintBoard>
+  );
+}
