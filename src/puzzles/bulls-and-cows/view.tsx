@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import type { ControlsProps, PuzzleView } from '../../boards/boardProps';
+import { createCenteredFrame } from '../../boards/geometry';
+import { GlyphSign } from '../../boards/glyphs/GlyphSign';
+import { FACE_CENTER } from '../../boards/input/Key';
+import { Keypad } from '../../boards/input/Keypad';
+import { createRange } from '../../engine/arrays';
+import { usePuzzleText } from '../usePuzzleText';
+import { Board } from './Board';
+import { PARTS, type EmblemGivens } from './givens';
+
+const KEY_SIGN_FRAME = createCenteredFrame(FACE_CENTER, 32);
+
+function Controls(controls: ControlsProps<EmblemGivens>): ReactElement {
+  const { getText } = usePuzzleText(controls.typeId);
+  return (
+    <Keypad
+      controls={controls}
+      values={createRange(PARTS.length)}
+      copyCount={1}
+      getKeyLabel={(part) => getText(`parts.${PARTS[part].name}`)}
+      renderFace={(part, color) => (
+        <GlyphSign sign={PARTS[part].sign} frame={KEY_SIGN_FRAME} color={color} />
+      )}
+    />
+  );
+}
+
+export const view: PuzzleView<EmblemGivens> = { Board, Controls };
