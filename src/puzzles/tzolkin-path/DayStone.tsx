@@ -1,0 +1,95 @@
+import { memo, type ReactElement } from 'react';
+import { G, Path } from 'react-native-svg';
+
+import { ArtShape } from '../../art/ArtShape';
+import { daySigns } from '../../art/daySigns';
+import { createCenteredFrame, getCenter, getFramePath, type Frame } from '../../boards/geometry';
+import { BoardText } from '../../boards/shapes/BoardText';
+import { COMPLETED_CLUE_OPACITY } from '../../boards/shapes/markPaths';
+import { Numeral } from '../../boards/shapes/Numeral';
+import { getDaySignName } from '../../calendar/tzolkin';
+import { boardColors } from '../../theme';
+
+const STONE_COLOR = '#F5EDD9';
+const NAME_SIZE = 13;
+const NAME_CHARACTER_WIDTH = 0.47;
+
+interface DayFaceProps {
+  readonly frame: Frame;
+  /** 0 if the clue has no number. */
+  readonly number: number;
+  readonly sign: number | null;
+}
+
+function DayFace({ frame, number, sign }: DayFaceProps): ReactElement {
+  const { x, y } = getCenter(frame);
+  const side = frame.width;
+  if (sign === null) return <Numeral x={x} y={y} size={side} value={number} />;
+  const name = getDaySignName(sign);
+  const nameSize = Math.min(NAME_SIZE + 1, (side + 1) / (NAME_CHARACTER_WIDTH * name.length));
+  const art = daySigns[sign];
+  const color = boardColors.given;
+  const topY = y - side * 0.13;
+  return (
+    <>
+      {number === 0 ? (
+        <ArtShape art={art} x={x} y={topY} size={side * 0.6} color={color} />
+      ) : (
+        <>
+          <Numeral x={x - side * 0.25} y={topY} size={side * 0.62} value={number} />
+          <ArtShape art={art} x={x + side * 0.2} y={topY} size={side * 0.5} color={color} />
+        </>
+      )}
+      <BoardText x={x} y={y + side * 0.31} size={nameSize}>
+        {name}
+      </BoardText>
+    </>
+  );
+}
+
+interface DayStoneProps extends DayFaceProps {
+  readonly isLinked: boolean;
+  readonly isCompleted: boolean;
+}
+
+/** A clue square: a day's number, its sign or both. */
+export const DayStone = memo(function DayStone({
+  isLinked,
+  isCompleted,
+  ...face
+}: DayStoneProps): ReactElement {
+  return (
+    <>
+      <Path
+        d={getFramePath(face.frame)}
+        fill={STONE_COLOR}
+        stroke={isLinked ? boardColors.entry : boardColors.edge}
+        strokeWidth={isLinked ? 2.5 : 1.1}
+      />
+      <G opacity={isCompleted ? COMPLETED_CLUE_OPACITY : 1}>
+        <DayFace {...face} />
+      </G>
+    </>
+  );
+});
+
+interface EndpointTagProps {
+  readonly frame: Frame;
+  readonly text: string;
+  readonly color: string;
+  readonly isBelow: boolean;
+}
+
+/** Names the first or the last square. */
+export function EndpointTag({ frame, text, color, isBelow }: EndpointTagProps): ReactElement {
+  const center = { x: getCenter(frame).x, y: isBelow ? frame.y + frame.height + 6 : frame.y - 6 };
+  const tag = { ...createCenteredFrame(center, 12 + 6.2 * text.length, 14), radius: 7 };
+  return (
+    <>
+      <Path d={getFramePath(tag)} fill={color} />
+      <BoardText {...center} size={NAME_SIZE} color={boardColors.tile}>
+        {text}
+      </BoardText>
+    </>
+  );
+}
