@@ -1,0 +1,122 @@
+import { createFilledArray, createRange, splitIntoRows } from '../../engine/arrays';
+import { getGridSize, type GridSize } from '../../engine/grid';
+import { EMPTY, type PuzzleModel, type Rule, type Technique } from '../../engine/model';
+import {
+  createHiddenSingle,
+  createLastCell,
+  createNakedSingle,
+} from '../../engine/techniques/singles';
+import { createHiddenSubset, createNakedSubset } from '../../engine/techniques/subsets';
+import {
+  createGroupRule,
+  createUsedValueElimination,
+  type ValueGroup,
+} from '../../engine/techniques/valueGroups';
+import type { PuzzleLogic } from '../puzzleType';
+import { createArrowChain, createCertainLord, createNextNight } from './arrowTechniques';
+import {
+  addNights,
+  givensSchema,
+  listChains,
+  listCourts,
+  listLines,
+  LORD_COUNT,
+  LORDS,
+  type Arrow,
+  type SuccessorGivens,
+} from './givens';
+import { createLockedCandidates } from './lockedCandidates';
+
+function createArrowRule([from, to]: Arrow, clue: number): Rule {
+  return {
+    key: 'arrow',
+    cells: [from, to],
+    clues: [clue],
+    isSatisfiable: (candidates) =>
+      candidates[from].some((lord) => candidates[to].includes(addNights(lord, 1))),
+  };
+}
+
+function listCrossingGroups(group: ValueGroup, groups: readonly ValueGroup[]): ValueGroup[] {
+  return groups.filter(
+    (other) => other !== group && other.cells.some((cell) => group.cells.includes(cell)),
+  );
+}
+
+function createTechniques(size: GridSize, arrows: readonly Arrow[]): Technique[] {
+  const courts = listCourts(size);
+  const lines = listLines(size);
+  const groups = [...courts, ...lines];
+  const fullGroups = groups.filter(({ cells }) => cells.length === LORD_COUNT);
+  const groupsByCell = createRange(size.rowCount * size.columnCount).map((cell) =>
+    groups.filter(({ cells }) => cells.includes(cell)),
+  );
+  const peerTable = groupsByCell.map((cellGroups) => cellGroups.flatMap(({ cells }) => cells));
+  const chains = listChains(arrows);
+  return [
+    ...arrows.map(createNextNight),
+    ...fullGroups.map((group) => createLastCell({ key: 'lastCell', difficulty: 1 }, group)),
+    ...fullGroups.map((group) =>
+      createHiddenSingle(
+        { key: 'hiddenSingle', difficulty: 1 },
+        group,
+        listCrossingGroups(group, groups),
+      ),
+    ),
+    ...groupsByCell.map((cellGroups, cell) =>
+      createNakedSingle({ key: 'nakedSingle', difficulty: 1 }, cell, LORDS, cellGroups),
+    ),
+    ...chains.map(createArrowChain),
+    ...chains.map((chain) => createCertainLord(chain, peerTable)),
+    ...fullGroups.flatMap((source) =>
+      listCrossingGroups(source, courts.includes(source) ? lines : courts).map((target) =>
+        createLockedCandidates(source, target),
+      ),
+    ),
+    ...groups.map((group) => createNakedSubset({ key: 'nakedSubset', difficulty: 3 }, group, 2)),
+    ...fullGroups.map((group) =>
+      createHiddenSubset({ key: 'hiddenSubset', difficulty: 4 }, group, 2),
+    ),
+  ];
+}
+
+function createModel({ grid, arrows }: SuccessorGivens): PuzzleModel {
+  const size = getGridSize(grid);
+  const courts = listCourts(size);
+  const lines = listLines(size);
+  return {
+    domains: createFilledArray(size.rowCount * size.columnCount, LORDS),
+    givenValues: grid.flat().map((lord) => (lord === 0 ? EMPTY : lord)),
+    rules: [
+      ...courts.map((court) => createGroupRule('repeatInCourt', court)),
+      ...lines.map((line) => createGroupRule('repeatInLine', line)),
+      ...arrows.map(createArrowRule),
+    ],
+    createImplicitTechniques: () => [...courts, ...lines].map(createUsedValueElimination),
+    createTechniques: () => createTechniques(size, arrows),
+  };
+}
+
+export const logic: PuzzleLogic<SuccessorGivens> = {
+  givensSchema,
+  techniqueKeys: [
+    'nextNight',
+    'lastCell',
+    'hiddenSingle',
+    'nakedSingle',
+    'arrowChain',
+    'certainLord',
+    'lockedCandidates',
+    'nakedSubset',
+    'hiddenSubset',
+  ],
+  createModel,
+  getSolutionShape: ({ grid }, solution) => ({
+    kind: 'grid',
+    rows: splitIntoRows(solution, grid[0].length),
+  }),
+  getLessonAction: (_, placements) => ({
+    key: 'lesson.action',
+    params: { count: placements.length, values: placements.map(({ value }) => value) },
+  }),
+};
