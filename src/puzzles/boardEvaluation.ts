@@ -1,8 +1,11 @@
-import { EMPTY, type PuzzleModel } from '../engine/model';
+import { EMPTY, type Difficulty, type PuzzleModel } from '../engine/model';
 import { solveByDeduction } from '../engine/solver';
-import type { TierDefinition } from './puzzleGenerator';
 
 // Used by generators only. The app never imports this module.
+
+interface DifficultyLimits {
+  readonly difficulty: readonly [min: Difficulty, max: Difficulty];
+}
 
 export interface BoardEvaluation {
   /** 0 for a board that deduction finishes with enough hard steps. */
@@ -17,7 +20,7 @@ export interface BoardEvaluation {
  */
 export function evaluateBoard(
   model: PuzzleModel,
-  { difficulty: [minDifficulty, maxDifficulty] }: TierDefinition,
+  { difficulty: [minDifficulty, maxDifficulty] }: DifficultyLimits,
   minHardStepCount: number,
 ): BoardEvaluation {
   const { isSolved, values, steps } = solveByDeduction(model, maxDifficulty);

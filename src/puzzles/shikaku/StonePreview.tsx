@@ -8,6 +8,8 @@ import { boardColors } from '../../theme';
 import { getStoneFrame } from './layout';
 import { getDimensions, type Rectangle } from './rectangles';
 
+const BUBBLE_DROP = 14;
+
 interface StonePreviewProps {
   readonly grid: GridGeometry;
   readonly rectangle: Rectangle;
@@ -26,10 +28,13 @@ export function StonePreview({
   text,
 }: StonePreviewProps): ReactElement {
   const { width, height } = getDimensions(rectangle);
+  const frame = getStoneFrame(grid, rectangle);
+  // The bubble stays above the rectangle, where it cannot hide the numeral.
+  const anchorFrame = { ...fingerFrame, y: Math.min(fingerFrame.y, frame.y + BUBBLE_DROP) };
   return (
     <>
       <Path
-        d={getFramePath(getStoneFrame(grid, rectangle))}
+        d={getFramePath(frame)}
         fill={isValid ? boardColors.selection : boardColors.pencil}
         fillOpacity={isValid ? 0.3 : 0.14}
         stroke={isValid ? boardColors.entry : boardColors.pencil}
@@ -37,7 +42,7 @@ export function StonePreview({
         strokeDasharray={isValid ? '7 4' : '2 4'}
       />
       <DragBubble
-        frame={fingerFrame}
+        frame={anchorFrame}
         boardWidth={BOARD_WIDTH}
         text={text ?? `${width} × ${height} = ${width * height}`}
       />
