@@ -1,0 +1,1 @@
+export { listValueActions as listInputActions } from '../../boards/testInput';
