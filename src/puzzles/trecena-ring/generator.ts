@@ -17,15 +17,15 @@ import { logic } from './logic';
 const TIER_DEFINITIONS: PuzzleGenerator['tiers'] = {
   1: { size: [6, 6], difficulty: [1, 1] },
   2: { size: [8, 8], difficulty: [2, 2] },
-  3: { size: [10, 10], difficulty: [3, 3] },
+  3: { size: [9, 9], difficulty: [3, 3] },
   4: { size: [11, 11], difficulty: [3, 4] },
 };
 
 const TAG_COUNTS: Record<Tier, { chordCount: number; minimumRimCount: number }> = {
   1: { chordCount: 1, minimumRimCount: 9 },
   2: { chordCount: 2, minimumRimCount: 9 },
-  3: { chordCount: 3, minimumRimCount: 10 },
-  4: { chordCount: 4, minimumRimCount: 10 },
+  3: { chordCount: 3, minimumRimCount: 9 },
+  4: { chordCount: 4, minimumRimCount: 12 },
 };
 
 /** A shorter chord has no room for its tag. */

@@ -15,8 +15,8 @@ import { listAssignments, listUnsupportedCandidates } from '../../engine/techniq
 import { getCyclicDistance, listPartners, listSlotTags, NUMBERS, SLOTS, type Tag } from './givens';
 
 const MAX_RUN_COUNT = 4;
-/** The most candidates of a slot from which a player still counts onward. */
-const MAX_SOURCE_CANDIDATE_COUNT = 4;
+/** The most candidates of either slot that counting onward asks a player to track. */
+const MAX_LISTED_CANDIDATE_COUNT = 4;
 
 /** Input of `HintDiagram`: numbers on the 13-cycle. */
 export interface CycleDiagram {
@@ -158,12 +158,13 @@ export function createCountOnward({ clue, from, to, distance }: Tag): Technique 
     scope: [from, to],
     findDeduction(state) {
       const sources = state.candidates[to];
-      if (state.values[to] !== EMPTY || sources.length > MAX_SOURCE_CANDIDATE_COUNT)
+      if (state.values[to] !== EMPTY || sources.length > MAX_LISTED_CANDIDATE_COUNT)
         return undefined;
       const partners = sources.flatMap((source) => listPartners(source, distance));
       const eliminations = listEliminations(state, [from], (value) => !partners.includes(value));
       if (eliminations.length === 0) return undefined;
       const remaining = state.candidates[from].filter((value) => partners.includes(value));
+      if (remaining.length > MAX_LISTED_CANDIDATE_COUNT) return undefined;
       const isSolved = remaining.length === 1;
       return {
         eliminations,
