@@ -46,8 +46,16 @@ export function Board(board: BoardProps<PathGivens>): ReactElement {
   const errorFrames = selectFrames(layout.cellFrames, highlights.errorCells);
   const selectedSquare = input?.selection.target;
 
-  const isLinkedUpward = (square: number): boolean =>
-    position.links[square].some((link) => link.square === square - graph.size);
+  /** An endpoint's tag avoids the other endpoint's tag, and then its own link. */
+  function isTagBelow(square: number): boolean {
+    const endpoints = [graph.start, graph.end];
+    const upperSquare = square - graph.size;
+    if (endpoints.includes(square + graph.size)) return false;
+    return (
+      endpoints.includes(upperSquare) ||
+      position.links[square].some((link) => link.square === upperSquare)
+    );
+  }
 
   function commitValues(nextValues: readonly number[]): void {
     const move = createMove(values, nextValues);
@@ -95,13 +103,13 @@ export function Board(board: BoardProps<PathGivens>): ReactElement {
         frame={squareFrames[graph.start]}
         text={getText('board.start')}
         color={boardColors.given}
-        isBelow={isLinkedUpward(graph.start)}
+        isBelow={isTagBelow(graph.start)}
       />
       <EndpointTag
         frame={squareFrames[graph.end]}
         text={getText('board.end')}
         color={boardColors.clay}
-        isBelow={isLinkedUpward(graph.end)}
+        isBelow={isTagBelow(graph.end)}
       />
     </BoardCanvas>
   );
