@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { Path } from 'react-native-svg';
+
+import {
+  createCenteredFrame,
+  getCenter,
+  getFramesPath,
+  getPolylinePath,
+  type Point,
+} from '../../boards/geometry';
+import { BoardText } from '../../boards/shapes/BoardText';
+import { getCrossPath } from '../../boards/shapes/markPaths';
+import { isHorizontalLink } from '../../engine/linkGraph';
+import { boardColors } from '../../theme';
+import { FOREST_SHADOW } from './Forest';
+import type { CityMap } from './givens';
+import type { HashiLayout } from './layout';
+import { getRouteState } from './moves';
+import { countMissingRoads, countRoads } from './roadCounts';
+
+/** By road count: the distance of each road from the centre line, in road widths. */
+const ROAD_OFFSETS = [[], [0], [-0.68, 0.68]];
+
+interface RoadsProps {
+  readonly map: CityMap;
+  readonly layout: HashiLayout;
+  readonly values: readonly number[];
+}
+
+/** Raised causeways of white slabs. */
+export function Roads({ map, layout, values }: RoadsProps): ReactElement {
+  const { cityCenters, roadWidth } = layout;
+  const path = map.links
+    .flatMap((cities, link) =>
+      ROAD_OFFSETS[countRoads(values, link)].map((offset) => {
+        const distance = offset * roadWidth;
+        const shiftPoint = ({ x, y }: Point): Point =>
+          isHorizontalLink(map, link) ? { x, y: y + distance } : { x: x + distance, y };
+        return getPolylinePath(cities.map((city) => shiftPoint(cityCenters[city])));
+      }),
+    )
+    .join('');
+  return (
+    <>
+      <Path d={path} stroke={FOREST_SHADOW} strokeWidth={roadWidth + 4} />
+      <Path
+        d={path}
+        stroke={boardColors.edge}
+        strokeWidth={roadWidth}
+        transform="translate(0.8 1.2)"
+      />
+      <Path d={path} stroke={boardColors.tile} strokeWidth={roadWidth} />
+      <Path
+        d={path}
+        stroke={boardColors.recess}
+        strokeWidth={roadWidth}
+        strokeDasharray="0.9 6.5"
+      />
+    </>
+  );
+}
+
+/** A cross on each closed route, and a tag on each that is limited to one road while that matters. */
+export function RouteMarks({ map, layout, values }: RoadsProps): ReactElement {
+  const marks = map.links.map((_, link) => ({
+    center: getCenter(layout.routeFrames[link]),
+    state: getRouteState(values, link),
+    hasCompleteCity: map.links[link].some((city) => countMissingRoads(map, values, city) === 0),
+  }));
+  const crossesPath = marks
+    .filter(({ state }) => state === 'closed')
+    .map(({ center }) => getCrossPath(center, 9))
+    .join('');
+  const limits = marks.filter(
+    ({ state, hasCompleteCity }) =>
+      state === 'atMostOne' || (state === 'exactlyOne' && !hasCompleteCity),
+  );
+  return (
+    <>
+      <Path d={crossesPath} stroke={FOREST_SHADOW} strokeWidth={6} strokeLinecap="round" />
+      <Path d={crossesPath} stroke={boardColors.tile} strokeWidth={2.4} strokeLinecap="round" />
+      <Path
+        d={getFramesPath(limits.map(({ center }) => createCenteredFrame(center, 20, 15)))}
+        fill={FOREST_SHADOW}
+        stroke={boardColors.tile}
+        strokeWidth={0.8}
+      />
+      {limits.map(({ center }, index) => (
+        <BoardText key={index} {...center} size={13} color={boardColors.tile}>
+          ≤1
+        </BoardText>
+      ))}
+    </>
+  );
+}
