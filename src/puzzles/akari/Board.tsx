@@ -1,0 +1,77 @@
+import { useMemo, type ReactElement } from 'react';
+import { Path } from 'react-native-svg';
+
+import type { BoardProps } from '../../boards/boardProps';
+import { createCircleFrame, getCenter, getFramesPath, selectFrames } from '../../boards/geometry';
+import { getPresenceTool } from '../../boards/input/linkInput';
+import { PaintBoard } from '../../boards/input/PaintBoard';
+import { HighlightHalo } from '../../boards/shapes/HighlightHalo';
+import { getPositionParams } from '../../engine/grid';
+import type { Message } from '../../engine/message';
+import { ABSENT, PRESENT } from '../../engine/techniques/presence';
+import { boardColors } from '../../theme';
+import { BLANK_PILLAR, createFloorPlan, type AkariGivens } from './givens';
+import { createLayout } from './layout';
+import { isCellLit } from './logic';
+import { Palace } from './Palace';
+import { Pillar } from './Pillar';
+import { Torchlight } from './Torchlight';
+
+const NOTE_DISC_RADIUS = 11;
+
+export function Board(board: BoardProps<AkariGivens>): ReactElement {
+  const { givens, values, highlights, completedClues } = board;
+  const plan = useMemo(() => createFloorPlan(givens), [givens]);
+  const layout = useMemo(() => createLayout(plan), [plan]);
+  const litCells = plan.floorCells.filter((cell) => isCellLit(plan, values, cell));
+  // The canvas draws a hint's crosses in dark blue, which needs a pale ground.
+  const noteDiscs = selectFrames(
+    layout.cellFrames,
+    highlights.notes?.map(({ cell }) => cell),
+  ).map((frame) => createCircleFrame(getCenter(frame), NOTE_DISC_RADIUS));
+
+  function getCellLabel(cell: number): Message {
+    const params = getPositionParams(plan.size, cell);
+    if (values[cell] === PRESENT) return { key: 'labels.torch', params };
+    const context = litCells.includes(cell) ? 'lit' : 'dark';
+    const key = values[cell] === ABSENT ? 'labels.cross' : 'labels.floor';
+    return { key, params: { ...params, context } };
+  }
+
+  const getClueLabel = (clue: number): Message => ({
+    key: plan.symbols[clue] === BLANK_PILLAR ? 'labels.blankPillar' : 'labels.pillar',
+    params: { ...getPositionParams(plan.size, clue), total: plan.symbols[clue] },
+  });
+
+  // Torches never stand side by side, so a drag places only one, where it ends.
+  const getPaintedCells = (path: readonly number[]): readonly number[] =>
+    getPresenceTool(board) === PRESENT ? path.slice(-1) : path;
+
+  return (
+    <PaintBoard
+      {...{ board, layout, getCellLabel, getClueLabel }}
+      initialTool={PRESENT}
+      getPaintedCells={getPaintedCells}
+    >
+      {(shownValues) => (
+        <>
+          <Palace layout={layout} litShare={litCells.length / plan.floorCells.length} />
+          <Torchlight {...{ plan, layout }} values={shownValues} />
+          {layout.clueFrames.map(
+            (frame, clue) =>
+              frame && (
+                <Pillar
+                  key={clue}
+                  frame={frame}
+                  symbol={plan.symbols[clue]}
+                  isCompleted={completedClues.has(clue)}
+                />
+              ),
+          )}
+          <Path d={getFramesPath(noteDiscs)} fill={boardColors.tile} fillOpacity={0.8} />
+          <HighlightHalo {...{ highlights, layout }} />
+        </>
+      )}
+    </PaintBoard>
+  );
+}
