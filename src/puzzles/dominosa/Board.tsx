@@ -1,0 +1,92 @@
+import { useMemo, type ReactElement } from 'react';
+
+import type { BoardProps, Move } from '../../boards/boardProps';
+import { ClueLabelOverlay } from '../../boards/canvas/ClueLabelOverlay';
+import { getCenter } from '../../boards/geometry';
+import { getConnectedPath } from '../../boards/input/dragPaths';
+import { EdgeBoard } from '../../boards/input/EdgeBoard';
+import {
+  getNodeLabelParams,
+  getPresenceState,
+  getPresenceTool,
+} from '../../boards/input/linkInput';
+import { Numeral } from '../../boards/shapes/Numeral';
+import { findLink, listPathLinks } from '../../engine/linkGraph';
+import type { Message } from '../../engine/message';
+import { PRESENT } from '../../engine/techniques/presence';
+import { Cloth } from './Cloth';
+import { Counters } from './Counters';
+import { createDominoGrid, getDominoName, type Domino, type DominosaGivens } from './givens';
+import { createLayout } from './layout';
+import { listCounterPlacements } from './moves';
+import { TallyEntry } from './TallyEntry';
+
+export function Board(board: BoardProps<DominosaGivens>): ReactElement {
+  const { givens, values } = board;
+  const grid = useMemo(() => createDominoGrid(givens), [givens]);
+  const layout = useMemo(() => createLayout(grid), [grid]);
+  const countUses = ({ links }: Domino): number =>
+    links.filter((link) => values[link] === PRESENT).length;
+
+  const nodes = grid.numerals.map((numeral, square) => ({
+    frame: layout.squareFrames[square],
+    label: {
+      key: 'labels.square',
+      params: {
+        numeral,
+        ...getNodeLabelParams(grid, square, (link) => getPresenceState(values[link])),
+      },
+    },
+  }));
+
+  function getClueLabel(clue: number): Message {
+    const domino = grid.dominoes[clue - grid.numerals.length];
+    return {
+      key: 'labels.pair',
+      params: { low: domino.low, high: domino.high, useCount: countUses(domino) },
+    };
+  }
+
+  const canConnect = (from: number, to: number): boolean => findLink(grid, from, to) !== undefined;
+  const createMove = (squares: readonly number[]): Move => ({
+    placements: listCounterPlacements(
+      grid,
+      values,
+      listPathLinks(grid, squares)[0],
+      getPresenceTool(board),
+    ),
+  });
+
+  return (
+    <EdgeBoard
+      {...{ board, layout, nodes, canConnect, createMove }}
+      renderOverlay={(scale) => (
+        <ClueLabelOverlay
+          {...{ board, layout, scale, getClueLabel }}
+          isAnnounced={(clue) => clue >= nodes.length}
+        />
+      )}
+      hidesQuestionMarks
+      getLinkedNodes={(path) => getConnectedPath(path, canConnect).slice(0, 2)}
+    >
+      <Cloth layout={layout} />
+      <Counters {...{ grid, layout, values }} />
+      {layout.squareFrames.map((frame, square) => (
+        <Numeral
+          key={square}
+          {...getCenter(frame)}
+          size={frame.width}
+          value={grid.numerals[square]}
+        />
+      ))}
+      {grid.dominoes.map((domino) => (
+        <TallyEntry
+          key={domino.clue}
+          frame={layout.clueFrames[domino.clue]}
+          name={getDominoName(domino)}
+          useCount={countUses(domino)}
+        />
+      ))}
+    </EdgeBoard>
+  );
+}
