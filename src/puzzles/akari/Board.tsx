@@ -30,6 +30,14 @@ export function Board(board: BoardProps<AkariGivens>): ReactElement {
     highlights.notes?.map(({ cell }) => cell),
   ).map((frame) => createCircleFrame(getCenter(frame), NOTE_DISC_RADIUS));
 
+  // A 0 is met from the start, but it informs the player while a cell beside it is dark and unmarked.
+  const activeZeros = plan.pillars.filter(
+    ({ total, cells }) =>
+      total === 0 && cells.some((cell) => values[cell] !== ABSENT && !litCells.includes(cell)),
+  );
+  const isDimmed = (clue: number): boolean =>
+    completedClues.has(clue) && activeZeros.every((pillar) => pillar.clue !== clue);
+
   function getCellLabel(cell: number): Message {
     const params = getPositionParams(plan.size, cell);
     if (values[cell] === PRESENT) return { key: 'labels.torch', params };
@@ -64,7 +72,7 @@ export function Board(board: BoardProps<AkariGivens>): ReactElement {
                   key={clue}
                   frame={frame}
                   symbol={plan.symbols[clue]}
-                  isCompleted={completedClues.has(clue)}
+                  isCompleted={isDimmed(clue)}
                 />
               ),
           )}

@@ -19,7 +19,7 @@ import { Numeral } from '../../boards/shapes/Numeral';
 import { getPositionParams } from '../../engine/grid';
 import { findLink, listPathLinks } from '../../engine/linkGraph';
 import type { Message } from '../../engine/message';
-import { PRESENT } from '../../engine/techniques/presence';
+import { ABSENT, PRESENT } from '../../engine/techniques/presence';
 import { boardColors } from '../../theme';
 import { Clearing } from './Clearing';
 import { createWallGrid, isNumbered, type SlitherlinkGivens } from './givens';
@@ -33,6 +33,13 @@ export function Board(board: BoardProps<SlitherlinkGivens>): ReactElement {
   const layout = useMemo(() => createLayout(grid), [grid]);
   const isClosed = isSingleLoop(grid, (edge) => values[edge] === PRESENT);
   const enclosedSquares = isClosed ? listEnclosedSquares(grid, values) : [];
+
+  // A 0 is met from the start, but it informs the player until its sides are crossed out.
+  const isDimmed = (clue: number): boolean => {
+    const { total, sides } = grid.squares[clue];
+    const isSettled = total !== 0 || isClosed || sides.every((edge) => values[edge] === ABSENT);
+    return completedClues.has(clue) && isSettled;
+  };
 
   const nodes = layout.postTargets.map((frame, post) => ({
     frame,
@@ -90,7 +97,7 @@ export function Board(board: BoardProps<SlitherlinkGivens>): ReactElement {
           {...getCenter(layout.squareFrames[clue])}
           size={0.8 * layout.pitch}
           value={total}
-          opacity={completedClues.has(clue) ? COMPLETED_CLUE_OPACITY : 1}
+          opacity={isDimmed(clue) ? COMPLETED_CLUE_OPACITY : 1}
         />
       ))}
     </EdgeBoard>
