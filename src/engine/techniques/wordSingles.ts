@@ -1,6 +1,6 @@
 import { createRange } from '../arrays';
 import type { Message } from '../message';
-import { EMPTY, type Deduction, type SolverState, type Technique } from '../model';
+import { EMPTY, type Deduction, type Placement, type SolverState, type Technique } from '../model';
 import { getOpenCells, getOpenCellsWithCandidate } from '../solverState';
 import { getRemainingValues } from './valueGroups';
 import {
@@ -24,6 +24,22 @@ function formatPattern(grid: WordGrid, slot: number, values: readonly number[]):
     .join(PATTERN_SEPARATOR);
 }
 
+function listWordPlacements(
+  grid: WordGrid,
+  state: SolverState,
+  slot: number,
+  word: number,
+): Placement[] {
+  const { cells } = grid.slots[slot];
+  return [
+    ...getOpenCells(state, [...new Set(cells)]).map((cell) => ({
+      cell,
+      value: grid.words[word][cells.indexOf(cell)],
+    })),
+    { cell: getWordCell(grid, slot), value: word },
+  ];
+}
+
 function createWordPlacement(
   grid: WordGrid,
   state: SolverState,
@@ -34,13 +50,7 @@ function createWordPlacement(
   const { name, cells } = grid.slots[slot];
   const wordCell = getWordCell(grid, slot);
   return {
-    placements: [
-      ...getOpenCells(state, [...new Set(cells)]).map((cell) => ({
-        cell,
-        value: grid.words[word][cells.indexOf(cell)],
-      })),
-      { cell: wordCell, value: word },
-    ],
+    placements: listWordPlacements(grid, state, slot, word),
     regionCells: [wordCell],
     evidenceCells: cells.filter(
       (cell) => state.values[cell] !== EMPTY || grid.partialClues?.[cell],
@@ -125,4 +135,36 @@ export function createSingleWords(grid: WordGrid): Technique[] {
  */
 export function createSingleSlots(grid: WordGrid): Technique[] {
   return createRange(grid.words.length).map((word) => createSingleSlot(grid, word));
+}
+
+/**
+ * Makes `technique` write the word when its eliminations leave a slot only one. The explanation
+ * then has the context `placing`, and the parameters `placedSlot` and `placedWord`.
+ */
+export function addWordPlacement(grid: WordGrid, technique: Technique): Technique {
+  return {
+    ...technique,
+    scope: listAllCells(grid),
+    findDeduction(state) {
+      const deduction = technique.findDeduction(state);
+      if (!deduction) return undefined;
+      for (const { cell, values } of deduction.eliminations ?? []) {
+        const words = state.candidates[cell].filter((word) => !values.includes(word));
+        if (words.length !== 1) continue;
+        const slot = cell - grid.cellCount;
+        const params = {
+          ...deduction.explanation.params,
+          context: 'placing',
+          placedSlot: grid.slots[slot].name,
+          placedWord: getSpelling(grid, words[0]),
+        };
+        return {
+          ...deduction,
+          placements: listWordPlacements(grid, state, slot, words[0]),
+          explanation: { ...deduction.explanation, params },
+        };
+      }
+      return deduction;
+    },
+  };
 }

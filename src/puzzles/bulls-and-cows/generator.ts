@@ -24,8 +24,8 @@ const TIER_DEFINITIONS: PuzzleGenerator['tiers'] = {
 
 const MIN_COPY_COUNTS: Record<Tier, number> = { 1: 3, 2: 4, 3: 4, 4: 5 };
 const SAMPLED_COPY_COUNT = 9;
-/** A lesson shows all deductions of a hint on one card. */
-const MAX_FIRST_TIER_HINT_LENGTH = 2;
+/** Only slots are entries, so without a limit the first hint would hold most of the solve. */
+const MAX_HINT_LENGTHS: Record<Tier, number> = { 1: 2, 2: 3, 3: 3, 4: 3 };
 /** The probability that a copy is a variation of an earlier one, which makes the two comparable. */
 const VARIATION_PROBABILITY = 0.4;
 
@@ -72,9 +72,8 @@ function createGivens(random: Random, tier: Tier): EmblemGivens | undefined {
   const copies = removeRedundantClues(sampledCopies, isSolvable, MIN_COPY_COUNTS[tier]);
   if (copies.length > MAX_COPY_COUNT) return undefined;
   const givens = { copies: random.shuffleItems(copies) };
-  if (tier > 1) return givens;
   const { longestHintLength } = gradeHintPath(getHintPath(logic.createModel(givens), original));
-  return longestHintLength <= MAX_FIRST_TIER_HINT_LENGTH ? givens : undefined;
+  return longestHintLength <= MAX_HINT_LENGTHS[tier] ? givens : undefined;
 }
 
 export const generator: PuzzleGenerator<EmblemGivens> = {

@@ -23,7 +23,7 @@ it('scores exact and misplaced parts separately', () => {
 });
 
 it('excludes every part of a copy without dots', () => {
-  expect(findDeduction('dotCount', [5, 6, 7]).placements).toEqual(
+  expect(findDeduction('partCount', [5, 6, 7]).placements).toEqual(
     [5, 6, 7].map((part) => ({ cell: getPartCell(3, part), value: PART_OUT })),
   );
 });

@@ -97,9 +97,8 @@ function createModel(givens: EmblemGivens): PuzzleModel {
 export const logic: PuzzleLogic<EmblemGivens> = {
   givensSchema,
   techniqueKeys: [
-    'dotCount',
+    'partCount',
     'solidDots',
-    'glyphSize',
     'onlySlot',
     'onlyPart',
     'hollowDots',

@@ -1,5 +1,5 @@
 import { createRange, listCombinations } from '../../engine/arrays';
-import type { MessageParams } from '../../engine/message';
+import type { Message } from '../../engine/message';
 import { EMPTY, type Deduction, type SolverState, type Technique } from '../../engine/model';
 import type { TechniqueOptions } from '../../engine/techniques/valueGroups';
 import { getBlockName } from '../wordGivens';
@@ -14,7 +14,7 @@ interface PartCount {
   readonly parts: readonly number[];
   readonly total: number;
   readonly clues: readonly number[];
-  readonly params: MessageParams;
+  readonly explanation: Message;
 }
 
 export function listPartCells(slotCount: number, parts: readonly number[] = ALL_PARTS): number[] {
@@ -39,7 +39,7 @@ function getSharedCount({ exact, misplaced }: Copy): number {
 function createPartCount(
   { key, difficulty }: TechniqueOptions,
   slotCount: number,
-  { parts, total, clues, params }: PartCount,
+  { parts, total, clues, explanation }: PartCount,
 ): Technique {
   function findDeduction(state: SolverState): Deduction | undefined {
     const [openParts, inParts, outParts] = [EMPTY, PART_IN, PART_OUT].map((value) =>
@@ -56,9 +56,9 @@ function createPartCount(
       evidenceClues: clues,
       candidateCells: listPartCells(slotCount, knownParts),
       explanation: {
-        key: `hints.${key}`,
+        key: explanation.key,
         params: {
-          ...params,
+          ...explanation.params,
           context: `${isRestOut ? 'out' : 'in'}${knownParts.length > 0 ? 'Known' : ''}`,
           total,
           slotCount,
@@ -139,23 +139,25 @@ export function createPartTechniques(copies: readonly Copy[]): Technique[] {
   const hasFewDifferences = (first: Copy, second: Copy): boolean =>
     first.parts.filter((part) => !second.parts.includes(part)).length <= 2;
   return [
-    createPartCount({ key: 'glyphSize', difficulty: 1 }, slotCount, {
+    createPartCount({ key: 'partCount', difficulty: 1 }, slotCount, {
       parts: ALL_PARTS,
       total: slotCount,
       clues: [],
-      params: {},
+      explanation: { key: 'hints.glyphSize' },
     }),
     ...copies.flatMap((copy, clue) => {
       const dotCount = getSharedCount(copy);
-      const evidence = { clues: [clue], params: { copy: getBlockName(clue), dotCount } };
+      const params = { copy: getBlockName(clue), dotCount };
       return [
-        createPartCount({ key: 'dotCount', difficulty: 1 }, slotCount, {
-          ...evidence,
+        createPartCount({ key: 'partCount', difficulty: 1 }, slotCount, {
+          clues: [clue],
+          explanation: { key: 'hints.dotCount', params },
           parts: copy.parts,
           total: dotCount,
         }),
         createPartCount({ key: 'missingParts', difficulty: 2 }, slotCount, {
-          ...evidence,
+          clues: [clue],
+          explanation: { key: 'hints.missingParts', params },
           parts: ALL_PARTS.filter((part) => !copy.parts.includes(part)),
           total: slotCount - dotCount,
         }),

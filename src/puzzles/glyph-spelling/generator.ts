@@ -1,4 +1,6 @@
 import { createRange } from '../../engine/arrays';
+import { gradeHintPath } from '../../engine/grading';
+import { getHintPath } from '../../engine/hints';
 import type { Random } from '../../engine/random';
 import { solveByDeduction } from '../../engine/solver';
 import { countHardDeductions } from '../hintPathFilter';
@@ -69,6 +71,7 @@ const TIER_OPTIONS: Record<Tier, TierOptions> = {
 
 const WORD_SET_ATTEMPT_COUNT = 300;
 const ARRANGEMENT_COUNT = 30;
+const MAX_HINT_LENGTH = 4;
 
 function pickWords(random: Random, count: number, longCount: number): GlossedWord[] | undefined {
   const pickByLength = (length: number, wordCount: number): GlossedWord[] =>
@@ -138,8 +141,12 @@ function createGivens(random: Random, tier: Tier): SpellingGivens | undefined {
   );
   if (cords.length < options.minCordCount) return undefined;
   const givens = buildGivens(cluedCells, cords);
-  const hardDeductionCount = countHardDeductions(logic.createModel(givens), 3);
-  return hardDeductionCount >= options.minHardDeductionCount ? givens : undefined;
+  const model = logic.createModel(givens);
+  if (countHardDeductions(model, 3) < options.minHardDeductionCount) return undefined;
+  const { isSolved, values } = solveByDeduction(model);
+  if (!isSolved) return undefined;
+  const { longestHintLength } = gradeHintPath(getHintPath(model, values));
+  return longestHintLength <= MAX_HINT_LENGTH ? givens : undefined;
 }
 
 export const generator: PuzzleGenerator<SpellingGivens> = {

@@ -18,7 +18,11 @@ import {
   listSlotPositions,
   type WordLink,
 } from '../../engine/techniques/wordLinks';
-import { createSingleSlots, createSingleWords } from '../../engine/techniques/wordSingles';
+import {
+  addWordPlacement,
+  createSingleSlots,
+  createSingleWords,
+} from '../../engine/techniques/wordSingles';
 import type { PuzzleLogic } from '../puzzleType';
 import {
   createWordGrid,
@@ -110,6 +114,14 @@ function createKnownCord(grid: WordGrid, link: WordLink, targetEnd: number): Tec
   };
 }
 
+function createCordTechniques(grid: WordGrid, links: readonly WordLink[]): Technique[] {
+  return [
+    ...links.flatMap((link) => [createKnownCord(grid, link, 0), createKnownCord(grid, link, 1)]),
+    ...links.map((link) => createCommonFeature({ key: 'openCord', difficulty: 3 }, grid, link)),
+    ...createLinkedPairs({ key: 'cordedPair', difficulty: 4 }, grid, links),
+  ].map((technique) => addWordPlacement(grid, technique));
+}
+
 function createModel(givens: SpellingGivens): PuzzleModel {
   const grid = createWordGrid(givens);
   const links = listCordLinks(givens, grid);
@@ -127,10 +139,8 @@ function createModel(givens: SpellingGivens): PuzzleModel {
     createTechniques: () => [
       ...createSingleWords(grid),
       ...createSingleSlots(grid),
-      ...links.flatMap((link) => [createKnownCord(grid, link, 0), createKnownCord(grid, link, 1)]),
-      ...links.map((link) => createCommonFeature({ key: 'openCord', difficulty: 3 }, grid, link)),
+      ...createCordTechniques(grid, links),
       createReservedWords(3, grid),
-      ...createLinkedPairs({ key: 'cordedPair', difficulty: 4 }, grid, links),
     ],
   };
 }

@@ -102,7 +102,7 @@ export function Board(board: BoardProps<CipherGivens>): ReactElement {
 
   return (
     <WordBoard {...{ board, layout, grid, describeTarget, getRelatedFrames }}>
-      <CodexPage blockFrames={layout.blockFrames} />
+      <CodexPage blockFrames={layout.blockFrames} figureFrame={layout.figureFrame} />
       {occurrences.map(({ cell, slot = 0 }, clue) => (
         <PaintedSign
           key={clue}

@@ -1,7 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
-import { BOARD_WIDTH, getFramesPath } from '../../boards/geometry';
+import { ArtShape } from '../../art/ArtShape';
+import { rulerEmblems } from '../../art/rulerEmblems';
+import { BOARD_WIDTH, getCenter, getFramesPath } from '../../boards/geometry';
 import { getSteppedFretPath } from '../../boards/shapes/fretPaths';
 import { Tablet, TABLET_BASE_HEIGHT } from '../../boards/shapes/Tablet';
 import { createRange } from '../../engine/arrays';
@@ -35,7 +37,8 @@ function getFibersPath(): string {
 /** A folded bark-paper page, ruled in red, with a blue band behind the table of signs. */
 export const CodexPage = memo(function CodexPage({
   blockFrames,
-}: Pick<CipherLayout, 'blockFrames'>): ReactElement {
+  figureFrame,
+}: Pick<CipherLayout, 'blockFrames' | 'figureFrame'>): ReactElement {
   const ruledWidth = BOARD_WIDTH - 2 * RULE_INSET;
   const bottom = PAGE_HEIGHT - RULE_INSET + 2;
   const tableBand = `M${RULE_INSET} ${TABLE_TOP - 1}h${ruledWidth}V${bottom}H${RULE_INSET}Z`;
@@ -75,6 +78,15 @@ export const CodexPage = memo(function CodexPage({
             strokeWidth={1.6}
           />
         ))}
+      {figureFrame && (
+        <ArtShape
+          art={rulerEmblems.macaw}
+          {...getCenter(figureFrame)}
+          size={figureFrame.height}
+          color={boardColors.clay}
+          opacity={0.6}
+        />
+      )}
       <Path
         d={getFramesPath(blockFrames)}
         fill="#F7F0DE"

@@ -16,13 +16,15 @@ export const TABLE_TOP = 196;
 
 const CONTENT_WIDTH = BOARD_WIDTH - 22;
 const BLOCK_GAP = 7;
-const MAX_BLOCK_WIDTH = 84;
+const MAX_BLOCK_WIDTH = 78;
 const BLOCK_HEIGHT = 67;
 const MAX_TABLE_PITCH = 44;
 const TABLE_ROW_HEIGHT = 28;
 
 export interface CipherLayout extends BoardLayout {
   readonly blockFrames: readonly Frame[];
+  /** The space that an odd number of blocks leaves. */
+  readonly figureFrame?: Frame;
   /** One frame per occurrence of a sign in a block. */
   readonly clueFrames: readonly Frame[];
   /** The sign of each cell in the table. Its reading, below it, is the cell's frame. */
@@ -34,16 +36,17 @@ export function createLayout({ slots, cellCount }: WordGrid): CipherLayout {
   const columnCount = Math.ceil(slots.length / 2);
   const width = Math.min(MAX_BLOCK_WIDTH, (CONTENT_WIDTH + BLOCK_GAP) / columnCount - BLOCK_GAP);
   const spareWidth = (CONTENT_WIDTH - columnCount * width) / (columnCount + 1);
-  const blockFrames = createBlockFrames({
-    blockCount: slots.length,
+  const gridFrames = createBlockFrames({
+    blockCount: 2 * columnCount,
     columnCount,
     boardWidth: BOARD_WIDTH,
-    top: 17,
+    top: 18,
     width,
     height: BLOCK_HEIGHT,
     columnGap: Math.max(BLOCK_GAP, Math.min(spareWidth, 24)),
     rowGap: CAPTION_HEIGHT + 2,
   });
+  const blockFrames = gridFrames.slice(0, slots.length);
   const pitch = Math.min(MAX_TABLE_PITCH, CONTENT_WIDTH / cellCount);
   const tableSignFrames = createRange(cellCount).map((cell) => ({
     x: (BOARD_WIDTH - pitch * cellCount) / 2 + cell * pitch + 1,
@@ -61,6 +64,7 @@ export function createLayout({ slots, cellCount }: WordGrid): CipherLayout {
     .map((frame) => ({ ...frame, outline: getFramePath(frame) }));
   return {
     ...{ blockFrames, tableSignFrames, readingFrames },
+    figureFrame: gridFrames.at(slots.length),
     width: BOARD_WIDTH,
     height: BOARD_HEIGHT,
     cellFrames: [...readingFrames, ...wordFrames],
