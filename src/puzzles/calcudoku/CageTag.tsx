@@ -34,7 +34,7 @@ export const CageTag = memo(function CageTag({
       <Path
         d={getFramePath(frame)}
         fill={isCompleted ? boardColors.board : TAG_COLOR}
-        stroke={isCompleted ? boardColors.line : TAG_COLOR}
+        stroke={TAG_COLOR}
       />
       <Numeral
         x={x + strokesWidth / 2 + 1}
@@ -44,7 +44,7 @@ export const CageTag = memo(function CageTag({
         color={color}
         hasDigit={false}
       />
-      <BoardText x={x + width - 2.5} y={y} size={0.8 * height} color={color} anchor="end">
+      <BoardText x={x + width - 2.5} y={y} size={0.86 * height} color={color} anchor="end">
         {`${hasDigit ? total : ''}${OPERATOR_SIGNS[operation]}`}
       </BoardText>
     </>

@@ -30,7 +30,7 @@ export function createCageRemainder(cage: AnalyzedCage): Technique {
     scope: cage.cells,
     findDeduction(state) {
       const { openCells, placedCells, remainder } = cage.getAnalysis(state);
-      if (openCells.length !== 1) return undefined;
+      if (openCells.length !== 1 || remainder < 1) return undefined;
       const placedValues = placedCells.map((cell) => state.values[cell]);
       return {
         ...getCageEvidence(state, cage),

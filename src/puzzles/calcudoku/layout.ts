@@ -7,13 +7,14 @@ export const ROOF_HEIGHT = 22;
 
 const PADDING = 9;
 const GRID_TOP = ROOF_HEIGHT + 12;
-const MAX_GRID_HEIGHT = 372;
+const MAX_GRID_HEIGHT = 390;
 const MAX_ROW_PITCH = 88;
 const BUNDLE_INSET = 2.6;
 const CORNER_RADIUS = 11;
 const CELL_INSET = 6.5;
 /** The share of a row's pitch that a tag takes above its cell. */
-const TAG_HEIGHT_RATIO = 0.3;
+const TAG_HEIGHT_RATIO = 0.26;
+const TAG_GAP = 2.5;
 
 export interface CalcudokuLayout extends BoardLayout {
   readonly cellFrames: readonly Frame[];
@@ -74,9 +75,9 @@ export function createLayout(givens: CalcudokuGivens): CalcudokuLayout {
     const { x, y } = toBoardPoint({ x: cell % size, y: Math.floor(cell / size) });
     return {
       x: x + CELL_INSET,
-      y: y + tagHeight - 3,
+      y: y + tagHeight + TAG_GAP,
       width: columnPitch - 2 * CELL_INSET,
-      height: rowPitch - tagHeight + 3 - CELL_INSET,
+      height: rowPitch - tagHeight - TAG_GAP - CELL_INSET,
     };
   });
   const cages = listCages(givens);
@@ -86,8 +87,8 @@ export function createLayout(givens: CalcudokuGivens): CalcudokuLayout {
     cellFrames,
     clueFrames: cages.map(({ cells, total }) => {
       const { x, y } = cellFrames[cells[0]];
-      const width = (1.8 + 0.38 * String(total).length) * tagHeight;
-      return { x: x - 3, y: y - tagHeight, width, height: tagHeight + 1, radius: 4 };
+      const width = (1.8 + 0.42 * String(total).length) * tagHeight;
+      return { x: x - 3, y: y - tagHeight - TAG_GAP + 0.5, width, height: tagHeight, radius: 4 };
     }),
     bundlePaths: cages.map(({ cells }) =>
       getBundlePath(traceCorners(cells, size).map(toBoardPoint)),

@@ -35,6 +35,7 @@ export function createLineTotal(line: ValueGroup, allCages: readonly AnalyzedCag
       ].flat();
       const knownSum = getSum(terms);
       const value = lineTotal - knownSum;
+      if (value < 1) return undefined;
       const expression = terms.join(' + ').replaceAll('+ -', '− ');
       return {
         placements: [{ cell: openCells[0], value }],

@@ -1,6 +1,6 @@
 import { createFilledArray } from '../../engine/arrays';
 import { createCandidates } from '../../engine/boardChecks';
-import { getSolver } from '../../engine/solver';
+import { getSolver, solveByDeduction } from '../../engine/solver';
 import { listFillings } from './cageAnalysis';
 import type { CalcudokuGivens } from './givens';
 import { logic } from './logic';
@@ -55,6 +55,18 @@ it('rejects values that add up to the total of a product cage', () => {
   const brokenRules = model.rules.filter((rule) => !rule.isSatisfiable(candidates));
 
   expect(brokenRules.map(({ key }) => key)).toEqual(['cageTotal']);
+});
+
+it('leaves a board unsolved whose given value exceeds the sum of its cage', () => {
+  const model = logic.createModel(createGivens([{ sum: 3, cells: [0, 1] }], [4, 0, 0, 0]));
+
+  expect(solveByDeduction(model).isSolved).toBe(false);
+});
+
+it('orders a pair by a value in line with one of its cells', () => {
+  const givens = createGivens([{ sum: 7, cells: [4, 5] }], [4, 0, 0, 0]);
+
+  expect(findDeduction('blockedPair', givens)?.placements).toEqual([{ cell: 4, value: 3 }]);
 });
 
 it('names the cage whose cells are not connected', () => {

@@ -13,7 +13,7 @@ export function createLastCell(run: AnalyzedRun): Technique {
     scope: run.cells,
     findDeduction(state) {
       const { openCells, placedCells, sum } = run.getRemainder(state);
-      if (openCells.length !== 1) return undefined;
+      if (openCells.length !== 1 || sum < 1) return undefined;
       return {
         placements: [{ cell: openCells[0], value: sum }],
         regionCells: run.cells,

@@ -53,6 +53,19 @@ it('leaves a board with an impossible total unsolved', () => {
   expect(solveByDeduction(logic.createModel(givens)).isSolved).toBe(false);
 });
 
+it('leaves a board unsolved whose given digit exceeds its total', () => {
+  const givens = {
+    grid: [
+      [5, 0],
+      [0, 0],
+    ],
+    across: [4, 11],
+    down: [7, 8],
+  };
+
+  expect(solveByDeduction(logic.createModel(givens)).isSolved).toBe(false);
+});
+
 it('names the direction that lacks a total', () => {
   const result = logic.givensSchema.safeParse({ grid: SQUARE, across: [4, 11], down: [3] });
 
