@@ -10,6 +10,8 @@ import { GlyphSign } from './GlyphSign';
 const SIGN_INSET = 4;
 const CAPTION_SIZE = 17;
 const CAPTION_WIDTH = 27;
+/** Keeps the caption away from the edge of the slot, where a cord can end. */
+const MAX_CAPTIONED_STRETCH = 1.25;
 /** From this ratio of width to height, the caption sits beside the sign instead of below it. */
 const WIDE_ASPECT_RATIO = 1.1;
 
@@ -26,14 +28,14 @@ function splitSlotFrame(frame: Frame): [sign: Frame, caption: Frame] {
   const inner = insetFrame(frame, SIGN_INSET);
   const { x, y, width, height } = inner;
   if (width < height * WIDE_ASPECT_RATIO) {
-    const signHeight = Math.min(height - CAPTION_SIZE + 3, width * 1.5);
+    const signHeight = Math.min(height - CAPTION_SIZE + 3, width * MAX_CAPTIONED_STRETCH);
     const top = y + (height - signHeight - CAPTION_SIZE + 3) / 2;
     return [
       { x, y: top, width, height: signHeight },
       { x, y: top + signHeight - 2, width, height: CAPTION_SIZE },
     ];
   }
-  const signWidth = Math.min(width - CAPTION_WIDTH + 3, height * 1.5);
+  const signWidth = Math.min(width - CAPTION_WIDTH + 3, height * MAX_CAPTIONED_STRETCH);
   const left = x + (width - signWidth - CAPTION_WIDTH + 3) / 2;
   return [
     { x: left, y, width: signWidth, height },
