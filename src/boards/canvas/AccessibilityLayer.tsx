@@ -11,7 +11,7 @@ interface AccessibilityLayerProps {
   readonly layout: BoardLayout;
   readonly scale: number;
   readonly targets: readonly (BoardTarget | undefined)[];
-  readonly getClueLabel?: (clue: number) => Message;
+  readonly getClueLabel?: (clue: number) => Message | undefined;
   readonly interaction?: BoardInteraction;
 }
 
@@ -45,20 +45,19 @@ export function AccessibilityLayer({
 
   return (
     <>
-      {getClueLabel &&
-        layout.clueFrames.map(
-          (frame, clue) =>
-            frame && (
-              <AccessibleElement
-                key={clue}
-                {...{ typeId, frame, scale }}
-                testID={`clue-${clue}`}
-                index={clue}
-                label={getClueLabel(clue)}
-                status={getClueStatus(clue)}
-              />
-            ),
-        )}
+      {layout.clueFrames.map((frame, clue) => {
+        const label = frame && getClueLabel?.(clue);
+        if (!frame || !label) return null;
+        return (
+          <AccessibleElement
+            key={clue}
+            {...{ typeId, frame, scale, label }}
+            testID={`clue-${clue}`}
+            index={clue}
+            status={getClueStatus(clue)}
+          />
+        );
+      })}
       {targets.map(
         (target, index) =>
           target && (

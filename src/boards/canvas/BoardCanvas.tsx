@@ -18,8 +18,8 @@ import { TouchSurface } from './TouchSurface';
 export interface CanvasProps {
   readonly board: BoardProps;
   readonly layout: BoardLayout;
-  /** Describes each clue that has a frame. Omit it if the targets' labels include the clues. */
-  readonly getClueLabel?: (clue: number) => Message;
+  /** Describes each clue that has a frame, unless a target's label already includes it. */
+  readonly getClueLabel?: (clue: number) => Message | undefined;
   /** Names a candidate that a hint shows in a cell. Default: the number itself. */
   readonly formatNote?: NoteFormatter;
   /** For empty cells with printed content, which a hint's "?" would cover. */

@@ -77,16 +77,14 @@ export function CardBody({ text, boldColor, diagram }: CardBodyProps): ReactElem
       alwaysBounceVertical={false}
       persistentScrollbar
       style={isCompact ? styles.compactBody : styles.body}
-      contentContainerStyle={[styles.bodyContent, !isCompact && styles.sideBySide]}
+      contentContainerStyle={styles.bodyContent}
     >
-      <RichText
-        variant={isCompact ? 'caption' : 'body'}
-        boldColor={boldColor}
-        style={!isCompact && styles.fill}
-      >
+      <RichText variant={isCompact ? 'caption' : 'body'} boldColor={boldColor} style={styles.fill}>
         {text}
       </RichText>
-      {diagram ? <View style={styles.diagram}>{diagram}</View> : null}
+      {diagram ? (
+        <View style={[styles.diagram, isCompact && styles.compactDiagram]}>{diagram}</View>
+      ) : null}
     </ScrollView>
   );
 }
@@ -168,10 +166,11 @@ const useStyles = createThemedStyles((colors) => ({
   compactTitle: { fontSize: 16, lineHeight: 19 },
   // Each height cuts a line in half, which shows that there is more to scroll to.
   body: { flexGrow: 0, maxHeight: 137 },
-  compactBody: { flexGrow: 0, maxHeight: 82 },
-  bodyContent: { gap: spacing.sm, paddingRight: 10 },
-  sideBySide: { flexDirection: 'row' },
+  compactBody: { flexGrow: 0, maxHeight: 108 },
+  bodyContent: { flexDirection: 'row', gap: spacing.sm, paddingRight: 10 },
   diagram: { alignSelf: 'center' },
+  // The margins give back the room that the scale frees in a diagram of 120 by 72 points.
+  compactDiagram: { transform: [{ scale: 0.7 }], marginHorizontal: -18, marginVertical: -10 },
   pillTarget: {
     minHeight: MIN_TOUCH_TARGET,
     minWidth: MIN_TOUCH_TARGET,

@@ -1,7 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 
 import type { BoardProps, Move } from '../../boards/boardProps';
-import { ClueLabelOverlay } from '../../boards/canvas/ClueLabelOverlay';
 import { getCenter } from '../../boards/geometry';
 import { getConnectedPath } from '../../boards/input/dragPaths';
 import { EdgeBoard } from '../../boards/input/EdgeBoard';
@@ -60,12 +59,7 @@ export function Board(board: BoardProps<DominosaGivens>): ReactElement {
   return (
     <EdgeBoard
       {...{ board, layout, nodes, canConnect, createMove }}
-      renderOverlay={(scale) => (
-        <ClueLabelOverlay
-          {...{ board, layout, scale, getClueLabel }}
-          isAnnounced={(clue) => clue >= nodes.length}
-        />
-      )}
+      getClueLabel={(clue) => (clue >= nodes.length ? getClueLabel(clue) : undefined)}
       hidesQuestionMarks
       getLinkedNodes={(path) => getConnectedPath(path, canConnect).slice(0, 2)}
     >

@@ -4,7 +4,6 @@ import { Path } from 'react-native-svg';
 import { ArtShape } from '../../art/ArtShape';
 import { boardPieces } from '../../art/boardPieces';
 import type { BoardProps, Move } from '../../boards/boardProps';
-import { ClueLabelOverlay } from '../../boards/canvas/ClueLabelOverlay';
 import { getCenter, getFramesPath, selectFrames } from '../../boards/geometry';
 import { EdgeBoard } from '../../boards/input/EdgeBoard';
 import {
@@ -66,12 +65,7 @@ export function Board(board: BoardProps<SlitherlinkGivens>): ReactElement {
       {...{ board, layout, nodes, createMove }}
       canConnect={(from, to) => findLink(grid, from, to) !== undefined}
       isChained
-      renderOverlay={(scale) => (
-        <ClueLabelOverlay
-          {...{ board, layout, scale, getClueLabel }}
-          isAnnounced={(clue) => clue < grid.squares.length}
-        />
-      )}
+      getClueLabel={(clue) => (clue < grid.squares.length ? getClueLabel(clue) : undefined)}
     >
       <Clearing layout={layout} />
       <Path
