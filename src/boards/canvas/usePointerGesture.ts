@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Gesture, State, type PanGesture } from 'react-native-gesture-handler';
 
 import type { Point } from '../geometry';
@@ -12,48 +12,54 @@ export interface PointerHandlers {
   onCancel(): void;
 }
 
-function createPointerGesture(testID: string): {
-  gesture: PanGesture;
-  setHandlers(handlers: PointerHandlers): void;
-} {
-  let handlers: PointerHandlers | undefined;
-  let isTracking = false;
+/**
+ * The state lives in an object because the worklets plugin rewrites gesture callbacks, also with
+ * `runOnJS`, and gives each its own copy of any variable that it captures.
+ */
+class PointerTracker {
+  private handlers: PointerHandlers | undefined;
+  private isTracking = false;
 
-  function stopTracking(isCancelled: boolean): void {
-    if (!isTracking) return;
-    isTracking = false;
-    if (isCancelled) handlers?.onCancel();
-    else handlers?.onRelease();
+  setHandlers(handlers: PointerHandlers): void {
+    this.handlers = handlers;
   }
 
-  const gesture = Gesture.Pan()
-    .withTestId(testID)
-    .runOnJS(true)
-    .minDistance(1)
-    .onBegin(({ x, y }) => {
-      isTracking = true;
-      handlers?.onPress({ x, y });
-    })
-    .onTouchesDown(({ numberOfTouches }) => {
-      if (numberOfTouches > 1) stopTracking(true);
-    })
-    .onUpdate(({ x, y }) => {
-      if (isTracking) handlers?.onMove({ x, y });
-    })
-    // A stationary tap never activates the pan, so it finalizes as FAILED.
-    .onFinalize(({ state }) => stopTracking(state === State.CANCELLED));
+  start(point: Point): void {
+    this.isTracking = true;
+    this.handlers?.onPress(point);
+  }
 
-  return {
-    gesture,
-    setHandlers(nextHandlers) {
-      handlers = nextHandlers;
-    },
-  };
+  move(point: Point): void {
+    if (this.isTracking) this.handlers?.onMove(point);
+  }
+
+  stop(isCancelled: boolean): void {
+    if (!this.isTracking) return;
+    this.isTracking = false;
+    if (isCancelled) this.handlers?.onCancel();
+    else this.handlers?.onRelease();
+  }
+}
+
+function createPointerGesture(testID: string, tracker: PointerTracker): PanGesture {
+  return (
+    Gesture.Pan()
+      .withTestId(testID)
+      .runOnJS(true)
+      .minDistance(1)
+      .onBegin(({ x, y }) => tracker.start({ x, y }))
+      .onTouchesDown(({ numberOfTouches }) => {
+        if (numberOfTouches > 1) tracker.stop(true);
+      })
+      .onUpdate(({ x, y }) => tracker.move({ x, y }))
+      // A stationary tap never activates the pan, so it finalizes as FAILED.
+      .onFinalize(({ state }) => tracker.stop(state === State.CANCELLED))
+  );
 }
 
 /** Returns one stable gesture for taps and drags. Attach it to a view without children. */
 export function usePointerGesture(testID: string, handlers: PointerHandlers): PanGesture {
-  const { gesture, setHandlers } = useMemo(() => createPointerGesture(testID), [testID]);
-  useEffect(() => setHandlers(handlers));
-  return gesture;
+  const [tracker] = useState(() => new PointerTracker());
+  useEffect(() => tracker.setHandlers(handlers));
+  return useMemo(() => createPointerGesture(testID, tracker), [testID, tracker]);
 }
