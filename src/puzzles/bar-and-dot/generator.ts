@@ -10,8 +10,8 @@ import { logic } from './logic';
 
 const TIER_DEFINITIONS: PuzzleGenerator['tiers'] = {
   1: { size: [3, 3], difficulty: [1, 1] },
-  2: { size: [4, 4], difficulty: [2, 2] },
-  3: { size: [5, 5], difficulty: [3, 3] },
+  2: { size: [4, 5], difficulty: [2, 2] },
+  3: { size: [5, 6], difficulty: [3, 3] },
   4: { size: [6, 6], difficulty: [4, 4] },
 };
 
@@ -137,9 +137,10 @@ function searchDraft(
 }
 
 function createGivens(random: Random, tier: Tier): BarAndDotGivens | undefined {
-  const { size, difficulty } = TIER_DEFINITIONS[tier];
-  const rows = createSolutionRows(random, size[0]);
-  const givenCells = random.shuffleItems(createRange(size[0] ** 2)).slice(0, INITIAL_GIVEN_COUNT);
+  const { size: sizeRange, difficulty } = TIER_DEFINITIONS[tier];
+  const size = random.getInteger(...sizeRange);
+  const rows = createSolutionRows(random, size);
+  const givenCells = random.shuffleItems(createRange(size ** 2)).slice(0, INITIAL_GIVEN_COUNT);
   const initialDraft = { rows, givenCells };
   if (tier === 1) return isSuitableForLesson(initialDraft) ? buildGivens(initialDraft) : undefined;
   const draft = searchDraft(random, initialDraft, difficulty[1]);
