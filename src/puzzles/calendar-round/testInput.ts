@@ -1,0 +1,1 @@
+export { listTileActions as listInputActions } from '../../boards/testInput';
