@@ -51,7 +51,6 @@ export function createStepFromPair(run: Run, part: YearPart): Technique {
             key: `hints.stepFrom.${part.name}`,
             params: {
               count: distance,
-              direction: { key: `directions.${run.direction}` },
               first: part.formatValue(first),
               second: part.formatValue(second),
               steps: formatSteps(fittingSteps),
