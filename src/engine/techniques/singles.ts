@@ -87,6 +87,8 @@ export function createHiddenSingle(
           placements: [{ cell: cells[0], value }],
           regionCells: group.cells,
           evidenceCells: getSortedUnique(blockingCells),
+          // A tray's slots have too many candidates to show.
+          candidateCells: isBlockedDirectly || crossingGroups.length === 0 ? [] : otherCells,
           explanation: {
             key: isBlockedDirectly ? `hints.${key}` : `hints.${key}AfterSteps`,
             params: { ...group.params, value: formatValue(value) },
