@@ -15,7 +15,7 @@ import { getPitsPath, getRoughFramePath } from './stonePaths';
 const SHADOW_COLOR = '#B3A077';
 const RECESS_COLOR = '#D3C29B';
 const SHADOW_HEIGHT = 2.5;
-const REMINDER_WIDTH = 11;
+const MAX_REMINDER_WIDTH = 12;
 
 /** A rough hollow where the carving is lost. */
 export const Erosion = memo(function Erosion({ frame }: { readonly frame: Frame }): ReactElement {
@@ -85,9 +85,10 @@ function SurvivingStrokes({ frame, strokes, pencilMarks }: SurvivingStrokesProps
 /** Repeats the surviving strokes in a corner of the tile that covers them. */
 function StrokesReminder({ frame, strokes }: SurvivingStrokesProps): ReactElement {
   const value = getStrokesValue(strokes);
-  const top = frame.y + frame.height - 6 - getStrokesHeight(value, REMINDER_WIDTH);
-  const x = frame.x + 3 + REMINDER_WIDTH / 2;
-  return <Path d={getStrokesPath(value, x, top, REMINDER_WIDTH)} fill={boardColors.given} />;
+  const width = Math.min(MAX_REMINDER_WIDTH, 0.22 * frame.width);
+  const top = frame.y + frame.height - 5.5 - getStrokesHeight(value, width);
+  const x = frame.x + 3 + width / 2;
+  return <Path d={getStrokesPath(value, x, top, width)} fill={boardColors.given} />;
 }
 
 interface ErodedDigitProps {

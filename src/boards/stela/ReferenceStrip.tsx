@@ -144,9 +144,10 @@ const useStyles = createThemedStyles((colors) => ({
   pressed: { backgroundColor: colors.surfaceRaised },
   titleRow: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs + 2 },
   title: { flex: 1 },
-  columns: { flexDirection: 'row' },
+  columns: { flexDirection: 'row', justifyContent: 'center' },
   column: {
     flexGrow: 1,
+    maxWidth: 92,
     alignItems: 'center',
     borderRadius: radii.sm - 2,
     borderWidth: 1,

@@ -10,7 +10,7 @@ import { Tablet } from '../shapes/Tablet';
 import { getCrackPath, getFernPath, getPitsPath } from './stonePaths';
 
 export const CROWN_HEIGHT = 50;
-export const PLINTH_HEIGHT = 14;
+const PLINTH_HEIGHT = 14;
 
 const FERN_COLOR = '#5E9468';
 const CENTER_X = BOARD_WIDTH / 2;
@@ -26,8 +26,8 @@ function getOutline(bottom: number, rise: number): string {
   const [left, right] = [4, BOARD_WIDTH - 4];
   return (
     `M${left} ${bottom}L${left + 1} ${bottom * 0.66}l4 -5l-3.5 -7L${left + 3} ${rise + 8}` +
-    `Q${left + 4} ${rise * 0.55} 64 ${rise * 0.26}Q120 0 ${CENTER_X} 0Q222 0 252 ${rise * 0.08}` +
-    `l7 ${3 + rise * 0.14}l9 ${-2 - rise * 0.06}L302 ${rise * 0.28}` +
+    `Q${left + 4} ${rise * 0.55} 64 ${rise * 0.26}Q120 0 ${CENTER_X} 0Q236 0 280 ${rise * 0.17}` +
+    `l7 ${3 + rise * 0.14}l9 ${-2 - rise * 0.04}L308 ${rise * 0.31}` +
     `Q${right - 4} ${rise * 0.55} ${right - 3} ${rise + 8}L${right - 2} ${bottom * 0.4}` +
     `l-4 6l4.5 6L${right} ${bottom}Z`
   );
@@ -45,7 +45,7 @@ export const StelaSlab = memo(function StelaSlab({
   hasCrown,
 }: StelaSlabProps): ReactElement {
   const bottom = height - PLINTH_HEIGHT + 4;
-  const fretFrame = { y: 15, width: 84, height: 11 };
+  const fretFrame = { y: 17, width: 72, height: 10 };
   return (
     <>
       <Tablet width={BOARD_WIDTH} height={height} outline={getOutline(bottom, hasCrown ? 40 : 8)} />
@@ -60,7 +60,7 @@ export const StelaSlab = memo(function StelaSlab({
         d={
           getCrackPath({ x: 9, y: bottom * 0.66 - 5 }, { x: 34, y: bottom * 0.66 + 2 }, 2.5) +
           getCrackPath({ x: 132, y: bottom }, { x: 140, y: bottom - 20 }, 3) +
-          getCrackPath({ x: 259, y: hasCrown ? 11 : 4 }, { x: 266, y: hasCrown ? 34 : 12 }, 2.5)
+          getCrackPath({ x: 287, y: hasCrown ? 15 : 5 }, { x: 294, y: hasCrown ? 31 : 9 }, 2.5)
         }
         fill="none"
         stroke={boardColors.edge}
@@ -70,7 +70,7 @@ export const StelaSlab = memo(function StelaSlab({
       {hasCrown && (
         <>
           <Path
-            d={[CENTER_X - 114, CENTER_X + 30]
+            d={[CENTER_X - 100, CENTER_X + 28]
               .map((x) => getSteppedFretPath({ ...fretFrame, x }))
               .join('')}
             fill="none"

@@ -8,6 +8,7 @@ import { BOARD_WIDTH, getFramePath } from '../../boards/geometry';
 import { TileBoard } from '../../boards/input/TileBoard';
 import { BoardText } from '../../boards/shapes/BoardText';
 import { getCellKind } from '../../boards/shapes/CellFace';
+import { HighlightHalo } from '../../boards/shapes/HighlightHalo';
 import { NumeralCell } from '../../boards/shapes/NumeralCell';
 import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
@@ -74,6 +75,7 @@ export function Board(board: BoardProps<DateGraphGivens>): ReactElement {
       >
         {getText('board.legend')}
       </BoardText>
+      <HighlightHalo highlights={board.highlights} layout={layout} />
       {givens.links.map((link, clue) => (
         <LinkTag
           key={clue}

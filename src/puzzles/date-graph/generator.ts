@@ -5,6 +5,7 @@ import { solveByDeduction } from '../../engine/solver';
 import type { PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
 import { DIGIT_COUNT } from '../stela/digits';
+import { hasShortHints } from '../stela/generatorChecks';
 import {
   arePositionsAdjacent,
   getColumn,
@@ -25,7 +26,8 @@ const TIER_DEFINITIONS: PuzzleGenerator['tiers'] = {
   4: { size: [9, 9], difficulty: [3, 4] },
 };
 
-const GIVEN_COUNTS: Record<Tier, number> = { 1: 1, 2: 0, 3: 0, 4: 0 };
+const GIVEN_COUNTS: Record<Tier, number> = { 1: 1, 2: 0, 3: 0, 4: 1 };
+const LONG_HINT_COUNTS: Record<Tier, number> = { 1: 0, 2: 0, 3: 0, 4: 1 };
 
 /** The share of the links that a tier tries to simplify. */
 const SIMPLIFIED_SHARES: Record<Tier, number> = { 1: 0.6, 2: 0.8, 3: 1, 4: 1 };
@@ -87,7 +89,10 @@ function createGivens(random: Random, tier: Tier): DateGraphGivens | undefined {
       alternatives.unshift(otherLinks);
     links = alternatives.find(isSolvable) ?? links;
   }
-  return { ...board, links };
+  const givens = { ...board, links };
+  return hasShortHints(logic.createModel(givens), tier, LONG_HINT_COUNTS[tier])
+    ? givens
+    : undefined;
 }
 
 export const generator: PuzzleGenerator<DateGraphGivens> = {

@@ -11,6 +11,8 @@ import { getColumn, getRow, type DateGraphGivens } from './givens';
 export const LEGEND_HEIGHT = 34;
 export const TAG_RADIUS = 15;
 
+/** A highlight encloses the point of a directed tag. */
+const HIGHLIGHT_RADIUS = TAG_RADIUS + 12;
 const SLOT_SIDE = 48;
 const PITCH = { x: 130, y: 122 };
 const FIRST_CENTER = { x: BOARD_WIDTH / 2 - PITCH.x, y: LEGEND_HEIGHT + 54 };
@@ -38,7 +40,7 @@ export function createLayout({ positions, links }: DateGraphGivens): DateGraphLa
       const lift = from.x === to.x ? 4 : 0;
       return createCircleFrame(
         { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 - lift },
-        TAG_RADIUS,
+        HIGHLIGHT_RADIUS,
       );
     }),
     roads,

@@ -4,6 +4,9 @@ import { EMPTY, type Difficulty, type SolverState, type Technique } from '../../
 import { narrowCell } from '../../engine/techniques/cellNarrowing';
 import { isLinkMet, type Link } from './givens';
 
+/** The most tiles that one fork excludes, which keeps its explanation checkable. */
+const MAX_CONFLICT_COUNT = 3;
+
 /** A link as seen from the monument `cell`. */
 interface LinkEnd {
   readonly link: Link;
@@ -53,7 +56,7 @@ function createLinkTechnique(
       return (
         narrowing && {
           ...narrowing.changes,
-          regionCells: [cell, neighbor],
+          regionCells: [cell],
           evidenceCells: [neighbor],
           evidenceClues: [clue],
           candidateCells: [neighbor],
@@ -77,17 +80,19 @@ function createFork(ends: readonly LinkEnd[]): Technique {
     scope: [cell, ...neighbors],
     findDeduction(state) {
       if (state.values[cell] !== EMPTY) return undefined;
-      const conflicts = state.candidates[cell].flatMap((value) => {
-        const [first, second] = ends.map((end) => listPartners(state, end, value));
-        const isConflict = first.length === 1 && second.length === 1 && first[0] === second[0];
-        return isConflict ? { value, partner: first[0] } : [];
-      });
+      const conflicts = state.candidates[cell]
+        .flatMap((value) => {
+          const [first, second] = ends.map((end) => listPartners(state, end, value));
+          const isConflict = first.length === 1 && second.length === 1 && first[0] === second[0];
+          return isConflict ? { value, partner: first[0] } : [];
+        })
+        .slice(0, MAX_CONFLICT_COUNT);
       const blockedValues = conflicts.map(({ value }) => value);
       const narrowing = narrowCell(state, cell, (value) => !blockedValues.includes(value));
       return (
         narrowing && {
           ...narrowing.changes,
-          regionCells: [cell, ...neighbors],
+          regionCells: [cell],
           evidenceCells: neighbors,
           evidenceClues: ends.map(({ clue }) => clue),
           candidateCells: neighbors,

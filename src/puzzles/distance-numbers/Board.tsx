@@ -113,6 +113,7 @@ export function Board(board: BoardProps<DistanceGivens>): ReactElement {
       {...{ board, layout }}
       targets={listCellTargets(board, layout, getCellLabel)}
       interaction={{ onTap: tapCell }}
+      hidesQuestionMarks
       selectedFrame={target === undefined ? undefined : layout.cellFrames[target]}
       relatedFrames={selectFrames(layout.cellFrames, [...new Set(relatedCells)])}
     >

@@ -5,6 +5,7 @@ import { solveByDeduction } from '../../engine/solver';
 import type { PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
 import { listPossibleStrokes, PERIOD_COUNT, type CarvedDigit } from '../stela/digits';
+import { hasShortHints } from '../stela/generatorChecks';
 import type { DistanceGivens } from './givens';
 import { logic } from './logic';
 
@@ -74,7 +75,8 @@ function createGivens(random: Random, tier: Tier): DistanceGivens | undefined {
   }
   if (erodedCells.length < ERODED_DIGIT_COUNTS[tier] - 2) return undefined;
   for (const cell of tier === 1 ? erodedCells.slice(2) : erodedCells) erodeIfSolvable(cell, null);
-  return buildGivens(digits, directions);
+  const givens = buildGivens(digits, directions);
+  return hasShortHints(logic.createModel(givens), tier) ? givens : undefined;
 }
 
 export const generator: PuzzleGenerator<DistanceGivens> = {

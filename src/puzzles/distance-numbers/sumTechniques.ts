@@ -74,29 +74,33 @@ function solveTerm(
   return getModulo(value, modulus);
 }
 
-const findMissingDigit: RowReasoning = (state, sum, cells) => {
-  const openCells = getOpenCells(state, cells);
-  const carryIn = getCarryIn(sum, state.values);
-  if (openCells.length !== 1 || carryIn === EMPTY) return undefined;
-  const digits = cells.map((cell) => state.values[cell]);
-  const index = digits.indexOf(EMPTY);
-  const value = solveTerm(digits, index, carryIn, sum.radix);
-  digits[index] = value;
-  const total = digits[0] + digits[1] + carryIn;
-  return {
-    placements: [{ cell: openCells[0], value }],
-    explanation: {
-      key: `${index === 2 ? 'sum' : 'addend'}${total >= sum.radix ? 'Wraps' : ''}`,
-      params: {
-        context: carryIn === 1 ? 'carry' : 'plain',
-        terms: formatTerms(digits, carryIn),
-        result: digits[2],
-        total,
-        value,
+/** Completes a row with one open digit. `isWinalCarry` selects the rows that carry at 18. */
+const findMissingDigit =
+  (isWinalCarry: boolean): RowReasoning =>
+  (state, sum, cells) => {
+    const openCells = getOpenCells(state, cells);
+    const carryIn = getCarryIn(sum, state.values);
+    if (openCells.length !== 1 || carryIn === EMPTY) return undefined;
+    const digits = cells.map((cell) => state.values[cell]);
+    const index = digits.indexOf(EMPTY);
+    const value = solveTerm(digits, index, carryIn, sum.radix);
+    digits[index] = value;
+    const total = digits[0] + digits[1] + carryIn;
+    if (isWinalCarry !== (sum.period === WINAL_PERIOD && total >= sum.radix)) return undefined;
+    return {
+      placements: [{ cell: openCells[0], value }],
+      explanation: {
+        key: `${index === 2 ? 'sum' : 'addend'}${total >= sum.radix ? 'Wraps' : ''}`,
+        params: {
+          context: carryIn === 1 ? 'carry' : 'plain',
+          terms: formatTerms(digits, carryIn),
+          result: digits[2],
+          total,
+          value,
+        },
       },
-    },
+    };
   };
-};
 
 const findCarryFromAbove: RowReasoning = (state, sum, cells) => {
   const cell = sum.carryInCell;
@@ -224,11 +228,13 @@ const addDots: RowReasoning = (state, sum, cells) => {
 export function createSumTechniques(sum: RowSum): Technique[] {
   const isWinal = sum.period === WINAL_PERIOD;
   return [
-    createRowTechnique(isWinal ? 'carryAt18' : 'addRow', 1, sum, findMissingDigit),
+    createRowTechnique('addRow', 1, sum, findMissingDigit(false)),
     createRowTechnique('onlySum', 2, sum, findOnlySum),
     createRowTechnique('findCarry', 2, sum, findCarryFromAbove),
     createRowTechnique('findCarry', 2, sum, findCarryFromBounds),
     createRowTechnique('fewSums', 3, sum, compareSums),
-    ...(isWinal ? [] : [createRowTechnique('addDots', 4, sum, addDots)]),
+    isWinal
+      ? createRowTechnique('carryAt18', 1, sum, findMissingDigit(true))
+      : createRowTechnique('addDots', 4, sum, addDots),
   ];
 }

@@ -49,46 +49,52 @@ export const ClueCard = memo(function ClueCard({
     x + (2 * side - 1) * (frame.width / 2 - EMBLEM_INSET);
   const distance = clue.kind === 'apart' ? formatDistance(clue.tuns) : undefined;
   return (
-    <G opacity={isCompleted ? COMPLETED_CLUE_OPACITY : 1}>
-      <Path d={getFramePath(frame)} fill={boardColors.board} stroke={boardColors.line} />
-      {clue.items.map((item, side) => (
-        <G key={item}>
-          <Emblem item={item} x={getEmblemX(side)} y={y} size={EMBLEM_SIZE} />
-          {hasNames && (
-            <BoardText
-              x={getEmblemX(side) - (2 * side - 1) * (EMBLEM_SIZE / 2 + 4)}
-              y={y}
-              size={14}
-              anchor={side === 0 ? 'start' : 'end'}
-            >
-              {getText(getItemName(item).key)}
-            </BoardText>
-          )}
-        </G>
-      ))}
-      {clue.items.length === 1 && (
-        <ArtShape
-          art={periodSigns.katun}
-          x={getEmblemX(1)}
-          y={y}
-          size={EMBLEM_SIZE - 4}
-          color={boardColors.clay}
-        />
-      )}
-      <BoardText x={x} y={y - 6} size={hasNames ? 15 : 13.5}>
-        {getText(`board.relations.${clue.kind}`, { distance })}
-      </BoardText>
+    <>
       <Path
-        d={
-          getRelationPath(clue, { x, y: y + 10 }) +
-          (isCompleted ? getCheckPath({ x: x + 39, y: y + 10 }, 8) : '')
-        }
-        fill="none"
-        stroke={boardColors.clay}
-        strokeWidth={1.7}
-        strokeLinecap="round"
-        strokeLinejoin="round"
+        d={getFramePath(frame)}
+        fill={isCompleted ? boardColors.recess : boardColors.board}
+        stroke={boardColors.line}
       />
-    </G>
+      <G opacity={isCompleted ? COMPLETED_CLUE_OPACITY : 1}>
+        {clue.items.map((item, side) => (
+          <G key={item}>
+            <Emblem item={item} x={getEmblemX(side)} y={y} size={EMBLEM_SIZE} />
+            {hasNames && (
+              <BoardText
+                x={getEmblemX(side) - (2 * side - 1) * (EMBLEM_SIZE / 2 + 4)}
+                y={y}
+                size={14}
+                anchor={side === 0 ? 'start' : 'end'}
+              >
+                {getText(getItemName(item).key)}
+              </BoardText>
+            )}
+          </G>
+        ))}
+        {clue.items.length === 1 && (
+          <ArtShape
+            art={periodSigns.katun}
+            x={getEmblemX(1)}
+            y={y}
+            size={EMBLEM_SIZE - 4}
+            color={boardColors.clay}
+          />
+        )}
+        <BoardText x={x} y={y - 6} size={hasNames ? 15 : 13.5}>
+          {getText(`board.relations.${clue.kind}`, { distance })}
+        </BoardText>
+        <Path
+          d={
+            getRelationPath(clue, { x, y: y + 10 }) +
+            (isCompleted ? getCheckPath({ x: x + 39, y: y + 10 }, 8) : '')
+          }
+          fill="none"
+          stroke={boardColors.clay}
+          strokeWidth={1.7}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </G>
+    </>
   );
 });

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { Circle } from 'react-native-svg';
 
 import type { Art } from '../../art/art';
 import { ArtShape } from '../../art/ArtShape';
@@ -20,6 +21,8 @@ const ITEM_ART: Record<(typeof ITEM_KEYS)[number], Art> = {
   torch: boardPieces.torch,
 };
 
+const CITY_DISC_COLOR = '#A9D3C6';
+
 /** The average width of a letter of a name, in ems. */
 const LETTER_WIDTH = 0.5;
 const PENCIL_COLUMN_COUNT = 3;
@@ -27,13 +30,27 @@ const PENCIL_COLUMN_COUNT = 3;
 interface EmblemProps extends Point {
   readonly item: number;
   readonly size: number;
-  /** The colour of a ruler. A city has its own colours. */
+  /** The colour of a ruler. A city has its own colours, on a disc. */
   readonly color?: string;
 }
 
 export function Emblem({ item, color = boardColors.given, ...shape }: EmblemProps): ReactElement {
-  const artColor = item < RULER_COUNT ? color : boardColors.forest;
-  return <ArtShape art={ITEM_ART[ITEM_KEYS[item]]} {...shape} color={artColor} />;
+  const art = ITEM_ART[ITEM_KEYS[item]];
+  if (item < RULER_COUNT) return <ArtShape art={art} {...shape} color={color} />;
+  const { x, y, size } = shape;
+  return (
+    <>
+      <Circle
+        cx={x}
+        cy={y}
+        r={size / 2}
+        fill={CITY_DISC_COLOR}
+        stroke={boardColors.forest}
+        strokeWidth={0.8}
+      />
+      <ArtShape art={art} x={x} y={y} size={0.8 * size} color={boardColors.forest} />
+    </>
+  );
 }
 
 interface EmblemSlotProps {

@@ -1,16 +1,24 @@
-import { createRange } from '../../engine/arrays';
+import { createRange, getReversed, getSortedUnique } from '../../engine/arrays';
+import type { Message } from '../../engine/message';
 import {
-  EMPTY,
   type Candidates,
   type Difficulty,
   type SolverState,
   type Technique,
 } from '../../engine/model';
+import { getCellsWithValue } from '../../engine/solverState';
 import { getClueParams, getItemCells, getItemName, isClueMet, type Clue } from './givens';
 
 interface TechniqueName {
   readonly key: string;
   readonly difficulty: Difficulty;
+}
+
+/** A clue as seen from the item at index `side` of its items. */
+interface ClueSide {
+  readonly dates: readonly number[];
+  readonly clue: Clue;
+  readonly side: number;
 }
 
 const DIRECT_CLUE: TechniqueName = { key: 'directClue', difficulty: 1 };
@@ -33,40 +41,75 @@ export function getClueCells(dateCount: number, { items }: Clue): number[] {
   return [...new Set(items.flatMap((item) => getItemCells(dateCount, item)))];
 }
 
-/** Narrows the dates of the item at `side` of `clue` to those that the other item allows. */
+/** Returns each `[date, otherDate]` that meets `clue`, with the item at `side` on `date`. */
+function listDatePairs(
+  { dates, clue, side }: ClueSide,
+  itemDates: readonly number[],
+  otherDates: readonly number[],
+): number[][] {
+  return itemDates
+    .flatMap((date) => otherDates.map((otherDate) => [date, otherDate]))
+    .filter((pair) => isClueMet(clue, dates, side === 0 ? pair : getReversed(pair)));
+}
+
+/** Names the other item's dates only if the conclusion depends on them. */
+function explainClue(
+  clueSide: ClueSide,
+  itemDates: readonly number[],
+  otherDates: readonly number[],
+): Message {
+  const { dates, clue, side } = clueSide;
+  const listKeptDates = (pairs: number[][]): number[] =>
+    getSortedUnique(pairs.map(([date]) => date));
+  const toNumbers = (indexes: readonly number[]): number[] => indexes.map((index) => index + 1);
+  const pairs = listDatePairs(clueSide, itemDates, otherDates);
+  const keptDates = listKeptDates(pairs);
+  const excludedDates = itemDates.filter((date) => !keptDates.includes(date));
+  const unrestrictedDates = listKeptDates(
+    listDatePairs(clueSide, itemDates, createRange(dates.length)),
+  );
+  const needsOther = unrestrictedDates.length > keptDates.length;
+  const isKeptShorter = keptDates.length <= excludedDates.length;
+  return {
+    key: `hints.${clue.kind}${needsOther ? 'WithOther' : ''}`,
+    params: {
+      ...getClueParams(clue),
+      context: isKeptShorter ? 'kept' : 'excluded',
+      item: getItemName(clue.items[side]),
+      other: getItemName(clue.items[clue.items.length - 1 - side]),
+      dates: toNumbers(isKeptShorter ? keptDates : excludedDates),
+      otherDates: toNumbers(otherDates),
+      pairs: pairs.map((pair) => toNumbers(getSortedUnique(pair)).join('→')),
+    },
+  };
+}
+
+/** Narrows the dates of one item of a clue to those that the other item allows. */
 function createClueTechnique(
   name: TechniqueName,
-  dates: readonly number[],
-  clue: Clue,
+  clueSide: ClueSide,
   clueIndex: number,
-  side: number,
 ): Technique {
+  const { dates, clue, side } = clueSide;
   const item = clue.items[side];
   const otherItem = clue.items.find((other) => other !== item);
   const cells = getItemCells(dates.length, item);
-  const otherCells = otherItem === undefined ? [] : getItemCells(dates.length, otherItem);
-  const findItemCell = (state: SolverState, itemCells: number[], value?: number): number[] =>
-    itemCells.filter((cell) => state.values[cell] === value);
+  const listPlacedCells = (state: SolverState, placedItem: number): number[] =>
+    getCellsWithValue(state, getItemCells(dates.length, placedItem), placedItem);
 
   return {
     ...name,
     scope: getClueCells(dates.length, clue),
     findDeduction(state) {
-      const evidenceCells = findItemCell(state, otherCells, otherItem);
+      const evidenceCells = otherItem === undefined ? [] : listPlacedCells(state, otherItem);
       const isDirect = otherItem === undefined || evidenceCells.length > 0;
       if (isDirect !== (name === DIRECT_CLUE)) return undefined;
-      if (findItemCell(state, cells, item).length > 0) return undefined;
+      if (listPlacedCells(state, item).length > 0) return undefined;
 
       const itemDates = listItemDates(state.candidates, dates.length, item);
-      const otherDates =
-        otherItem === undefined
-          ? [EMPTY]
-          : listItemDates(state.candidates, dates.length, otherItem);
-      const keptDates = itemDates.filter((date) =>
-        otherDates.some((other) =>
-          isClueMet(clue, dates, side === 0 ? [date, other] : [other, date]),
-        ),
-      );
+      const otherDates = listItemDates(state.candidates, dates.length, otherItem ?? item);
+      const pairs = listDatePairs(clueSide, itemDates, otherDates);
+      const keptDates = getSortedUnique(pairs.map(([date]) => date));
       if (keptDates.length === itemDates.length) return undefined;
       const eliminations = itemDates
         .filter((date) => !keptDates.includes(date))
@@ -78,16 +121,7 @@ function createClueTechnique(
         regionCells: cells,
         evidenceCells,
         evidenceClues: [clueIndex],
-        explanation: {
-          key: `hints.${clue.kind}`,
-          params: {
-            ...getClueParams(clue),
-            item: getItemName(item),
-            other: getItemName(otherItem ?? item),
-            dates: keptDates.map((date) => date + 1),
-            otherDates: otherDates.map((date) => date + 1),
-          },
-        },
+        explanation: explainClue(clueSide, itemDates, otherDates),
       };
     },
   };
@@ -100,6 +134,6 @@ export function createClueTechniques(
 ): Technique[] {
   const names = [DIRECT_CLUE, OPEN_CLUE_TECHNIQUES[clue.kind]].filter((name) => name !== undefined);
   return names.flatMap((name) =>
-    clue.items.map((_, side) => createClueTechnique(name, dates, clue, clueIndex, side)),
+    clue.items.map((_, side) => createClueTechnique(name, { dates, clue, side }, clueIndex)),
   );
 }

@@ -3,6 +3,7 @@ import type { Random } from '../../engine/random';
 import { solveByDeduction } from '../../engine/solver';
 import { removeRedundantClues, type PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
+import { hasShortHints } from '../stela/generatorChecks';
 import {
   isClueMet,
   isKatunEnding,
@@ -23,7 +24,8 @@ const TIER_DEFINITIONS: PuzzleGenerator['tiers'] = {
 };
 
 const MAX_RULERS_WITHOUT_CITIES = 5;
-const MINIMUM_CLUE_COUNTS: Record<Tier, number> = { 1: 2, 2: 3, 3: 5, 4: 7 };
+const MINIMUM_CLUE_COUNTS: Record<Tier, number> = { 1: 3, 2: 4, 3: 6, 4: 7 };
+const LONG_HINT_COUNTS: Record<Tier, number> = { 1: 0, 2: 0, 3: 0, 4: 1 };
 
 /** Few different gaps make one distance number fit several pairs of dates. */
 const GAP_TUN_COUNTS = [5, 10, 10, 15];
@@ -96,8 +98,13 @@ function createGivens(random: Random, tier: Tier): LogicGridGivens | undefined {
   if (!isSolvable(offeredClues)) return undefined;
   const clues = removeRedundantClues(random.shuffleItems(offeredClues), isSolvable);
   const hasClueCountInRange =
-    clues.length >= MINIMUM_CLUE_COUNTS[tier] && clues.length <= MAX_CLUE_COUNT;
-  return hasClueCountInRange ? buildGivens(clues) : undefined;
+    clues.length >= Math.min(MINIMUM_CLUE_COUNTS[tier], slotCount - 1) &&
+    clues.length <= MAX_CLUE_COUNT;
+  if (!hasClueCountInRange) return undefined;
+  const givens = buildGivens(clues);
+  return hasShortHints(logic.createModel(givens), tier, LONG_HINT_COUNTS[tier])
+    ? givens
+    : undefined;
 }
 
 export const generator: PuzzleGenerator<LogicGridGivens> = {

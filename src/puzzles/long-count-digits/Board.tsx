@@ -115,6 +115,7 @@ export function Board(board: BoardProps<DigitsGivens>): ReactElement {
     <TileBoard
       {...{ board, layout, getCellLabel }}
       trays={[getTray(givens)]}
+      hidesQuestionMarks
       getClueLabel={(clue) => getDateClueLabel(dates, clue)}
     >
       <Inscription typeId={typeId} layout={layout} hasCrown={hasCrown} />

@@ -14,6 +14,7 @@ import {
   type CarvedDigit,
   type Strokes,
 } from '../stela/digits';
+import { hasShortHints } from '../stela/generatorChecks';
 import type { DigitsGivens } from './givens';
 import { logic } from './logic';
 
@@ -80,7 +81,9 @@ function createGivens(random: Random, tier: Tier): DigitsGivens | undefined {
   if (!isSolvable(allClues)) return undefined;
   const clues = removeRedundantClues(allClues, isSolvable, MINIMUM_CLUE_COUNTS[tier]);
   const hasEveryKind = new Set(clues.map(({ kind }) => kind)).size === 3;
-  return hasEveryKind ? buildGivens(solution, erodedCells, clues) : undefined;
+  if (!hasEveryKind) return undefined;
+  const givens = buildGivens(solution, erodedCells, clues);
+  return hasShortHints(logic.createModel(givens), tier) ? givens : undefined;
 }
 
 export const generator: PuzzleGenerator<DigitsGivens> = {

@@ -25,8 +25,8 @@ import { PERIOD_COUNT, PERIODS } from '../stela/digits';
 import { getDateClueLabel, getDigitLabelParams } from '../stela/labels';
 import { usePuzzleText } from '../usePuzzleText';
 import { getFragment, getFragmentTray, toFragmentBoard, toFragmentInput } from './fragmentInput';
-import { Gap } from './Gap';
-import { formatFragment, listDigits, type FragmentsGivens } from './givens';
+import { formatCandidate, Gap } from './Gap';
+import { listDigits, type FragmentsGivens } from './givens';
 import { createLayout, type FragmentsLayout } from './layout';
 
 const NAMES_HEIGHT = 26;
@@ -154,7 +154,7 @@ export function Board(board: BoardProps<FragmentsGivens>): ReactElement {
           : (layout.gapFrames[tray.cells.indexOf(target)] ?? layout.cellFrames[target])
       }
       getClueLabel={(clue) => getDateClueLabel(givens.dates, clue)}
-      formatNote={(value, cell) => (cell < digits.length ? value : formatFragment(value))}
+      formatNote={(value, cell) => (cell < digits.length ? value : formatCandidate(value))}
     >
       <Inscription typeId={typeId} layout={layout} hasCrown={hasCrown} />
       {digits.map((digit, cell) => {

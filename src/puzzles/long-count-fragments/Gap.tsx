@@ -11,6 +11,11 @@ import { boardColors } from '../../theme';
 import { splitDigitPair } from '../stela/dateParts';
 import { formatFragment } from './givens';
 
+/** Pads a fragment, so that the dot between its digits is not read as a list separator. */
+export function formatCandidate(fragment: number): string {
+  return `\u00a0${formatFragment(fragment)}\u00a0`;
+}
+
 interface GapProps {
   readonly frame: Frame;
   readonly fragment: number;
@@ -23,7 +28,7 @@ export const Gap = memo(function Gap({ frame, fragment, pencilMarks }: GapProps)
     return (
       <>
         <Erosion frame={frame} />
-        {pencilMarks && <CandidateList frame={frame} labels={pencilMarks.map(formatFragment)} />}
+        {pencilMarks && <CandidateList frame={frame} labels={pencilMarks.map(formatCandidate)} />}
       </>
     );
   }

@@ -6,6 +6,7 @@ import type { Tier } from '../puzzleType';
 import { joinDigitPair } from '../stela/dateParts';
 import { getDateClues, getLordClue, getSignClue, getSortKey } from '../stela/dates';
 import { PERIODS, WINAL_PERIOD } from '../stela/digits';
+import { hasShortHints } from '../stela/generatorChecks';
 import type { FragmentsGivens } from './givens';
 import { logic } from './logic';
 
@@ -78,7 +79,9 @@ function createGivens(random: Random, tier: Tier): FragmentsGivens | undefined {
   if (!isSolvable(allClues)) return undefined;
   const removalOrder = tier <= 2 || random.getBoolean() ? random.shuffleItems(allClues) : allClues;
   const clues = removeRedundantClues(removalOrder, isSolvable, MINIMUM_CLUE_COUNTS[tier]);
-  return clues.length >= 2 ? buildGivens(dates, gapPeriods, clues) : undefined;
+  if (clues.length < 2) return undefined;
+  const givens = buildGivens(dates, gapPeriods, clues);
+  return hasShortHints(logic.createModel(givens), tier) ? givens : undefined;
 }
 
 export const generator: PuzzleGenerator<FragmentsGivens> = {

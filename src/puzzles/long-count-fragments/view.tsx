@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { ControlsProps, PuzzleView } from '../../boards/boardProps';
-import { FACE_CENTER, FACE_SIZE, MAX_KEYS_PER_ROW } from '../../boards/input/Key';
+import { FACE_CENTER, FACE_SIZE } from '../../boards/input/Key';
 import { TileTray } from '../../boards/input/TileTray';
 import { Numeral } from '../../boards/shapes/Numeral';
 import { ReferenceStrip } from '../../boards/stela/ReferenceStrip';
@@ -10,6 +10,8 @@ import { usePuzzleText } from '../usePuzzleText';
 import { Board } from './Board';
 import { getFragmentTray, toFragmentBoard, toFragmentInput } from './fragmentInput';
 import type { FragmentsGivens } from './givens';
+
+const MAX_FRAGMENTS_PER_ROW = 6;
 
 function renderFragmentFace(fragment: number): ReactNode {
   return splitDigitPair(fragment).map((digit, side) => (
@@ -29,7 +31,7 @@ function Controls(controls: ControlsProps<FragmentsGivens>): ReactElement {
   const tray = getFragmentTray(controls.givens);
   // A fragment is wider than a numeral, so the tiles and the pencil spread over the whole tray.
   const keyCount = tray.values.length + 1;
-  const rowCount = Math.ceil(keyCount / MAX_KEYS_PER_ROW);
+  const rowCount = Math.ceil(keyCount / MAX_FRAGMENTS_PER_ROW);
 
   function getTileLabel(fragment: number): string {
     const [first, second] = splitDigitPair(fragment);
