@@ -1,7 +1,6 @@
 import { createFilledArray, createRange, splitIntoRows } from '../../engine/arrays';
 import type { Random } from '../../engine/random';
-import type { BoardEvaluation } from '../boardEvaluation';
-import { evaluateBottlenecks } from '../bottleneckEvaluation';
+import { evaluateBottlenecks, type BoardEvaluation } from '../boardEvaluation';
 import { findZeroCostState } from '../localSearch';
 import type { PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';

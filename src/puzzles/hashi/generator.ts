@@ -7,7 +7,7 @@ import {
 } from '../../engine/grid';
 import { findLink } from '../../engine/linkGraph';
 import type { Random } from '../../engine/random';
-import { evaluateBottlenecks } from '../bottleneckEvaluation';
+import { evaluateBottlenecks } from '../boardEvaluation';
 import { findZeroCostState } from '../localSearch';
 import type { PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';

@@ -2,7 +2,7 @@ import { createRange, splitIntoRows } from '../../engine/arrays';
 import { listGridLines } from '../../engine/grid';
 import type { Random } from '../../engine/random';
 import { listLatinGroups } from '../../engine/techniques/latinSquare';
-import { evaluateBoard } from '../boardEvaluation';
+import { evaluateHardSteps } from '../boardEvaluation';
 import { findZeroCostState } from '../localSearch';
 import { fillValueGroups, type PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
@@ -63,7 +63,11 @@ function createGivens(random: Random, tier: Tier): HitoriGivens | undefined {
     initialState: shadedCells.reduce(copyKeptSign, createLatinSigns(random, side)),
     iterationLimit: ITERATION_LIMIT,
     evaluateState: (state) =>
-      evaluateBoard(logic.createModel(buildGivens(state)), definition, HARD_STEP_COUNTS[tier]),
+      evaluateHardSteps(
+        logic.createModel(buildGivens(state)),
+        definition.difficulty,
+        HARD_STEP_COUNTS[tier],
+      ),
     mutateState(state, { openCells }) {
       const unsolvedCells = shadedCells.filter((cell) => openCells.includes(cell));
       const cells = unsolvedCells.length > 0 ? unsolvedCells : shadedCells;

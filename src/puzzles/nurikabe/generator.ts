@@ -1,7 +1,7 @@
 import { createFilledArray, splitIntoRows } from '../../engine/arrays';
 import type { Random } from '../../engine/random';
 import { listBorderCells } from '../../engine/techniques/regionGrowth';
-import { evaluateBoard } from '../boardEvaluation';
+import { evaluateHardSteps } from '../boardEvaluation';
 import { findZeroCostState } from '../localSearch';
 import type { PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
@@ -134,9 +134,9 @@ function createGivens(random: Random, tier: Tier): NurikabeGivens | undefined {
     initialState,
     iterationLimit: ITERATION_LIMIT,
     evaluateState: (state) =>
-      evaluateBoard(
+      evaluateHardSteps(
         logic.createModel(buildGivens(side, state)),
-        definition,
+        definition.difficulty,
         HARD_STEP_COUNTS[tier],
       ),
     mutateState: (state, { openCells }) => mutateIslands(context, state, openCells),

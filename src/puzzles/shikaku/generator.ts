@@ -1,7 +1,7 @@
 import { createFilledArray, createRange, splitIntoRows } from '../../engine/arrays';
 import type { GridSize } from '../../engine/grid';
 import type { Random } from '../../engine/random';
-import { evaluateBoard } from '../boardEvaluation';
+import { evaluateHardSteps } from '../boardEvaluation';
 import { findZeroCostState } from '../localSearch';
 import type { PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
@@ -89,9 +89,9 @@ function createGivens(random: Random, tier: Tier): ShikakuGivens | undefined {
     initialState: sortStones(tiling),
     iterationLimit: ITERATION_LIMIT,
     evaluateState: (state) =>
-      evaluateBoard(
+      evaluateHardSteps(
         logic.createModel(buildGivens(size, state)),
-        definition,
+        definition.difficulty,
         HARD_STEP_COUNTS[tier],
       ),
     mutateState: (state, { openCells }) => moveClue(random, state, openCells),
