@@ -1,4 +1,6 @@
 import { createRange, getSum } from '../../engine/arrays';
+import { gradeHintPath } from '../../engine/grading';
+import { getHintPath } from '../../engine/hints';
 import type { Difficulty } from '../../engine/model';
 import type { Random } from '../../engine/random';
 import { solveByDeduction } from '../../engine/solver';
@@ -11,15 +13,25 @@ const TIER_DEFINITIONS: PuzzleGenerator['tiers'] = {
   1: { size: [3, 3], difficulty: [1, 1] },
   2: { size: [4, 4], difficulty: [2, 2] },
   3: { size: [5, 5], difficulty: [3, 3] },
-  4: { size: [5, 5], difficulty: [4, 4] },
+  4: { size: [5, 5], difficulty: [3, 4] },
 };
 
 const MINIMUM_SPOKE_COUNTS: Record<Tier, number> = { 1: 6, 2: 7, 3: 8, 4: 8 };
+
+const TIER_4_MAX_HINT_LENGTH = 3;
+const TIER_4_MIN_EFFORT = 27;
 
 function createPattern(random: Random): string {
   const markCount = random.getInteger(5, 7);
   const slots = createRange(SLOT_COUNT).map((slot) => (slot < markCount ? '#' : '.'));
   return random.shuffleItems(slots).join('');
+}
+
+/** Whether the hard deductions are spread over the rings, and not all needed for the first. */
+function hasShortHardSteps(givens: RingGivens): boolean {
+  const model = logic.createModel(givens);
+  const grade = gradeHintPath(getHintPath(model, solveByDeduction(model).values));
+  return grade.longestHintLength <= TIER_4_MAX_HINT_LENGTH && grade.effort >= TIER_4_MIN_EFFORT;
 }
 
 function createGivens(random: Random, tier: Tier): RingGivens | undefined {
@@ -41,13 +53,14 @@ function createGivens(random: Random, tier: Tier): RingGivens | undefined {
     (slot) => tier < 3 || totals[slot] % rings.length > 0,
   );
   if (!isSolvable(slots, difficulty[1])) return undefined;
-  return buildGivens(
+  const givens = buildGivens(
     removeRedundantClues(
       random.shuffleItems(slots),
       (remainingSlots) => isSolvable(remainingSlots, difficulty[1]),
       MINIMUM_SPOKE_COUNTS[tier],
     ),
   );
+  return tier < 4 || hasShortHardSteps(givens) ? givens : undefined;
 }
 
 export const generator: PuzzleGenerator<RingGivens> = {

@@ -1,6 +1,14 @@
 import { getSum, listCombinations } from '../../engine/arrays';
 import type { MessageParams } from '../../engine/message';
-import { EMPTY, type Candidates, type Difficulty, type Technique } from '../../engine/model';
+import {
+  EMPTY,
+  type Candidates,
+  type Deduction,
+  type Difficulty,
+  type SolverState,
+  type Technique,
+} from '../../engine/model';
+import { memoizeByScope } from '../../engine/solverState';
 import { narrowCell } from '../../engine/techniques/cellNarrowing';
 import { countMarks, getStopName, STOPS, type Spoke } from './givens';
 
@@ -20,18 +28,23 @@ interface Equation {
   readonly contributions: readonly (readonly number[])[];
 }
 
-function createEquation(
-  rings: readonly string[],
-  spokes: readonly Spoke[],
-  weights: readonly number[],
-): Equation {
-  const getWeightedSum = (getValue: (spoke: Spoke) => number): number =>
-    getSum(spokes.map((spoke, index) => weights[index] * getValue(spoke)));
+function createEquation(rings: readonly string[], spoke: Spoke): Equation {
   return {
-    spokes,
-    total: getWeightedSum(({ total }) => total),
+    spokes: [spoke],
+    total: spoke.total,
     contributions: rings.map((pattern) =>
-      STOPS.map((stop) => getWeightedSum(({ slot }) => countMarks(pattern, stop, slot))),
+      STOPS.map((stop) => countMarks(pattern, stop, spoke.slot)),
+    ),
+  };
+}
+
+/** Adds `second` to `first`, or subtracts it if `sign` is -1. */
+function combineEquations([first, second]: readonly Equation[], sign: 1 | -1): Equation {
+  return {
+    spokes: [...first.spokes, ...second.spokes],
+    total: first.total + sign * second.total,
+    contributions: first.contributions.map((amounts, ring) =>
+      amounts.map((amount, stop) => amount + sign * second.contributions[ring][stop]),
     ),
   };
 }
@@ -45,58 +58,74 @@ interface BoundOptions {
   readonly countsSetRingsOnly?: boolean;
 }
 
-/** Keeps the stops of `ring` at which the other rings can still make up the equation's total. */
-function createBound(
-  rings: readonly string[],
-  { spokes, total, contributions }: Equation,
-  ring: number,
-  { key, difficulty, bound, countsSetRingsOnly = false }: BoundOptions,
-): Technique {
-  const scope = [...rings.keys()];
-  const otherRings = scope.filter((other) => other !== ring);
+/** Returns the least or the most that each ring can add to the total. */
+function listExtremes(
+  { candidates, values }: SolverState,
+  { contributions }: Equation,
+  { bound, countsSetRingsOnly }: BoundOptions,
+): number[] {
   const isUpper = bound === 'upper';
-  return {
+  return contributions.map((amounts, ring) => {
+    if (countsSetRingsOnly && values[ring] === EMPTY) return isUpper ? 0 : 1;
+    let extreme = amounts[candidates[ring][0]];
+    for (const stop of candidates[ring]) {
+      if (isUpper ? amounts[stop] < extreme : amounts[stop] > extreme) extreme = amounts[stop];
+    }
+    return extreme;
+  });
+}
+
+/** Returns one technique per ring: it keeps the stops at which the others can make up the total. */
+function createRingBounds(
+  rings: readonly string[],
+  equation: Equation,
+  options: BoundOptions,
+): Technique[] {
+  const { spokes, total, contributions } = equation;
+  const { key, difficulty, bound } = options;
+  const scope = [...rings.keys()];
+  const getExtremes = memoizeByScope(scope, (state) => {
+    const extremes = listExtremes(state, equation, options);
+    return { extremes, sum: getSum(extremes) };
+  });
+
+  function narrowRing(state: SolverState, ring: number): Deduction | undefined {
+    if (state.values[ring] !== EMPTY) return undefined;
+    const { extremes, sum } = getExtremes(state);
+    // No ring's contribution varies by more than the number of spokes.
+    if (Math.abs(total - sum) >= spokes.length) return undefined;
+    const othersAmount = sum - extremes[ring];
+    const limit = total - othersAmount;
+    const isKept = (stop: number): boolean =>
+      bound === 'upper' ? contributions[ring][stop] <= limit : contributions[ring][stop] >= limit;
+    const narrowing = narrowCell(state, ring, isKept);
+    if (!narrowing) return undefined;
+    const params: MessageParams = {
+      context: getContext(total, limit),
+      ring: ring + 1,
+      total,
+      firstTotal: spokes[0].total,
+      secondTotal: spokes[spokes.length - 1].total,
+      othersAmount: formatAmount(othersAmount),
+      limit: formatAmount(limit),
+      stops: state.candidates[ring].filter(isKept).map(getStopName),
+    };
+    const diagram: SpokeDiagram = { rings, spokes, candidates: state.candidates, targetRing: ring };
+    return {
+      ...narrowing.changes,
+      regionCells: [ring],
+      evidenceClues: spokes.map(({ slot }) => slot),
+      explanation: { key: `hints.${key}.${bound}`, params },
+      diagram,
+    };
+  }
+
+  return scope.map((ring) => ({
     key,
     difficulty,
     scope,
-    findDeduction(state) {
-      if (state.values[ring] !== EMPTY) return undefined;
-      const getExtreme = (other: number): number => {
-        if (countsSetRingsOnly && state.values[other] === EMPTY) return isUpper ? 0 : 1;
-        const amounts = state.candidates[other].map((stop) => contributions[other][stop]);
-        return isUpper ? Math.min(...amounts) : Math.max(...amounts);
-      };
-      const othersAmount = getSum(otherRings.map(getExtreme));
-      const limit = total - othersAmount;
-      const isKept = (stop: number): boolean =>
-        isUpper ? contributions[ring][stop] <= limit : contributions[ring][stop] >= limit;
-      const narrowing = narrowCell(state, ring, isKept);
-      if (!narrowing) return undefined;
-      const params: MessageParams = {
-        context: getContext(total, limit),
-        ring: ring + 1,
-        total,
-        firstTotal: spokes[0].total,
-        secondTotal: spokes[spokes.length - 1].total,
-        othersAmount: formatAmount(othersAmount),
-        limit: formatAmount(limit),
-        stops: state.candidates[ring].filter(isKept).map(getStopName),
-      };
-      const diagram: SpokeDiagram = {
-        rings,
-        spokes,
-        candidates: state.candidates,
-        targetRing: ring,
-      };
-      return {
-        ...narrowing.changes,
-        regionCells: [ring],
-        evidenceClues: spokes.map(({ slot }) => slot),
-        explanation: { key: `hints.${key}.${bound}`, params },
-        diagram,
-      };
-    },
-  };
+    findDeduction: (state) => narrowRing(state, ring),
+  }));
 }
 
 function getContext(total: number, limit: number): string {
@@ -130,21 +159,18 @@ export function createSpokeTechniques(
   spokes: readonly Spoke[],
 ): Technique[] {
   const createBounds = (equation: Equation, optionsList: readonly BoundOptions[]): Technique[] =>
-    optionsList.flatMap((options) =>
-      rings.map((_, ring) => createBound(rings, equation, ring, options)),
-    );
+    optionsList.flatMap((options) => createRingBounds(rings, equation, options));
+  const equations = spokes.map((spoke) => createEquation(rings, spoke));
   const pairs = listCombinations(
-    [...spokes].sort((left, right) => right.total - left.total),
+    [...equations].sort((left, right) => right.total - left.total),
     2,
   );
   return [
-    ...spokes.flatMap((spoke) =>
-      createBounds(createEquation(rings, [spoke], [1]), SINGLE_SPOKE_BOUNDS),
-    ),
-    ...pairs.flatMap((pair) => createBounds(createEquation(rings, pair, [1, 1]), SUM_BOUNDS)),
+    ...equations.flatMap((equation) => createBounds(equation, SINGLE_SPOKE_BOUNDS)),
+    ...pairs.flatMap((pair) => createBounds(combineEquations(pair, 1), SUM_BOUNDS)),
     // An explanation tells two spokes apart by their totals.
     ...pairs
       .filter(([first, second]) => first.total > second.total)
-      .flatMap((pair) => createBounds(createEquation(rings, pair, [1, -1]), DIFFERENCE_BOUNDS)),
+      .flatMap((pair) => createBounds(combineEquations(pair, -1), DIFFERENCE_BOUNDS)),
   ];
 }

@@ -1,5 +1,5 @@
 import { createFilledArray, createRange, splitIntoRows } from '../../engine/arrays';
-import { getGridSize, type GridSize } from '../../engine/grid';
+import { getGridSize } from '../../engine/grid';
 import { EMPTY, type PuzzleModel, type Rule, type Technique } from '../../engine/model';
 import {
   createHiddenSingle,
@@ -37,20 +37,19 @@ function createArrowRule([from, to]: Arrow, clue: number): Rule {
   };
 }
 
-function listCrossingGroups(group: ValueGroup, groups: readonly ValueGroup[]): ValueGroup[] {
-  return groups.filter(
-    (other) => other !== group && other.cells.some((cell) => group.cells.includes(cell)),
-  );
-}
-
-function createTechniques(size: GridSize, arrows: readonly Arrow[]): Technique[] {
-  const courts = listCourts(size);
-  const lines = listLines(size);
+function createTechniques(
+  courts: readonly ValueGroup[],
+  lines: readonly ValueGroup[],
+  arrows: readonly Arrow[],
+): Technique[] {
   const groups = [...courts, ...lines];
   const fullGroups = groups.filter(({ cells }) => cells.length === LORD_COUNT);
-  const groupsByCell = createRange(size.rowCount * size.columnCount).map((cell) =>
-    groups.filter(({ cells }) => cells.includes(cell)),
-  );
+  const groupsByCell = createRange(courts.length * LORD_COUNT).map((): ValueGroup[] => []);
+  for (const group of groups) for (const cell of group.cells) groupsByCell[cell].push(group);
+  const listCrossingGroups = (group: ValueGroup): ValueGroup[] =>
+    [...new Set(group.cells.flatMap((cell) => groupsByCell[cell]))].filter(
+      (other) => other !== group,
+    );
   const peerTable = groupsByCell.map((cellGroups) => cellGroups.flatMap(({ cells }) => cells));
   const chains = listChains(arrows);
   return [
@@ -58,9 +57,9 @@ function createTechniques(size: GridSize, arrows: readonly Arrow[]): Technique[]
     ...fullGroups.map((group) => createLastCell({ key: 'lastCell', difficulty: 1 }, group)),
     ...fullGroups.map((group) =>
       createHiddenSingle(
-        { key: 'hiddenSingle', difficulty: 1 },
+        { key: 'hiddenSingle', difficulty: courts.includes(group) ? 1 : 2 },
         group,
-        listCrossingGroups(group, groups),
+        listCrossingGroups(group),
       ),
     ),
     ...groupsByCell.map((cellGroups, cell) =>
@@ -69,9 +68,9 @@ function createTechniques(size: GridSize, arrows: readonly Arrow[]): Technique[]
     ...chains.map(createArrowChain),
     ...chains.map((chain) => createCertainLord(chain, peerTable)),
     ...fullGroups.flatMap((source) =>
-      listCrossingGroups(source, courts.includes(source) ? lines : courts).map((target) =>
-        createLockedCandidates(source, target),
-      ),
+      listCrossingGroups(source)
+        .filter((target) => courts.includes(target) !== courts.includes(source))
+        .map((target) => createLockedCandidates(source, target)),
     ),
     ...groups.map((group) => createNakedSubset({ key: 'nakedSubset', difficulty: 3 }, group, 2)),
     ...fullGroups.map((group) =>
@@ -93,7 +92,7 @@ function createModel({ grid, arrows }: SuccessorGivens): PuzzleModel {
       ...arrows.map(createArrowRule),
     ],
     createImplicitTechniques: () => [...courts, ...lines].map(createUsedValueElimination),
-    createTechniques: () => createTechniques(size, arrows),
+    createTechniques: () => createTechniques(courts, lines, arrows),
   };
 }
 
