@@ -1,0 +1,123 @@
+import type { Page } from '@playwright/test';
+
+import {
+  MESHED_WHEELS_WIDTH,
+  NUMBER_GEOMETRY,
+  SIGN_GEOMETRY,
+  type WheelGeometry,
+} from '../src/boards/gears/wheelGeometry';
+import { getPointOnCircle, type Point } from '../src/boards/geometry';
+import { createRange } from '../src/engine/arrays';
+import { EMPTY } from '../src/engine/model';
+import { createSession } from '../src/puzzle-session/openSession';
+import { getSessionId } from '../src/puzzle-session/puzzleSource';
+import {
+  NUMBER_WHEEL,
+  SIGN_WHEEL,
+  type OffsetsGivens,
+} from '../src/puzzles/tzolkin-offsets/givens';
+import { createDailySession, getSceneSource } from '../test/boardScenes';
+import { performAction, readSession } from './support/boardInput';
+import { openApp } from './support/openApp';
+import { openBoard } from './support/openBoard';
+import { expect, test } from './support/test';
+
+const TYPE_ID = 'tzolkin-offsets';
+const GIVENS: OffsetsGivens = {
+  dates: [
+    { number: 5, sign: 7 },
+    { number: null, sign: 14 },
+    { number: null, sign: null },
+  ],
+  links: [
+    { days: null, isReversed: false },
+    { days: 21, isReversed: true },
+    { days: null, isReversed: true },
+  ],
+  tray: [7, 28],
+};
+const SOLUTION = [5, 7, 12, 14, 10, 6, 7, 21, 28];
+const GIVEN_SIGN_DATE = 1;
+const EMPTY_DATE = 2;
+
+/** The distance of a drag on one wheel from its centre, in board units. */
+const DRAG_RADIUS = 60;
+
+/** Returns a vertical drag through the mesh that advances the wheels by `toothCount`. */
+function createMeshDrag(toothCount: number): Point[] {
+  const { center, pitchRadius } = NUMBER_GEOMETRY;
+  const distance = (toothCount * 2 * Math.PI * pitchRadius) / NUMBER_GEOMETRY.toothCount;
+  return [1, -1].map((side) => ({
+    x: center.x + pitchRadius,
+    y: center.y + (side * distance) / 2,
+  }));
+}
+
+/** Returns an arc below the centre of `wheel` that advances it by `toothCount`. */
+function createArcDrag(wheel: WheelGeometry, toothCount: number): Point[] {
+  const toothDegrees = 360 / wheel.toothCount;
+  return createRange(toothCount + 1).map((tooth) =>
+    getPointOnCircle(wheel.center, DRAG_RADIUS, 180 - wheel.direction * tooth * toothDegrees),
+  );
+}
+
+async function dragOnWheels(page: Page, [start, ...waypoints]: Point[]): Promise<void> {
+  const box = await page.getByTestId('meshed-wheels').boundingBox();
+  if (!box) throw new Error('No visible element has testID "meshed-wheels"');
+  const scale = box.width / MESHED_WHEELS_WIDTH;
+  const moveMouse = ({ x, y }: Point): Promise<void> =>
+    page.mouse.move(box.x + x * scale, box.y + y * scale, { steps: 4 });
+  await moveMouse(start);
+  await page.mouse.down();
+  for (const waypoint of waypoints) await moveMouse(waypoint);
+  await page.mouse.up();
+}
+
+function selectDate(page: Page, date: number): Promise<void> {
+  return performAction(page, { tap: `target-${NUMBER_WHEEL.getCell(date)}` });
+}
+
+async function readDate(page: Page, date: number): Promise<{ number: number; sign: number }> {
+  const { values } = await readSession(page, getSessionId(getSceneSource(TYPE_ID)));
+  return { number: values[NUMBER_WHEEL.getCell(date)], sign: values[SIGN_WHEEL.getCell(date)] };
+}
+
+test.beforeEach(async ({ page }) => {
+  const variant = { ...createDailySession(TYPE_ID, 1).variant, givens: GIVENS, solution: SOLUTION };
+  await openApp(page);
+  await openBoard(page, { session: createSession({ variant, inputTokens: {} }) });
+});
+
+// An empty wheel rests on its first tooth: number 1 and sign index 0.
+
+test('a drag at the mesh turns both wheels', async ({ page }) => {
+  await selectDate(page, EMPTY_DATE);
+
+  await dragOnWheels(page, createMeshDrag(2));
+
+  await expect.poll(() => readDate(page, EMPTY_DATE)).toEqual({ number: 3, sign: 2 });
+});
+
+test('a drag on the number wheel turns only the number', async ({ page }) => {
+  await selectDate(page, EMPTY_DATE);
+
+  await dragOnWheels(page, createArcDrag(NUMBER_GEOMETRY, 3));
+
+  await expect.poll(() => readDate(page, EMPTY_DATE)).toEqual({ number: 4, sign: EMPTY });
+});
+
+test('a drag on the sign wheel turns only the sign', async ({ page }) => {
+  await selectDate(page, EMPTY_DATE);
+
+  await dragOnWheels(page, createArcDrag(SIGN_GEOMETRY, 3));
+
+  await expect.poll(() => readDate(page, EMPTY_DATE)).toEqual({ number: EMPTY, sign: 3 });
+});
+
+test('a given sign locks its wheel during a drag at the mesh', async ({ page }) => {
+  await selectDate(page, GIVEN_SIGN_DATE);
+
+  await dragOnWheels(page, createMeshDrag(2));
+
+  await expect.poll(() => readDate(page, GIVEN_SIGN_DATE)).toEqual({ number: 3, sign: 14 });
+});
