@@ -1,4 +1,5 @@
 import { mergeDailyCounters } from './dailyCounter';
+import { getLaterLantern } from './lantern';
 import { mergeLedgers } from './ledger';
 import type { Wallet } from './walletSlice';
 
@@ -9,11 +10,8 @@ import type { Wallet } from './walletSlice';
 export function mergeWallets(chosen: Wallet, other: Wallet): Wallet {
   return {
     ...chosen,
+    ...getLaterLantern(chosen, other),
     ledger: mergeLedgers(chosen.ledger, other.ledger),
-    lanternUntil:
-      (other.lanternUntil ?? 0) > (chosen.lanternUntil ?? 0)
-        ? other.lanternUntil
-        : chosen.lanternUntil,
     freeExplains: mergeDailyCounters(chosen.freeExplains, other.freeExplains),
     rewardedAds: mergeDailyCounters(chosen.rewardedAds, other.rewardedAds),
   };

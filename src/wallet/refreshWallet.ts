@@ -5,7 +5,7 @@ import { hasGrant } from './ledger';
 import { selectRefillPlan } from './selectors';
 import { fieldKitGranted, walletAdvanced } from './walletSlice';
 
-/** Applies what is due at the current time: the refill, the daily resets and the Field Kit. */
+/** Applies what is due at the current time: refill, Lantern expiry, daily resets and Field Kit. */
 export function refreshWallet(): AppThunk<void> {
   return (dispatch, getState, { clock }) => {
     const now = clock.getNow();

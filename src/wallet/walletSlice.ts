@@ -8,12 +8,12 @@ import {
   FIELD_KIT_INK,
   INK_CHEST_INK,
   INK_POT_INK,
-  LANTERN_DURATION_MS,
   REWARDED_AD_INK,
   STANDARD_REFILL,
   type RefillPlan,
 } from './inkRules';
 import { refillInkwell } from './inkwell';
+import { advanceLantern, extendLantern } from './lantern';
 import { getBottledInk, hasGrant, ledgerSchema } from './ledger';
 
 export const walletSchema = z.object({
@@ -21,6 +21,7 @@ export const walletSchema = z.object({
   lastRefillAt: z.number().nullable(),
   ledger: ledgerSchema,
   lanternUntil: z.number().nullable(),
+  lanternCheckedAt: z.number().nullable().default(null),
   freeExplains: dailyCounterSchema,
   rewardedAds: dailyCounterSchema,
 });
@@ -32,6 +33,7 @@ export const initialWallet: Wallet = {
   lastRefillAt: null,
   ledger: { grants: {}, spentByInstallation: {} },
   lanternUntil: null,
+  lanternCheckedAt: null,
   freeExplains: { date: null, usedCount: 0 },
   rewardedAds: { date: null, usedCount: 0 },
 };
@@ -50,7 +52,7 @@ export const walletSlice = createSlice({
       action: PayloadAction<{ now: number; today: string; plan: RefillPlan }>,
     ) {
       const { now, today, plan } = action.payload;
-      Object.assign(wallet, refillInkwell(wallet, plan, now));
+      Object.assign(wallet, refillInkwell(wallet, plan, now), advanceLantern(wallet, now));
       wallet.freeExplains = advanceDailyCounter(wallet.freeExplains, today);
       wallet.rewardedAds = advanceDailyCounter(wallet.rewardedAds, today);
     },
@@ -82,9 +84,7 @@ export const walletSlice = createSlice({
       const { transaction, now } = action.payload;
       if (hasGrant(wallet.ledger, transaction.id)) return;
       wallet.ledger.grants[transaction.id] = BOTTLED_INK_BY_PRODUCT[transaction.productId] ?? 0;
-      if (transaction.productId === 'lantern') {
-        wallet.lanternUntil = Math.max(now, wallet.lanternUntil ?? now) + LANTERN_DURATION_MS;
-      }
+      if (transaction.productId === 'lantern') Object.assign(wallet, extendLantern(wallet, now));
     });
   },
 });
