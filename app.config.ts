@@ -35,6 +35,8 @@ const config: ExpoConfig = {
     requireFullScreen: true,
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
+    // By default AsyncStorage, and so the saved game, is omitted from iCloud and device backups.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
   },
   android: {
     package: APPLICATION_ID,
@@ -54,6 +56,7 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withoutPushEntitlement',
     './plugins/withAndroidBackupRules',
+    './plugins/withGameCategory',
     'expo-apple-authentication',
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: Object.keys(TRACKING_USAGE) }],
