@@ -8,7 +8,7 @@ import { createProductionServices } from './src/services/adapters/productionServ
 void preventAutoHideAsync();
 
 const services = createProductionServices({
-  apiUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
+  apiUrl: process.env.EXPO_PUBLIC_API_URL,
   googleWebClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
 });
 

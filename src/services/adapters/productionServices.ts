@@ -1,4 +1,5 @@
 import { createHttpApi } from '../api/httpApi';
+import { createOfflineApi } from '../api/offlineApi';
 import type { Services } from '../services';
 import { createApiMonitoring } from './apiMonitoring';
 import { createPlatformSignIn } from './createPlatformSignIn';
@@ -7,7 +8,8 @@ import { createUnavailableAds } from './unavailableAds';
 import { createUnavailableBilling } from './unavailableBilling';
 
 interface ProductionConfig {
-  apiUrl: string;
+  /** Without it, every request fails as offline. */
+  apiUrl: string | undefined;
   googleWebClientId: string | undefined;
 }
 
@@ -15,7 +17,7 @@ export function createProductionServices({
   apiUrl,
   googleWebClientId,
 }: ProductionConfig): Services {
-  const api = createHttpApi(apiUrl);
+  const api = apiUrl ? createHttpApi(apiUrl) : createOfflineApi();
   return {
     ...createDeviceServices(),
     api,
