@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { RootStackParamList } from './routes';
 import { SCREEN_LOADERS } from './screenLoaders';
@@ -10,8 +11,9 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 const DRAG_SCREEN_OPTIONS = { gestureEnabled: false };
 
 export function RootNavigator(): ReactElement {
+  const animation = useReducedMotion() ? 'fade' : 'default';
   return (
-    <Stack.Navigator initialRouteName="Wheel" screenOptions={{ headerShown: false }}>
+    <Stack.Navigator initialRouteName="Wheel" screenOptions={{ headerShown: false, animation }}>
       <Stack.Screen
         name="Wheel"
         getComponent={SCREEN_LOADERS.Wheel}
