@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHaptics } from '../services/useHaptics';
@@ -9,33 +8,30 @@ import { watchRewardedAd } from './rewardedAd';
 
 export interface RewardedAdControl {
   accessibilityLabel: string;
-  /** The button's second line. A failed ad changes only this text. */
+  /** The button's second line. */
   caption: string;
   isLoading: boolean;
   isExhausted: boolean;
   watchAd(): Promise<void>;
 }
 
-/** The state and the action of a "Watch an ad" button. */
+/** The state and the action of a "Watch an ad" button. A failed ad shows no message. */
 export function useRewardedAd(): RewardedAdControl {
   const { t } = useTranslation('wallet');
   const dispatch = useAppDispatch();
   const haptics = useHaptics();
   const remaining = useAppSelector(selectRemainingRewardedAdCount);
   const isLoading = useAppSelector((state) => state.shop.isRewardedAdActive);
-  const [hasFailed, setHasFailed] = useState(false);
 
   function getCaption(): string {
     if (remaining === 0) return t('rewardedAd.exhausted');
     if (isLoading) return t('rewardedAd.loading');
-    if (hasFailed) return t('rewardedAd.unavailable');
     return t('rewardedAd.remaining', { remaining, limit: REWARDED_ADS_PER_DAY });
   }
 
   async function watchAd(): Promise<void> {
     if (isLoading) return;
     const isEarned = await dispatch(watchRewardedAd());
-    setHasFailed(!isEarned);
     if (isEarned) haptics.play('success');
   }
 
