@@ -1,7 +1,6 @@
 import { useNavigationContainerRef } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { BackupChooserHost } from '../backup/BackupChooserHost';
 import { AppNavigationContainer } from '../navigation/AppNavigationContainer';
 import { RootNavigator } from '../navigation/RootNavigator';
 import type { RootNavigation, RootStackParamList } from '../navigation/routes';
@@ -9,6 +8,7 @@ import { useServices } from '../services/useServices';
 import { selectLocale, selectThemePreference } from '../settings/settingsSlice';
 import { useAppSelector, useAppStore } from '../state/hooks';
 import type { AppStore } from '../state/store';
+import { DeferredBackupChooser } from './DeferredBackupChooser';
 import { ErrorBoundary } from './ErrorBoundary';
 import { PresentationProvider } from './PresentationProvider';
 import { SaveBanner } from './SaveBanner';
@@ -38,7 +38,7 @@ export function Game({ onReady }: GameProps): ReactElement {
           onReady={() => onReady?.({ store, navigation })}
         >
           <RootNavigator />
-          <BackupChooserHost />
+          <DeferredBackupChooser navigation={navigation} />
         </AppNavigationContainer>
         {timePicker.Host && <timePicker.Host />}
         <SaveBanner />
