@@ -36,7 +36,7 @@ export function ArtShape({
     `translate(${x} ${y}) rotate(${rotation}) scale(${scaleX} ${scaleY}) ` +
     `translate(${-left - artWidth / 2} ${-top - artHeight / 2})`;
   return (
-    <G transform={transform} opacity={opacity}>
+    <G transform={transform} fillOpacity={opacity} strokeOpacity={opacity}>
       <ArtPaths art={art} color={color} />
     </G>
   );

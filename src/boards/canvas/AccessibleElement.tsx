@@ -55,7 +55,8 @@ export const AccessibleElement = memo(function AccessibleElement({
       accessibilityRole={onActivate ? 'button' : 'text'}
       accessibilityLabel={formatPlainMessage(translate, label)}
       aria-selected={isSelected}
-      aria-valuetext={status && t(`status.${status}`)}
+      // Android drops the label of a view whose value text becomes undefined.
+      aria-valuetext={status ? t(`status.${status}`) : ''}
       accessibilityActions={onActivate && ACTIVATE_ACTIONS}
       onAccessibilityAction={activateElement}
       onAccessibilityTap={activateElement}

@@ -36,6 +36,7 @@ export function ErrorOverlay({ highlights, layout }: ErrorOverlayProps): ReactEl
           <Path
             d={hatchPath}
             clipPath={`url(#${clipId})`}
+            clipRule="nonzero"
             stroke={boardColors.error}
             strokeOpacity={0.7}
             strokeWidth={1.8}

@@ -36,7 +36,7 @@ export function BoardText({
       fontFamily={fontFamilies[font]}
       fill={color}
       textAnchor={anchor}
-      opacity={opacity}
+      fillOpacity={opacity}
     >
       {String(children)}
     </Text>

@@ -62,7 +62,7 @@ export const Numeral = memo(function Numeral({
   }));
 
   return (
-    <G opacity={opacity}>
+    <G fillOpacity={opacity} strokeOpacity={opacity}>
       {value > 0 && (
         <Path
           d={positions.map((item) => getStrokesPath(item.digit, x, item.top, width)).join('')}
