@@ -16,6 +16,7 @@ import {
   useScreenMargin,
 } from '../theme';
 import { AppText } from './AppText';
+import { usePresentationQueue } from './usePresentationQueue';
 
 const SCRIM_OPACITY = 0.72;
 const HANDLE_HEIGHT = 24;
@@ -26,8 +27,8 @@ export interface SheetProps {
   /** Called by the scrim, the handle, Android's back button and the screen reader's escape. */
   onClose: () => void;
   /**
-   * Called when the sheet has left the screen. Navigate, show an ad or open another sheet here:
-   * on iOS, presenting anything while a modal closes can block all input.
+   * Called when the sheet has left the screen. Navigate or show an ad here: on iOS,
+   * presenting anything while a modal closes can block all input.
    */
   onHidden?: () => void;
   title?: string;
@@ -39,7 +40,10 @@ export interface SheetProps {
   testID?: string;
 }
 
-/** A bottom sheet whose content scrolls when it is taller than the window. */
+/**
+ * A bottom sheet whose content scrolls when it is taller than the window. While another sheet is
+ * showing or closing, it waits.
+ */
 export function Sheet({
   isVisible,
   onClose,
@@ -57,12 +61,13 @@ export function Sheet({
   const { width, height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const duration = isMotionReduced ? durations.crossFade : durations.sheet;
+  const { isPresented, finishPresentation } = usePresentationQueue(isVisible, onHidden);
 
   return (
     <Modal
-      isVisible={isVisible}
+      isVisible={isPresented}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      onModalHide={finishPresentation}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={duration}
@@ -137,6 +142,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   handleTarget: {
+    // Above the content, which its hit slop overlaps.
+    zIndex: 1,
     alignSelf: 'center',
     width: 88,
     height: HANDLE_HEIGHT,
