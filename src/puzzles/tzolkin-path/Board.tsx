@@ -44,6 +44,8 @@ export function Board(board: BoardProps<PathGivens>): ReactElement {
   );
   const { squareFrames } = layout;
   const errorFrames = selectFrames(layout.cellFrames, highlights.errorCells);
+  // The notes of squares hold steps, which only `DayStrip` shows.
+  const edgeNotes = highlights.notes?.filter(({ cell }) => cell < graph.edges.length);
   const selectedSquare = input?.selection.target;
 
   /** An endpoint's tag avoids the other endpoint's tag, and then its own link. */
@@ -75,7 +77,7 @@ export function Board(board: BoardProps<PathGivens>): ReactElement {
 
   return (
     <BoardCanvas
-      board={board}
+      board={{ ...board, highlights: { ...highlights, notes: edgeNotes } }}
       layout={layout}
       targets={squareFrames.map((frame, square) => ({
         frame,

@@ -5,14 +5,14 @@ import { ArtShape } from '../../art/ArtShape';
 import { daySigns } from '../../art/daySigns';
 import { createCenteredFrame, getCenter, getFramePath, type Frame } from '../../boards/geometry';
 import { BoardText } from '../../boards/shapes/BoardText';
+import { DayName } from '../../boards/shapes/DayName';
 import { COMPLETED_CLUE_OPACITY } from '../../boards/shapes/markPaths';
 import { Numeral } from '../../boards/shapes/Numeral';
-import { getDaySignName } from '../../calendar/tzolkin';
 import { boardColors } from '../../theme';
 
 const STONE_COLOR = '#F5EDD9';
-const NAME_SIZE = 13;
-const NAME_CHARACTER_WIDTH = 0.47;
+const TAG_TEXT_SIZE = 13;
+const NAME_PADDING = 2.5;
 
 interface DayFaceProps {
   readonly frame: Frame;
@@ -25,24 +25,20 @@ function DayFace({ frame, number, sign }: DayFaceProps): ReactElement {
   const { x, y } = getCenter(frame);
   const side = frame.width;
   if (sign === null) return <Numeral x={x} y={y} size={side} value={number} />;
-  const name = getDaySignName(sign);
-  const nameSize = Math.min(NAME_SIZE + 1, (side + 1) / (NAME_CHARACTER_WIDTH * name.length));
   const art = daySigns[sign];
   const color = boardColors.given;
-  const topY = y - side * 0.13;
+  const topY = y - side * 0.16;
   return (
     <>
       {number === 0 ? (
-        <ArtShape art={art} x={x} y={topY} size={side * 0.6} color={color} />
+        <ArtShape art={art} x={x} y={topY} size={side * 0.56} color={color} />
       ) : (
         <>
           <Numeral x={x - side * 0.25} y={topY} size={side * 0.62} value={number} />
           <ArtShape art={art} x={x + side * 0.2} y={topY} size={side * 0.5} color={color} />
         </>
       )}
-      <BoardText x={x} y={y + side * 0.31} size={nameSize}>
-        {name}
-      </BoardText>
+      <DayName signIndex={sign} x={x} y={y + side * 0.29} maxWidth={side - 2 * NAME_PADDING} />
     </>
   );
 }
@@ -87,7 +83,7 @@ export function EndpointTag({ frame, text, color, isBelow }: EndpointTagProps): 
   return (
     <>
       <Path d={getFramePath(tag)} fill={color} />
-      <BoardText {...center} size={NAME_SIZE} color={boardColors.tile}>
+      <BoardText {...center} size={TAG_TEXT_SIZE} color={boardColors.tile}>
         {text}
       </BoardText>
     </>

@@ -84,13 +84,19 @@ export function DayStrip({
   const walkedCount = segments[graph.start].length;
   const selectedSquare = input.selection.target;
 
+  /** Returns the steps that the clue of `square` matches, less those that the hint has excluded. */
+  function listClueSteps(square: number): readonly number[] {
+    const note = highlights.notes?.find(({ cell }) => cell === getSquareCell(graph, square));
+    return (graph.clueSteps[square] ?? []).filter((step) => note?.values.includes(step) ?? true);
+  }
+
   const hintedCells = [...(highlights.evidenceCells ?? []), ...(highlights.targetCells ?? [])];
   const focusedSquares =
     selectedSquare === undefined
       ? graph.squares.filter((square) => hintedCells.includes(getSquareCell(graph, square)))
       : [selectedSquare];
   const focusedSteps = focusedSquares.flatMap((square) =>
-    steps[square] === EMPTY ? (graph.clueSteps[square] ?? []) : steps[square],
+    steps[square] === EMPTY ? listClueSteps(square) : steps[square],
   );
   const currentSteps = focusedSteps.length > 0 ? getSortedUnique(focusedSteps) : [walkedCount - 1];
   const focusStep = currentSteps.find((step) => step >= walkedCount - 1) ?? currentSteps[0];

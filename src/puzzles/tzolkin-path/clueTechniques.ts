@@ -81,12 +81,14 @@ function createStepElimination(
       for (const step of steps) {
         const conflict = findConflict(graph, position, square, step);
         if (!conflict) continue;
+        const anchorCell = getSquareCell(graph, conflict.anchor);
         const otherSteps = steps.filter((other) => other !== step);
         return {
           eliminations: [{ cell, values: [step] }],
           placements: otherSteps.length === 1 ? [{ cell, value: otherSteps[0] }] : [],
           regionCells: [cell],
-          evidenceCells: [getSquareCell(graph, conflict.anchor)],
+          evidenceCells: [anchorCell],
+          candidateCells: [cell, anchorCell],
           explanation: {
             key: `hints.${key}`,
             params: {

@@ -116,6 +116,7 @@ export function getDistance({ size }: PathGraph, from: number, to: number): numb
   return rowDistance + Math.abs((from % size) - (to % size));
 }
 
+/** Returns the date of `step` with a no-break space, so that an explanation keeps it on one line. */
 export function formatStepDate({ firstDay }: PathGivens, step: number): string {
-  return formatTzolkinDate(getTzolkinDate(firstDay + step));
+  return formatTzolkinDate(getTzolkinDate(firstDay + step)).replace(' ', '\u00a0');
 }

@@ -12,7 +12,7 @@ import type { PathGraph } from './givens';
 
 const SIDE_MARGIN = 11;
 export const FRIEZE_HEIGHT = 17;
-const SQUARE_GAP_RATIO = 0.155;
+const SQUARE_GAP_RATIO = 0.125;
 const EDGE_FRAME_LENGTH = 18;
 const EDGE_FRAME_WIDTH = 23;
 
@@ -30,7 +30,7 @@ export function createLayout(graph: PathGraph): PathLayout {
     origin,
     pitch,
     SQUARE_GAP_RATIO * pitch,
-  ).map((frame) => ({ ...frame, radius: frame.width * 0.26 }));
+  ).map((frame) => ({ ...frame, radius: frame.width * 0.2 }));
   const centers = squareFrames.map(getCenter);
   const edgeFrames = graph.edges.map(([first, second]) => {
     const center = {

@@ -88,6 +88,7 @@ export function createNextDay(graph: PathGraph, getPosition: PositionLookup): Te
           placements: [{ cell: edge, value: LINK }],
           regionCells: getSquareCells(graph, squares),
           evidenceCells: getSquareCells(graph, squares),
+          candidateCells: getSquareCells(graph, squares),
           explanation: {
             key: 'hints.nextDay',
             params: {

@@ -34,7 +34,7 @@ it('links a neighbour that shows the next day', () => {
   const model = logic.createModel({ ...GIVENS, clues: [[1, 2, null]] });
 
   expect(findHintStep(model, model.givenValues)).toMatchObject({
-    pages: [{ techniqueKey: 'nextDay', explanation: { params: { nextDate: '2 Ik’' } } }],
+    pages: [{ techniqueKey: 'nextDay', explanation: { params: { nextDate: '2\u00a0Ik’' } } }],
     placements: listLinks(GIVENS, [0, 1]),
   });
 });

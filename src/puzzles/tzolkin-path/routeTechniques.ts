@@ -169,10 +169,12 @@ function compareRoutes(
       isolatedSquare: isolatedSquares[index],
     })),
   };
+  const endCells = getSquareCells(graph, [routes[0].squares[0], routes[0].squares[stepCount]]);
   return {
     placements,
     regionCells: getSquareCells(graph, getSortedUnique(routes.flatMap(({ squares }) => squares))),
-    evidenceCells: getSquareCells(graph, [routes[0].squares[0], routes[0].squares[stepCount]]),
+    evidenceCells: endCells,
+    candidateCells: endCells,
     diagram: routes.length > 1 ? diagram : undefined,
     explanation: {
       key: `hints.${comparison.key}`,
