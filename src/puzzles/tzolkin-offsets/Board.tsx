@@ -14,13 +14,16 @@ import { createLayout } from './layout';
 
 /** Below this scale the wheels would make the dates unreadable, so only the steppers turn them. */
 const MIN_SCALE_WITH_WHEELS = 0.7;
+/** An explanation refers to the dates and the links, so they take priority over the wheels. */
+const MIN_EXPLAINED_SCALE_WITH_WHEELS = 0.85;
 
 export function Board(board: BoardProps<OffsetsGivens>): ReactElement {
-  const { givens, values, pencilMarks, input, maxHeight } = board;
+  const { givens, values, pencilMarks, highlights, input, maxHeight } = board;
   const dateCount = givens.dates.length;
+  const isExplained = highlights.targetCells !== undefined && !highlights.isLesson;
+  const minScale = isExplained ? MIN_EXPLAINED_SCALE_WITH_WHEELS : MIN_SCALE_WITH_WHEELS;
   const hasWheels =
-    input !== undefined &&
-    maxHeight / createLayout(dateCount, true).height >= MIN_SCALE_WITH_WHEELS;
+    input !== undefined && maxHeight / createLayout(dateCount, true).height >= minScale;
   const layout = useMemo(() => createLayout(dateCount, hasWheels), [dateCount, hasWheels]);
   const links = useMemo(() => listLinks(givens), [givens]);
   const selectedCell = input?.selection.target;

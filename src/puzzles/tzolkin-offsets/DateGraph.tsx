@@ -1,18 +1,24 @@
 import { memo, type ReactElement } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
+import { ArtShape } from '../../art/ArtShape';
+import { daySigns } from '../../art/daySigns';
 import { getGearPath } from '../../boards/gears/wheelGeometry';
-import { getCenter, getFramePath, type Frame } from '../../boards/geometry';
+import { getCenter, getFramePath, getFramesPath, type Frame } from '../../boards/geometry';
 import { BoardText } from '../../boards/shapes/BoardText';
 import { CandidateList } from '../../boards/shapes/CandidateList';
 import { CellFace, type CellKind } from '../../boards/shapes/CellFace';
 import { getConnectorPaths } from '../../boards/shapes/connectorPaths';
-import { DaySign } from '../../boards/shapes/DaySign';
+import { DayName } from '../../boards/shapes/DayName';
 import { Numeral } from '../../boards/shapes/Numeral';
 import { usePuzzleText } from '../usePuzzleText';
 import { boardColors } from '../../theme';
 import { NUMBER_WHEEL, SIGN_WHEEL, type Link, type Wheel } from './givens';
 import type { OffsetsLayout } from './layout';
+
+const DATE_COLOR = '#F5EDD9';
+const SELECTED_DATE_COLOR = '#C9E6D3';
+const CARTOUCHE_DEPTH = 2;
 
 interface ConnectorsProps {
   readonly links: readonly Link[];
@@ -34,19 +40,32 @@ export const Connectors = memo(function Connectors({
       <Path
         d={paths.map(({ line }) => line).join('')}
         fill="none"
-        stroke={boardColors.edge}
-        strokeWidth={2}
+        stroke={boardColors.clay}
+        strokeWidth={3}
       />
-      <Path d={paths.map(({ head }) => head).join('')} fill={boardColors.pencil} />
+      <Path
+        d={getFramesPath(dateFrames)}
+        fill={boardColors.base}
+        stroke={boardColors.base}
+        strokeWidth={2}
+        transform={`translate(0 ${CARTOUCHE_DEPTH})`}
+      />
       {dateFrames.map((frame, date) => (
         <Path
           key={date}
           d={getFramePath(frame)}
-          fill={date === selectedDate ? '#C9E6D3' : boardColors.board}
-          stroke={date === selectedDate ? boardColors.entry : boardColors.edge}
-          strokeWidth={1.5}
+          fill={date === selectedDate ? SELECTED_DATE_COLOR : DATE_COLOR}
+          stroke={date === selectedDate ? boardColors.entry : boardColors.base}
+          strokeWidth={2}
         />
       ))}
+      <Path
+        d={paths.map(({ head }) => head).join('')}
+        fill={boardColors.clay}
+        stroke={boardColors.clay}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
     </>
   );
 });
@@ -64,23 +83,34 @@ export const DateSlot = memo(function DateSlot({
   value,
   wheel,
 }: SlotProps & { readonly wheel: Wheel }): ReactElement {
-  const face = { ...getCenter(frame), size: frame.width, isEntry: kind === 'entry' };
+  const { x, y } = getCenter(frame);
+  const isEntry = kind === 'entry';
+  const color = isEntry ? boardColors.entry : boardColors.given;
   return (
     <>
       {kind !== 'given' && <CellFace frame={frame} kind={kind} />}
       {kind === 'empty' && (
-        <BoardText {...getCenter(frame)} size={20} color={boardColors.pencil} opacity={0.6}>
+        <BoardText x={x} y={y} size={20} color={boardColors.pencil} opacity={0.6}>
           ?
         </BoardText>
       )}
-      {kind !== 'empty' && wheel === NUMBER_WHEEL && <Numeral {...face} value={value} />}
+      {kind !== 'empty' && wheel === NUMBER_WHEEL && (
+        <Numeral {...{ x, y, value, isEntry }} size={frame.width} />
+      )}
       {kind !== 'empty' && wheel === SIGN_WHEEL && (
         <>
-          <DaySign {...face} signIndex={value} />
-          <Circle cx={frame.x + 4} cy={frame.y + 6} r={7.5} fill={boardColors.base} />
-          <BoardText x={frame.x + 4} y={frame.y + 6} size={11.5} color={boardColors.tile}>
+          <ArtShape art={daySigns[value]} x={x + 7} y={y - 7} size={27} color={color} />
+          <Circle cx={x - 13} cy={y - 13} r={8.5} fill={boardColors.pencil} />
+          <BoardText x={x - 13} y={y - 13} size={13} color={boardColors.tile}>
             {value + 1}
           </BoardText>
+          <DayName
+            signIndex={value}
+            x={x}
+            y={y + 15}
+            maxWidth={frame.width - 5}
+            isEntry={isEntry}
+          />
         </>
       )}
     </>

@@ -65,7 +65,8 @@ export const SIGN_WHEEL: Wheel = {
   length: DAY_SIGN_COUNT,
   firstValue: 0,
   getCell: (date) => 2 * date + 1,
-  formatValue: getDaySignName,
+  // The position on the wheel lets a reader check a step by addition.
+  formatValue: (sign) => `${getDaySignName(sign)}\u00a0(${sign + 1})`,
 };
 
 export const WHEELS = [NUMBER_WHEEL, SIGN_WHEEL];
