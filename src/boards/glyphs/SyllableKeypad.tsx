@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { createRange } from '../../engine/arrays';
 import type { WordGrid } from '../../engine/techniques/wordGrid';
-import type { ControlsProps } from '../boardProps';
+import { useIsCompact } from '../../theme';
+import type { BoardHighlights, ControlsProps } from '../boardProps';
 import { Keypad } from '../input/Keypad';
 import { findWordTarget } from './wordTargets';
 
@@ -12,9 +13,24 @@ interface SyllableKeypadProps {
   readonly renderFace: (syllable: number, color: string) => ReactNode;
 }
 
-/** The keypad of a `WordBoard`, with a key for each syllable. */
-export function SyllableKeypad({ controls, grid, renderFace }: SyllableKeypadProps): ReactElement {
-  const { input } = controls;
+/** Whether `highlights` belong to an explanation that concludes about whole words. */
+function isWordExplained(grid: WordGrid, highlights: BoardHighlights): boolean {
+  const { targetCells, regionCells = [] } = highlights;
+  return targetCells !== undefined && regionCells.some((cell) => cell >= grid.cellCount);
+}
+
+/**
+ * The keypad of a `WordBoard`, with a key for each syllable. On a compact screen it gives its
+ * height to the board while a word is explained, since the word list can enter that word.
+ */
+export function SyllableKeypad({
+  controls,
+  grid,
+  renderFace,
+}: SyllableKeypadProps): ReactElement | null {
+  const { input, highlights } = controls;
+  const isCompact = useIsCompact();
+  if (isCompact && isWordExplained(grid, highlights)) return null;
   // `Keypad` expects the selected target to be a cell.
   const selection = {
     ...input.selection,

@@ -1,5 +1,6 @@
 import { createFilledArray, createRange } from '../arrays';
 import { EMPTY, type ImplicitTechnique, type PuzzleModel, type Rule } from '../model';
+import { joinWithoutBreaks } from '../noBreakText';
 import { listEliminations } from '../solverState';
 import { createGroupRule, createUsedValueElimination, type ValueGroup } from './valueGroups';
 
@@ -44,6 +45,12 @@ export function indexSpellings(
 
 export function getSpelling(grid: WordGrid, word: number): string {
   return grid.words[word].map((syllable) => grid.syllables[syllable]).join(SYLLABLE_SEPARATOR);
+}
+
+/** Returns the spelling of `word` for an explanation, which must not wrap after a hyphen. */
+export function formatWord(grid: WordGrid, word: number): string {
+  const syllables = grid.words[word].map((syllable) => grid.syllables[syllable]);
+  return joinWithoutBreaks(syllables, SYLLABLE_SEPARATOR);
 }
 
 /** Returns the derived cell that holds the word of `slot`. */

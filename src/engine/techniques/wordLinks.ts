@@ -4,7 +4,7 @@ import { getOpenCells, listEliminations } from '../solverState';
 import { listAssignments, listUnsupportedCandidates } from './assignments';
 import { createNakedSubset } from './subsets';
 import type { TechniqueOptions } from './valueGroups';
-import { getSpelling, getWordCell, getWordGroup, type WordGrid } from './wordGrid';
+import { formatWord, getWordCell, getWordGroup, type WordGrid } from './wordGrid';
 
 /** How many words, or pairs of words, an explanation may list for one slot or link. */
 const LISTED_WORD_LIMIT = 4;
@@ -101,7 +101,7 @@ export function createCommonFeature(
       const [firstWords, secondWords] = wordCells.map((cell) =>
         state.candidates[cell]
           .filter((word) => isSupported(word, cell))
-          .map((word) => getSpelling(grid, word)),
+          .map((word) => formatWord(grid, word)),
       );
       if (firstWords.length + secondWords.length > LISTED_WORD_LIMIT + 2) return undefined;
       return {
@@ -154,7 +154,7 @@ function createLinkedPair(
           params: {
             ...getLinkParams(grid, links[0]),
             count: links.length,
-            pairs: pairs.map((words) => words.map((word) => getSpelling(grid, word)).join(' + ')),
+            pairs: pairs.map((words) => words.map((word) => formatWord(grid, word)).join(' + ')),
           },
         },
       };
@@ -181,7 +181,7 @@ export function createLinkedPairs(
 
 /** `reservedWords`: two slots that fit only the same two words. Parameters: `slots`, `values`. */
 export function createReservedWords(difficulty: Difficulty, grid: WordGrid): Technique {
-  const formatValue = (word: number): string => getSpelling(grid, word);
+  const formatValue = (word: number): string => formatWord(grid, word);
   const options = { key: 'reservedWords', difficulty, formatValue };
   const nakedPair = createNakedSubset(options, getWordGroup(grid), 2);
   return {

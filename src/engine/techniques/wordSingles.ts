@@ -4,7 +4,7 @@ import { EMPTY, type Deduction, type Placement, type SolverState, type Technique
 import { getOpenCells, getOpenCellsWithCandidate } from '../solverState';
 import { getRemainingValues } from './valueGroups';
 import {
-  getSpelling,
+  formatWord,
   getWordCell,
   getWordGroup,
   hasSlotLength,
@@ -60,7 +60,7 @@ function createWordPlacement(
       params: {
         ...params,
         slot: name,
-        word: getSpelling(grid, word),
+        word: formatWord(grid, word),
         length: cells.length,
         pattern: formatPattern(grid, slot, state.values),
       },
@@ -156,7 +156,7 @@ export function addWordPlacement(grid: WordGrid, technique: Technique): Techniqu
           ...deduction.explanation.params,
           context: 'placing',
           placedSlot: grid.slots[slot].name,
-          placedWord: getSpelling(grid, words[0]),
+          placedWord: formatWord(grid, words[0]),
         };
         return {
           ...deduction,

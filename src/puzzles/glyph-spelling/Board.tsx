@@ -12,7 +12,7 @@ import {
   type BoardLayout,
   type Point,
 } from '../../boards/geometry';
-import { BlockBadge } from '../../boards/glyphs/BlockBadge';
+import { BlockBadgeOverlay } from '../../boards/glyphs/BlockBadgeOverlay';
 import { GlyphSlot } from '../../boards/glyphs/GlyphSlot';
 import { WordBoard } from '../../boards/glyphs/WordBoard';
 import type { WordTarget } from '../../boards/glyphs/wordTargets';
@@ -93,6 +93,9 @@ export function Board(board: BoardProps<SpellingGivens>): ReactElement {
     <WordBoard
       {...{ board, layout, grid, describeTarget, getClueLabel }}
       hidesQuestionMarks
+      renderOverlay={(scale) => (
+        <BlockBadgeOverlay blockFrames={layout.blockFrames} scale={scale} />
+      )}
       getRelatedFrames={({ cell }) => [layout.blockFrames[positions[cell].slot]]}
     >
       <Panel blockFrames={layout.blockFrames} />
@@ -128,9 +131,6 @@ export function Board(board: BoardProps<SpellingGivens>): ReactElement {
       })}
       {layout.cordEnds.map((ends, cord) => (
         <Cord key={cord} ends={ends} isCompleted={completedClues.has(cord)} />
-      ))}
-      {layout.blockFrames.map(({ x, y }, block) => (
-        <BlockBadge key={block} x={x + 2} y={y + 2} name={grid.slots[block].name} />
       ))}
     </WordBoard>
   );

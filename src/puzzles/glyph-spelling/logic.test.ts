@@ -28,7 +28,7 @@ it('identifies a word by a surviving vowel', () => {
 
   expect(findFirstPage({ blocks })?.explanation).toMatchObject({
     key: 'hints.knownSyllable',
-    params: { slot: 'A', word: 'wi-tzi' },
+    params: { slot: 'A', word: 'wi-\u2060tzi' },
   });
 });
 
@@ -39,7 +39,7 @@ it('distinguishes a glottalised consonant in a trace', () => {
   ];
   const blocks = [['k_', ''], GIVENS.blocks[1]];
 
-  expect(findFirstPage({ words, blocks })?.explanation.params?.word).toBe('ku-tzu');
+  expect(findFirstPage({ words, blocks })?.explanation.params?.word).toBe('ku-\u2060tzu');
 });
 
 it('keeps the words whose vowel is possible at both ends of an open cord', () => {
@@ -51,7 +51,7 @@ it('keeps the words whose vowel is possible at both ends of an open cord', () =>
   expect(findFirstPage({ words, cords: [[1, 2]] })?.explanation.params).toMatchObject({
     firstSlot: 'A',
     secondSlot: 'B',
-    secondWords: ['la-ka'],
+    secondWords: ['la-\u2060ka'],
   });
 });
 

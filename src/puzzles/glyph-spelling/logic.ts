@@ -3,6 +3,7 @@ import { listEliminations } from '../../engine/solverState';
 import {
   createWordModelParts,
   findSpelledWord,
+  formatWord,
   getSpelling,
   getWordCell,
   listAllCells,
@@ -106,7 +107,7 @@ function createKnownCord(grid: WordGrid, link: WordLink, targetEnd: number): Tec
             sourceSlot: grid.slots[source.slot].name,
             slot: grid.slots[target.slot].name,
             ordinal: getOrdinal(target.position),
-            words: eliminations[0].values.map((word) => getSpelling(grid, word)),
+            words: eliminations[0].values.map((word) => formatWord(grid, word)),
           },
         },
       };

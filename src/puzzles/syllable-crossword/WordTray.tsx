@@ -73,6 +73,9 @@ export function WordTray(controls: ControlsProps<CrosswordGivens>): ReactElement
         {splitIntoRows(createRange(wordCount), columnCount).map((words, row) => (
           <View key={row} style={styles.row}>
             {words.map(renderWord)}
+            {createRange(columnCount - words.length, wordCount).map((key) => (
+              <View key={key} style={styles.spacer} />
+            ))}
           </View>
         ))}
       </View>
@@ -89,6 +92,7 @@ export function WordTray(controls: ControlsProps<CrosswordGivens>): ReactElement
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
   words: { flex: 1, gap: spacing.xs },
+  spacer: { flex: 1 },
   tools: { width: MIN_TOUCH_TARGET, gap: spacing.xs },
   word: { color: boardColors.entry, userSelect: 'none' },
   usedWord: { color: boardColors.pencil, textDecorationLine: 'line-through', userSelect: 'none' },

@@ -25,14 +25,14 @@ it('numbers runs by their first cells', () => {
 it('keeps the words that agree at a crossing', () => {
   expect(findFirstExplanation(GIVENS)).toMatchObject({
     key: 'hints.crossing',
-    params: { features: ['to'], secondWords: ['to-ma-to'] },
+    params: { features: ['to'], secondWords: ['to-\u2060ma-\u2060to'] },
   });
 });
 
 it('identifies a word by a given tile', () => {
   expect(findFirstExplanation({ ...GIVENS, tiles: [[3, 'ma']] })).toMatchObject({
     key: 'hints.knownSyllable',
-    params: { word: 'to-ma-to' },
+    params: { word: 'to-\u2060ma-\u2060to' },
   });
 });
 
