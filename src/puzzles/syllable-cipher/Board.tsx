@@ -4,7 +4,7 @@ import { G } from 'react-native-svg';
 import type { BoardProps } from '../../boards/boardProps';
 import type { BoardTarget } from '../../boards/canvas/boardInteraction';
 import { getBoundingFrame, getCenter, insetFrame, type Frame } from '../../boards/geometry';
-import { BlockBadge } from '../../boards/glyphs/BlockBadge';
+import { BlockBadgeOverlay } from '../../boards/glyphs/BlockBadgeOverlay';
 import { GlyphSign } from '../../boards/glyphs/GlyphSign';
 import { WordBoard } from '../../boards/glyphs/WordBoard';
 import { listSpelledWords } from '../../boards/glyphs/wordMoves';
@@ -101,7 +101,12 @@ export function Board(board: BoardProps<CipherGivens>): ReactElement {
   ];
 
   return (
-    <WordBoard {...{ board, layout, grid, describeTarget, getRelatedFrames }}>
+    <WordBoard
+      {...{ board, layout, grid, describeTarget, getRelatedFrames }}
+      renderOverlay={(scale) => (
+        <BlockBadgeOverlay blockFrames={layout.blockFrames} scale={scale} />
+      )}
+    >
       <CodexPage blockFrames={layout.blockFrames} figureFrame={layout.figureFrame} />
       {occurrences.map(({ cell, slot = 0 }, clue) => (
         <PaintedSign
@@ -112,20 +117,18 @@ export function Board(board: BoardProps<CipherGivens>): ReactElement {
         />
       ))}
       {layout.blockFrames.map(({ x, y, width, height }, block) => (
-        <G key={block}>
-          <BlockBadge x={x + 1} y={y} name={grid.slots[block].name} />
-          <BoardText
-            x={x + width / 2}
-            y={y + height + CAPTION_HEIGHT / 2}
-            size={16}
-            color={spelledWords[block] === EMPTY ? boardColors.pencil : boardColors.entry}
-            font="sansBoldItalic"
-          >
-            {grid.slots[block].cells
-              .map((cell) => grid.syllables[values[cell]] ?? '?')
-              .join(SYLLABLE_SEPARATOR)}
-          </BoardText>
-        </G>
+        <BoardText
+          key={block}
+          x={x + width / 2}
+          y={y + height + CAPTION_HEIGHT / 2}
+          size={16}
+          color={spelledWords[block] === EMPTY ? boardColors.pencil : boardColors.entry}
+          font="sansBoldItalic"
+        >
+          {grid.slots[block].cells
+            .map((cell) => grid.syllables[values[cell]] ?? '?')
+            .join(SYLLABLE_SEPARATOR)}
+        </BoardText>
       ))}
       {layout.readingFrames.map((frame, cell) => {
         const marks = values[cell] === EMPTY ? pencilMarks[cell] : undefined;

@@ -1,7 +1,9 @@
 import { createRange } from '../../engine/arrays';
+import { getHintPath } from '../../engine/hints';
+import { EMPTY } from '../../engine/model';
 import type { Random } from '../../engine/random';
 import { solveByDeduction } from '../../engine/solver';
-import { indexSpellings } from '../../engine/techniques/wordGrid';
+import { findSpelledWord, indexSpellings } from '../../engine/techniques/wordGrid';
 import { countHardDeductions } from '../hintPathFilter';
 import { MAYA_WORDS } from '../mayaWords';
 import { removeRedundantClues, type PuzzleGenerator } from '../puzzleGenerator';
@@ -14,7 +16,7 @@ import {
   splitSpelling,
   type GlossedWord,
 } from '../wordGivens';
-import type { CipherGivens } from './givens';
+import { createWordGrid, type CipherGivens } from './givens';
 import { logic } from './logic';
 
 const TIER_DEFINITIONS: PuzzleGenerator['tiers'] = {
@@ -28,13 +30,14 @@ interface TierOptions {
   readonly spareWordCount: number;
   readonly readingCounts: readonly [min: number, max: number];
   readonly minHardDeductionCount: number;
+  readonly minLateStepCount: number;
 }
 
 const TIER_OPTIONS: Record<Tier, TierOptions> = {
-  1: { spareWordCount: 0, readingCounts: [1, 2], minHardDeductionCount: 0 },
-  2: { spareWordCount: 0, readingCounts: [0, 1], minHardDeductionCount: 0 },
-  3: { spareWordCount: 1, readingCounts: [0, 1], minHardDeductionCount: 1 },
-  4: { spareWordCount: 2, readingCounts: [0, 1], minHardDeductionCount: 2 },
+  1: { spareWordCount: 0, readingCounts: [1, 2], minHardDeductionCount: 0, minLateStepCount: 0 },
+  2: { spareWordCount: 0, readingCounts: [0, 1], minHardDeductionCount: 0, minLateStepCount: 1 },
+  3: { spareWordCount: 1, readingCounts: [0, 1], minHardDeductionCount: 1, minLateStepCount: 1 },
+  4: { spareWordCount: 2, readingCounts: [0, 1], minHardDeductionCount: 2, minLateStepCount: 2 },
 };
 
 /** A repeated sign identifies its block at a glance, so the harder tiers have none. */
@@ -64,9 +67,26 @@ function pickConnectedWords(
   return words;
 }
 
+/**
+ * Counts the hint steps of difficulty 2 or more that follow the first complete block. Without any,
+ * that block determines all others through `knownSyllable` alone.
+ */
+function countLateSteps(givens: CipherGivens): number {
+  const model = logic.createModel(givens);
+  const { isSolved, values } = solveByDeduction(model);
+  if (!isSolved) return 0;
+  const grid = createWordGrid(givens);
+  return getHintPath(model, values).filter(
+    ({ valuesBefore, pages }) =>
+      pages.some(({ difficulty }) => difficulty >= 2) &&
+      grid.slots.some((_, slot) => findSpelledWord(grid, slot, valuesBefore) !== EMPTY),
+  ).length;
+}
+
 function createGivens(random: Random, tier: Tier): CipherGivens | undefined {
   const { size, difficulty } = TIER_DEFINITIONS[tier];
-  const { spareWordCount, readingCounts, minHardDeductionCount } = TIER_OPTIONS[tier];
+  const { spareWordCount, readingCounts, minHardDeductionCount, minLateStepCount } =
+    TIER_OPTIONS[tier];
   const dictionary = tier >= 3 ? WORDS_WITHOUT_REPEATS : MAYA_WORDS;
   const words = pickConnectedWords(random, dictionary, random.getInteger(...size));
   if (!words) return undefined;
@@ -88,8 +108,10 @@ function createGivens(random: Random, tier: Tier): CipherGivens | undefined {
     .shuffleItems([...new Set(spelledWords.flat())])
     .slice(0, maxReadingCount);
   const givens = buildGivens(removeRedundantClues(sampledSyllables, isSolvable, minReadingCount));
-  const hardDeductionCount = countHardDeductions(logic.createModel(givens), 3);
-  return hardDeductionCount >= minHardDeductionCount ? givens : undefined;
+  const isHardEnough =
+    countLateSteps(givens) >= minLateStepCount &&
+    countHardDeductions(logic.createModel(givens), 3) >= minHardDeductionCount;
+  return isHardEnough ? givens : undefined;
 }
 
 export const generator: PuzzleGenerator<CipherGivens> = {

@@ -28,7 +28,7 @@ it('matches a repeated sign with a repeated syllable', () => {
 
   expect(findFirstExplanation(createGivens(['k’u-hu', 'k’u-k’u'], blocks))).toMatchObject({
     key: 'hints.repeatedSign',
-    params: { slot: 'A', word: 'k’u-k’u' },
+    params: { slot: 'A', word: 'k’u-\u2060k’u' },
   });
 });
 
