@@ -17,7 +17,10 @@ import { CENTER, SLOT_DEGREES } from './layout';
 const NOTCH_RADIUS = 164;
 const LOBE_RADIUS = 48;
 const BASIN_RADIUS = 92;
+const ROSETTE_RADIUS = 68;
+const HEART_RADIUS = 20;
 const CARVING_HIGHLIGHT = '#F4ECD8';
+const PAINT_COLORS = { band: '#A9CFC2', petals: '#C4DDCF', heart: '#E6C377' };
 
 function formatPolar(radius: number, slot: number): string {
   const { x, y } = getPointOnCircle(CENTER, radius, slot * SLOT_DEGREES);
@@ -42,20 +45,25 @@ function getStepBandPath(): string {
   return `${getPolylinePath(points)}Z`;
 }
 
-function getRosettePath(): string {
-  const petals = SLOTS.map(
+function getPetalsPath(): string {
+  return SLOTS.map(
     (slot) =>
       `M${formatPolar(22, slot - 0.42)}C${formatPolar(70, slot - 0.62)} ${formatPolar(70, slot + 0.62)} ${formatPolar(22, slot + 0.42)}` +
       `M${formatPolar(30, slot)}L${formatPolar(47, slot)}`,
-  );
+  ).join('');
+}
+
+function getRosettePath(): string {
   const beads = SLOTS.map((slot) =>
     createCircleFrame(getPointOnCircle(CENTER, 62, (slot + 0.5) * SLOT_DEGREES), 2.2),
   );
-  const rings = [68, 20, 12].map((radius) => createCircleFrame(CENTER, radius));
-  return petals.join('') + getFramesPath([...beads, ...rings]);
+  const rings = [ROSETTE_RADIUS, HEART_RADIUS, 12].map((radius) =>
+    createCircleFrame(CENTER, radius),
+  );
+  return getPetalsPath() + getFramesPath([...beads, ...rings]);
 }
 
-/** A round altar with thirteen lobes and a carved rosette. */
+/** A round altar with thirteen lobes and a carved, painted rosette. */
 export const Altar = memo(function Altar(): ReactElement {
   const outline = getOutlinePath();
   const carving = getStepBandPath() + getRosettePath();
@@ -71,6 +79,10 @@ export const Altar = memo(function Altar(): ReactElement {
         stroke={boardColors.line}
         strokeWidth={1.5}
       />
+      <Path d={getStepBandPath()} fill={PAINT_COLORS.band} />
+      <Circle {...center} r={ROSETTE_RADIUS} fill={boardColors.board} />
+      <Path d={getPetalsPath()} fill={PAINT_COLORS.petals} />
+      <Circle {...center} r={HEART_RADIUS} fill={PAINT_COLORS.heart} />
       <G fill="none" strokeWidth={1.4} strokeLinejoin="round">
         <Path
           d={carving}

@@ -19,6 +19,7 @@ import {
   type Tag,
 } from './givens';
 import {
+  addLimitingTags,
   createBothNeighbors,
   createCountOnward,
   createOnlySlot,
@@ -66,10 +67,10 @@ function createTechniques(tags: readonly Tag[]): Technique[] {
     ...tagsBySlot.flat().map(createUsedNumber),
     ...tagsBySlot.map((slotTags, slot) => createBothNeighbors(slot, slotTags)),
     createLastCell({ key: 'lastSlot', difficulty: 1 }, RING),
-    ...SLOTS.map(createOnlyNumber),
+    ...SLOTS.map((slot) => addLimitingTags(tags, createOnlyNumber(slot))),
     createOnlySlot(tags),
     ...tagsBySlot.flat().map(createCountOnward),
-    createNakedSubset({ key: 'pair', difficulty: 3 }, RING, 2),
+    addLimitingTags(tags, createNakedSubset({ key: 'pair', difficulty: 3 }, RING, 2)),
     ...[...listTagPaths(tags, 2), ...listTagPaths(tags, 3)].map(createRun),
   ];
 }

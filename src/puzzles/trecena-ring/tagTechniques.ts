@@ -5,6 +5,7 @@ import {
   type SolverState,
   type Technique,
 } from '../../engine/model';
+import { joinWithoutBreaks } from '../../engine/noBreakText';
 import {
   getCellsWithValue,
   getOpenCells,
@@ -15,7 +16,7 @@ import { listAssignments, listUnsupportedCandidates } from '../../engine/techniq
 import { getCyclicDistance, listPartners, listSlotTags, NUMBERS, SLOTS, type Tag } from './givens';
 
 const MAX_RUN_COUNT = 4;
-/** The most candidates of either slot that counting onward asks a player to track. */
+/** The most candidates of a slot that an explanation asks a player to track. */
 const MAX_LISTED_CANDIDATE_COUNT = 4;
 
 /** Input of `HintDiagram`: numbers on the 13-cycle. */
@@ -110,6 +111,24 @@ export function createBothNeighbors(slot: number, slotTags: readonly Tag[]): Tec
           },
         },
       };
+    },
+  };
+}
+
+/** Makes `technique` also outline the tags that join the slots it reasons about to placed numbers. */
+export function addLimitingTags(tags: readonly Tag[], technique: Technique): Technique {
+  return {
+    ...technique,
+    scope: SLOTS,
+    findDeduction(state) {
+      const deduction = technique.findDeduction(state);
+      if (!deduction) return undefined;
+      const { regionCells, candidateCells = regionCells, evidenceClues = [] } = deduction;
+      const limitingClues = getOpenCells(state, candidateCells)
+        .flatMap((slot) => listSlotTags(tags, slot))
+        .filter(({ to }) => state.values[to] !== EMPTY)
+        .map(({ clue }) => clue);
+      return { ...deduction, evidenceClues: [...evidenceClues, ...limitingClues] };
     },
   };
 }
@@ -213,12 +232,16 @@ export function createRun(tags: readonly Tag[]): Technique {
         regionCells: slots,
         evidenceCells: [slots[0]],
         evidenceClues: tags.map(({ clue }) => clue),
-        candidateCells: slots,
+        // A longer note would mostly repeat the missing numbers.
+        candidateCells: slots.filter(
+          (slot) => state.candidates[slot].length <= MAX_LISTED_CANDIDATE_COUNT,
+        ),
         explanation: {
           key: placements.length > 0 ? 'hints.fewRunsSolved' : 'hints.fewRuns',
           params: {
+            context: placements[0]?.cell === slots[0] ? 'first' : 'later',
             distances: tags.map(({ distance }) => distance),
-            runs: runs.map((run) => run.join('–')),
+            runs: runs.map((run) => joinWithoutBreaks(run, '–')),
             value: placements[0]?.value ?? EMPTY,
           },
         },
