@@ -25,6 +25,8 @@ import { Stone, StoneTag } from './Stone';
 const CHAIN_LETTERS = 'abcdefhkmnpqrstuvw';
 const CHAIN_COLORS = ['#8C4229', '#6B3F8C', '#1A6A8A', '#7A510D', '#9A2F5B', '#4C5F1E'];
 const TRAIL_OPACITY = 0.36;
+/** On a larger grid the trails would cross too often, so its links are thin lines. */
+const MAX_SIZE_WITH_TRAILS = 4;
 
 /** Returns a stone's night, or else the letter of its chain and its index in it. */
 function findTag(
@@ -86,7 +88,7 @@ export function Board(board: BoardProps<SignpostGivens>): ReactElement {
   const position = createPosition(graph, values);
   const { stones, targets } = graph;
   const { stoneFrames, centers, pitch } = layout;
-  const { successors, chains, lords } = position;
+  const { successors, lords } = position;
   const selectedStone = input?.selection.target;
 
   const canConnect = (from: number, to: number): boolean =>
@@ -100,6 +102,9 @@ export function Board(board: BoardProps<SignpostGivens>): ReactElement {
     stone === graph.end ? undefined : graph.arrows[stone];
   const getLink = (stone: number): Link => [centers[stone], centers[successors[stone]]];
   const linkedStones = stones.filter((stone) => successors[stone] !== EMPTY);
+  const links = linkedStones.map(getLink);
+  const tags = stones.map((stone) => findTag(graph, position, stone));
+  const isClue = (stone: number): boolean => graph.lords[stone] !== NO_LORD;
   const selectedLinks = linkedStones
     .filter((stone) => stone === selectedStone || successors[stone] === selectedStone)
     .map((stone) => trimLink(getLink(stone), pitch * 0.42));
@@ -132,7 +137,16 @@ export function Board(board: BoardProps<SignpostGivens>): ReactElement {
       {reachableFrames.length > 0 && (
         <Path d={getFramesPath(reachableFrames)} fill={boardColors.selection} />
       )}
-      <Footprints links={linkedStones.map(getLink)} opacity={TRAIL_OPACITY} />
+      {graph.size <= MAX_SIZE_WITH_TRAILS ? (
+        <Footprints links={links} opacity={TRAIL_OPACITY} />
+      ) : (
+        <Path
+          d={links.map(getPolylinePath).join('')}
+          stroke={NIGHT_COLORS.base}
+          strokeOpacity={TRAIL_OPACITY}
+          strokeWidth={1.5}
+        />
+      )}
       {stoneFrames.map((frame, stone) => (
         <Stone
           key={stone}
@@ -140,15 +154,16 @@ export function Board(board: BoardProps<SignpostGivens>): ReactElement {
           arrow={getArrow(stone)}
           lord={lords[stone]}
           isEndpoint={stone === graph.start || stone === graph.end}
-          isClue={graph.lords[stone] !== NO_LORD}
+          isClue={isClue(stone)}
           isCompleted={completedClues.has(stone)}
           hasSuccessor={successors[stone] !== EMPTY}
-          isLinked={chains[stone].length > 1}
+          label={tags[stone]?.text}
+          labelColor={tags[stone]?.color}
         />
       ))}
       <Footprints links={selectedLinks} opacity={0.9} />
       {stoneFrames.map((frame, stone) => {
-        const tag = findTag(graph, position, stone);
+        const tag = isClue(stone) && tags[stone];
         return tag && <StoneTag key={stone} frame={frame} arrow={getArrow(stone)} {...tag} />;
       })}
     </EdgeBoard>

@@ -42,7 +42,7 @@ export function Footprints({ links, opacity }: FootprintsProps): ReactElement | 
   if (links.length === 0) return null;
   const paths = links.map(getPrintPaths);
   return (
-    <G opacity={opacity} strokeLinecap="round">
+    <G strokeOpacity={opacity} strokeLinecap="round">
       <Path
         d={links.map(getPolylinePath).join('')}
         stroke={boardColors.entry}

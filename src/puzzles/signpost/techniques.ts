@@ -77,6 +77,7 @@ function explainOnlyLink(
       params: {
         ...(key === 'lordMismatch' && lordParams),
         context: direction,
+        count: options.length - 1,
         stone: getStoneName(graph, stone),
         other: getStoneName(graph, other),
         reasons: reasons.map((reason) => ({ key: `reasons.${reason}` })),
