@@ -1,10 +1,14 @@
 import { createRange, getReversed } from '../../engine/arrays';
 import type { MessageValue } from '../../engine/message';
 import type { Deduction, Difficulty, SolverState, Technique } from '../../engine/model';
+import { joinWithoutBreaks } from '../../engine/noBreakText';
 import { listEliminations, memoizeByScope } from '../../engine/solverState';
 import { listUnsupportedCandidates } from '../../engine/techniques/assignments';
 import { addToStation, formatValue, GAP, STATION_COUNT } from './givens';
 import { findStretch, listFillings, listMissingStations, type Stretch } from './stretches';
+
+/** With spaces, the cross of a gap between two stations would read as a multiplication sign. */
+const FILLING_SEPARATOR = '–';
 
 const MAX_FILLING_COUNT = 4;
 /** The most open squares of a stretch whose only filling is easy to see. */
@@ -26,6 +30,20 @@ function getEndNames(
     to:
       nextSquare === undefined ? { key: 'ends.end' } : { key: `ends.station${values[nextSquare]}` },
   };
+}
+
+/** Names both ends for one sentence, in which two equal stations need different names. */
+function getRangeNames(
+  state: SolverState,
+  stretch: Stretch,
+): { from: MessageValue; to: MessageValue } {
+  const { previousSquare, nextSquare } = stretch;
+  const names = getEndNames(state, stretch);
+  const hasEqualEnds =
+    previousSquare !== undefined &&
+    nextSquare !== undefined &&
+    state.values[previousSquare] === state.values[nextSquare];
+  return hasEqualEnds ? { ...names, to: { key: 'ends.nextStation' } } : names;
 }
 
 function getHighlights({
@@ -50,7 +68,7 @@ function findCountedStretch(state: SolverState, stretch: Stretch): Deduction | u
     placements: openSquares.map((cell, index) => ({ cell, value: isFull ? stations[index] : GAP })),
     explanation: {
       key: isFull ? 'hints.fullStretch' : 'hints.emptyStretch',
-      params: { ...getEndNames(state, stretch), stations, count: openSquares.length },
+      params: { ...getRangeNames(state, stretch), stations, count: openSquares.length },
     },
   };
 }
@@ -122,9 +140,11 @@ function findFillings(
     explanation: {
       key: 'hints.fillings',
       params: {
-        ...getEndNames(state, stretch),
+        ...getRangeNames(state, stretch),
         context: placements.length === 0 ? 'narrowed' : context,
-        fillings: fillings.map((filling) => filling.map(formatValue).join('\u00a0')),
+        fillings: fillings.map((filling) =>
+          joinWithoutBreaks(filling.map(formatValue), FILLING_SEPARATOR),
+        ),
       },
     },
   };
