@@ -37,8 +37,9 @@ export interface AppTextProps extends TextProps {
   align?: TextStyle['textAlign'];
 }
 
-/** Body text may double with the system font size; larger styles grow less, so words still fit. */
-function getMaxFontScale(fontSize: number): number {
+/** Body text may double with the system font size; larger styles and capitals grow less, so words still fit. */
+function getMaxFontScale({ fontSize = fontSizes.md, textTransform }: TextStyle): number {
+  if (textTransform === 'uppercase') return 1.5;
   if (fontSize >= fontSizes.xxl) return 1.15;
   if (fontSize >= fontSizes.xl) return 1.3;
   return fontSize >= fontSizes.lg ? 1.6 : 2;
@@ -55,7 +56,7 @@ export function AppText({
   const variantStyle = textStyles[variant];
   return (
     <Text
-      maxFontSizeMultiplier={getMaxFontScale(variantStyle.fontSize)}
+      maxFontSizeMultiplier={getMaxFontScale(variantStyle)}
       {...textProps}
       style={[baseStyles.text, variantStyle, { color: colors[color], textAlign: align }, style]}
     />

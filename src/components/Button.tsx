@@ -6,6 +6,8 @@ import { AppText } from './AppText';
 import { Icon, type IconSource } from './Icon';
 import { PressableBase } from './PressableBase';
 
+const MAX_FONT_SCALE = 1.4;
+
 export type ButtonVariant = 'primary' | 'secondary' | 'gold' | 'danger';
 
 export interface ButtonProps {
@@ -83,6 +85,7 @@ export function Button({
       <View style={styles.labels}>
         <AppText
           variant={isSmall ? 'bodyBold' : 'button'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           align="center"
           style={{ color: content }}
         >
@@ -91,6 +94,7 @@ export function Button({
         {caption !== undefined && (
           <AppText
             variant={isSmall ? 'small' : 'caption'}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             align="center"
             style={{ color: content }}
           >

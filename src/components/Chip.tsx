@@ -12,6 +12,8 @@ import {
 import { Icon, type IconSource } from './Icon';
 import { RichText, stripMarkup } from './RichText';
 
+const PILL_HEIGHT = 30;
+
 export interface ChipProps {
   /** May contain `**bold**` spans. It is also the accessibility label. */
   label: string;
@@ -71,10 +73,11 @@ export function Chip({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  // Padding, not a minimum height, keeps the gap between rows when a label wraps or grows.
+  target: { flexShrink: 1, paddingVertical: (MIN_TOUCH_TARGET - PILL_HEIGHT) / 2 },
   pressed: { opacity: 0.7 },
   pill: {
-    minHeight: 30,
+    minHeight: PILL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs + 2,

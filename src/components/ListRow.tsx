@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityProps, Pressable, View } from 'react-native';
 
-import { type ColorName, createThemedStyles, spacing, useTheme } from '../theme';
+import { type ColorName, createThemedStyles, spacing, useIsTextLarge, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconSource } from './Icon';
 import { RichText, stripMarkup } from './RichText';
@@ -42,9 +42,13 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  // With large text the icon gives its width to the words, and the value goes below them.
+  const isTextLarge = useIsTextLarge();
+  const picture =
+    leading ?? (icon && <Icon icon={icon} size={22} color={colors[color ?? 'textMuted']} />);
   const content = (
     <>
-      {leading ?? (icon && <Icon icon={icon} size={22} color={colors[color ?? 'textMuted']} />)}
+      {!isTextLarge && picture}
       <View style={styles.texts}>
         <RichText color={color}>{title}</RichText>
         {subtitle !== undefined && (
@@ -52,8 +56,9 @@ export function ListRow({
             {subtitle}
           </RichText>
         )}
+        {isTextLarge && value !== undefined && <AppText color="textMuted">{value}</AppText>}
       </View>
-      {value !== undefined && (
+      {!isTextLarge && value !== undefined && (
         <AppText color="textMuted" align="right" style={styles.value}>
           {value}
         </AppText>

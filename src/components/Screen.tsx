@@ -1,7 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import {
   KeyboardAvoidingView,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
   ScrollView,
   type StyleProp,
   View,
@@ -16,6 +18,8 @@ import {
   useScreenMargin,
   useTheme,
 } from '../theme';
+
+const SCROLL_EVENT_INTERVAL_MS = 50;
 
 export interface ScreenProps {
   children: ReactNode;
@@ -34,6 +38,8 @@ export interface ScreenProps {
   maxWidth?: number;
   contentStyle?: StyleProp<ViewStyle>;
   scrollRef?: Ref<ScrollView>;
+  /** Receives the vertical scroll offset in points. */
+  onScroll?: (offsetY: number) => void;
   testID?: string;
 }
 
@@ -49,6 +55,7 @@ export function Screen({
   maxWidth = MAX_CONTENT_WIDTH,
   contentStyle,
   scrollRef,
+  onScroll,
   testID,
 }: ScreenProps): ReactElement {
   const { scheme } = useTheme();
@@ -58,6 +65,12 @@ export function Screen({
   const column = [styles.column, { maxWidth, paddingHorizontal: margin ?? defaultMargin }];
   const bottomInset = Math.max(insets.bottom, spacing.sm);
   const contentBottom = footer ? 0 : bottomInset;
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    setIsScrolled(nativeEvent.contentOffset.y > spacing.sm);
+    onScroll?.(nativeEvent.contentOffset.y);
+  }
 
   return (
     <View style={styles.screen} testID={testID}>
@@ -71,9 +84,13 @@ export function Screen({
         ]}
       >
         {header}
+        {header && isScrolled ? <View style={styles.headerRule} /> : null}
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
+            onScroll={handleScroll}
+            testID={testID && `${testID}-scroll`}
+            scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               column,
@@ -101,6 +118,7 @@ export function Screen({
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background, overflow: 'hidden' },
   fill: { flex: 1 },
+  headerRule: { height: 1, marginBottom: -1, zIndex: 1, backgroundColor: colors.border },
   column: { width: '100%', alignSelf: 'center' },
   scrollContent: { flexGrow: 1, paddingTop: spacing.sm },
   footer: { paddingTop: spacing.sm },

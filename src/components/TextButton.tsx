@@ -41,6 +41,7 @@ export function TextButton({
       <AppText
         variant={size === 'small' ? 'captionBold' : 'bodyBold'}
         color={color}
+        maxFontSizeMultiplier={1.5}
         style={styles.label}
       >
         {label}
@@ -52,6 +53,7 @@ export function TextButton({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     minHeight: MIN_TOUCH_TARGET,
     minWidth: MIN_TOUCH_TARGET,
     flexDirection: 'row',

@@ -50,7 +50,7 @@ export function TopBar({
             variant="overline"
             color="textMuted"
             align={titleAlign}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={isNarrow ? 1.1 : 1.3}
           >
             {overline}
           </AppText>

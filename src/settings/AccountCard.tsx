@@ -6,13 +6,14 @@ import { selectProfile } from '../account/accountSlice';
 import { AppText, Icon, PressableBase } from '../components';
 import { selectSolvedDayIndexes } from '../progress/selectors';
 import { useAppSelector } from '../state/hooks';
-import { radii, spacing, useIsNarrow, useTheme } from '../theme';
+import { radii, spacing, useIsNarrow, useIsTextLarge, useTheme } from '../theme';
 import { WheelGraphic } from '../wheel/WheelGraphic';
 
 export function AccountCard({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation('settings');
   const { colors } = useTheme();
   const wheelSize = useIsNarrow() ? 170 : 220;
+  const isTextLarge = useIsTextLarge();
   const profile = useAppSelector(selectProfile);
   const solvedDayIndexes = useAppSelector(selectSolvedDayIndexes);
   const count = solvedDayIndexes.length;
@@ -35,10 +36,12 @@ export function AccountCard({ onPress }: { onPress: () => void }): ReactElement 
       faceStyle={styles.face}
       testID="settings-account"
     >
-      <View style={[styles.wheel, { right: -wheelSize * 0.33, bottom: -wheelSize * 0.46 }]}>
-        <WheelGraphic size={wheelSize} solvedDayIndexes={solvedDayIndexes} />
-      </View>
-      <View style={[styles.texts, { marginRight: wheelSize * 0.67 }]}>
+      {!isTextLarge && (
+        <View style={[styles.wheel, { right: -wheelSize * 0.33, bottom: -wheelSize * 0.46 }]}>
+          <WheelGraphic size={wheelSize} solvedDayIndexes={solvedDayIndexes} />
+        </View>
+      )}
+      <View style={[styles.texts, { marginRight: isTextLarge ? spacing.md : wheelSize * 0.67 }]}>
         <AppText variant="title">{t('account.title')}</AppText>
         <AppText variant="caption" color="textMuted">
           {getSummary()}

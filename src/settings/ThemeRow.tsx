@@ -4,7 +4,14 @@ import { Pressable, View } from 'react-native';
 
 import { AppText, Icon } from '../components';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
-import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing, useTheme } from '../theme';
+import {
+  createThemedStyles,
+  MIN_TOUCH_TARGET,
+  radii,
+  spacing,
+  useIsTextLarge,
+  useTheme,
+} from '../theme';
 import { selectThemePreference, settingsChanged, THEME_PREFERENCES } from './settingsSlice';
 
 /** The theme's segmented control. It wraps below its label when both do not fit one line. */
@@ -12,12 +19,13 @@ export function ThemeRow(): ReactElement {
   const { t } = useTranslation('settings');
   const { colors } = useTheme();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const dispatch = useAppDispatch();
   const selectedTheme = useAppSelector(selectThemePreference);
   return (
     <View style={styles.row}>
       <View style={styles.label}>
-        <Icon icon="contrast-outline" size={22} color={colors.textMuted} />
+        {!isTextLarge && <Icon icon="contrast-outline" size={22} color={colors.textMuted} />}
         <AppText>{t('theme.title')}</AppText>
       </View>
       <View

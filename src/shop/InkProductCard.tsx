@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ArtIcon } from '../art/ArtIcon';
 import { shopArt } from '../art/shopArt';
 import { AppText, Card } from '../components';
-import { radii, spacing, useIsNarrow } from '../theme';
+import { radii, spacing, useIsNarrow, useIsTextLarge } from '../theme';
 import { PriceButton } from './PriceButton';
 
 interface InkProductCardProps {
@@ -16,12 +16,17 @@ interface InkProductCardProps {
 export function InkProductCard({ productId, ink }: InkProductCardProps): ReactElement {
   const { t } = useTranslation('shop');
   const isNarrow = useIsNarrow();
+  const isTextLarge = useIsTextLarge();
   return (
     <Card style={styles.card}>
-      <View style={styles.summary}>
+      <View style={!isTextLarge && styles.summary}>
         <ArtIcon art={shopArt[productId]} size={isNarrow ? 52 : 60} />
-        <View style={styles.texts}>
-          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
+        <View style={!isTextLarge && styles.texts}>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={isTextLarge ? 1.6 : 1.2}
+          >
             {t(`products.${productId}`)}
           </AppText>
           <AppText variant="title" color="ink">

@@ -6,7 +6,7 @@ import { ArtIcon } from '../art/ArtIcon';
 import { shopArt } from '../art/shopArt';
 import { AppText, Card, Icon } from '../components';
 import { useAppSelector } from '../state/hooks';
-import { radii, spacing, useIsNarrow, useTheme } from '../theme';
+import { radii, spacing, useIsNarrow, useIsTextLarge, useTheme } from '../theme';
 import { FIELD_KIT_INK, FREE_EXPLAINS_PER_DAY, PASS_REFILL } from '../wallet/inkRules';
 import { selectIsPassActive } from './entitlementSlice';
 import { PassOffer } from './PassOffer';
@@ -17,6 +17,7 @@ export function PassCard(): ReactElement {
   const { t } = useTranslation('shop');
   const { colors } = useTheme();
   const isNarrow = useIsNarrow();
+  const isTextLarge = useIsTextLarge();
   const activePass = useAppSelector((state) =>
     selectIsPassActive(state) ? state.entitlement.pass : null,
   );
@@ -43,11 +44,11 @@ export function PassCard(): ReactElement {
   return (
     <Card borderColor="primary" style={styles.card} testID="pass-card">
       <SkyFill radius={radii.xl - 1} />
-      {isNarrow ? (
+      {isNarrow || isTextLarge ? (
         <View style={styles.narrowSummary}>
-          <View style={styles.summary}>
+          <View style={isTextLarge ? styles.stackedTitle : styles.summary}>
             {title}
-            <ArtIcon art={shopArt.expeditionPass} size={64} />
+            <ArtIcon art={shopArt.expeditionPass} size={isTextLarge ? 96 : 64} />
           </View>
           {benefitRows}
         </View>
@@ -69,6 +70,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, paddingBottom: 0 },
   summary: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   narrowSummary: { gap: 3, marginTop: -spacing.sm },
+  stackedTitle: { flexDirection: 'column-reverse' },
   title: { flexShrink: 1 },
   texts: { flex: 1, gap: 3, paddingLeft: 2 },
   benefit: { flexDirection: 'row', gap: 5 },

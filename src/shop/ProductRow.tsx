@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Art } from '../art/art';
 import { ArtIcon } from '../art/ArtIcon';
 import { AppText, RichText } from '../components';
-import { spacing, useIsNarrow, useTheme } from '../theme';
+import { spacing, useIsNarrow, useIsTextLarge, useTheme } from '../theme';
 
 interface ProductRowProps {
   /** Paths without a fill of their own are drawn in the Ink colour. */
@@ -14,7 +14,7 @@ interface ProductRowProps {
   description: string;
   /** Shown below the description. */
   details?: ReactNode;
-  /** The control at the end of the row. */
+  /** The control at the end of the row, or with large text below the description. */
   children: ReactNode;
 }
 
@@ -27,6 +27,7 @@ export function ProductRow({
 }: ProductRowProps): ReactElement {
   const { colors } = useTheme();
   const isNarrow = useIsNarrow();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.row}>
       <ArtIcon art={art} size={isNarrow ? 40 : 48} color={colors.ink} />
@@ -38,8 +39,9 @@ export function ProductRow({
           {description}
         </AppText>
         {details}
+        {isTextLarge && <View style={styles.stackedControl}>{children}</View>}
       </View>
-      {children}
+      {!isTextLarge && children}
     </View>
   );
 }
@@ -54,4 +56,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },
+  stackedControl: { marginTop: spacing.sm },
 });

@@ -4,6 +4,7 @@ import { spacing } from './tokens';
 
 const NARROW_WIDTH = 360;
 const SHORT_HEIGHT = 700;
+const MIN_SCALED_WIDTH = 270;
 
 /** True below 360 pt of width. */
 export function useIsNarrow(): boolean {
@@ -14,6 +15,12 @@ export function useIsNarrow(): boolean {
 export function useIsCompact(): boolean {
   const { width, height } = useWindowDimensions();
   return width < NARROW_WIDTH || height < SHORT_HEIGHT;
+}
+
+/** True when the system font is too large for text to share a row with a value or a button. */
+export function useIsTextLarge(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_SCALED_WIDTH;
 }
 
 /** The horizontal margin of screen content. */
