@@ -71,6 +71,11 @@ function createPartCount(
   return { key, difficulty, scope: listPartCells(slotCount, parts), findDeduction };
 }
 
+function getConclusionName(inParts: readonly number[], outParts: readonly number[]): string {
+  if (inParts.length === 0) return 'out';
+  return outParts.length === 0 ? 'in' : 'both';
+}
+
 /**
  * The parts that two copies share add equally to both, so the rest make the whole difference.
  * Concludes when that needs each open part of `higher` in, and each of `lower` out.
@@ -93,7 +98,8 @@ function createCopyComparison(copies: readonly Copy[], higher: number, lower: nu
       selectParts(state, slotCount, lowerParts, PART_IN).length;
     const difference = getSharedCount(copies[higher]) - getSharedCount(copies[lower]);
     if (inParts.length + outParts.length === 0 || maxDifference !== difference) return undefined;
-    const contexts = inParts.length > 0 ? ['in', 'both'] : ['out', 'out'];
+    const knownParts = differingParts.filter((part) => ![...inParts, ...outParts].includes(part));
+    const conclusion = getConclusionName(inParts, outParts);
     return {
       placements: [
         ...listPartCells(slotCount, inParts).map((cell) => ({ cell, value: PART_IN })),
@@ -101,11 +107,12 @@ function createCopyComparison(copies: readonly Copy[], higher: number, lower: nu
       ],
       regionCells: scope,
       evidenceClues: [higher, lower],
-      candidateCells: scope.filter((cell) => state.values[cell] !== EMPTY),
+      candidateCells: listPartCells(slotCount, knownParts),
       explanation: {
         key: 'hints.compareParts',
         params: {
-          context: contexts[outParts.length > 0 ? 1 : 0],
+          context: knownParts.length > 0 ? `${conclusion}Known` : conclusion,
+          known: knownParts.map(getPartName),
           first: getBlockName(higher),
           second: getBlockName(lower),
           firstTotal: getSharedCount(copies[higher]),
