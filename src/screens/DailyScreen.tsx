@@ -7,13 +7,15 @@ import { icons } from '../art/icons';
 import { AppText, EnterView, IconButton, RichText, Screen, TopBar } from '../components';
 import { DailyAction } from '../daily/DailyAction';
 import { DailyCard } from '../daily/DailyCard';
-import { DailyStela } from '../daily/DailyStela';
+import { DailyMonument } from '../daily/DailyMonument';
 import { getMayaDate } from '../daily/mayaDate';
+import { LINTEL, STELA, type Monument } from '../daily/monuments';
 import { selectUnfinishedYesterdayRecord } from '../daily/selectors';
 import { StreakWeek } from '../daily/StreakWeek';
 import { useDailyAssignment } from '../daily/useDailyAssignment';
 import { YesterdayRow } from '../daily/YesterdayRow';
 import { HorizonSection } from '../field-notes/HorizonSection';
+import { useContentWidth } from '../field-notes/useContentWidth';
 import { formatDate } from '../i18n/format';
 import { useLocale } from '../i18n/useLocale';
 import type { ScreenProps } from '../navigation/routes';
@@ -22,18 +24,27 @@ import { useAppSelector } from '../state/hooks';
 import { addDays } from '../state/localDate';
 import { spacing, useIsCompact } from '../theme';
 
-const MIN_STELA_HEIGHT = 250;
-const MAX_STELA_HEIGHT = 420;
-/** The height of everything but the stela, at the default font size. */
+/** Below this height the stela's captions are smaller than 12 pt. */
+const MIN_STELA_HEIGHT = 310;
+const MAX_STELA_HEIGHT = 680;
+const MIN_LINTEL_HEIGHT = 192;
+/** The height of everything but the monument, at the default font size. */
 const CONTENT_HEIGHT = 402;
 const YESTERDAY_ROW_HEIGHT = 72;
 const LONG_COUNT_HEIGHT = 32;
 
-function useStelaHeight(hasYesterdayRow: boolean): number {
+/** Returns the stela if the window has room for it, and otherwise the lintel. */
+function useMonument(hasYesterdayRow: boolean): { monument: Monument; height: number } {
   const { top, bottom } = useSafeAreaInsets();
+  const contentWidth = useContentWidth();
   const usedHeight = top + bottom + CONTENT_HEIGHT + (hasYesterdayRow ? YESTERDAY_ROW_HEIGHT : 0);
   const freeHeight = useWindowDimensions().height - usedHeight;
-  return Math.min(MAX_STELA_HEIGHT, Math.max(MIN_STELA_HEIGHT, freeHeight));
+  if (freeHeight >= MIN_STELA_HEIGHT) {
+    return { monument: STELA, height: Math.min(MAX_STELA_HEIGHT, freeHeight) };
+  }
+  const fullWidthHeight = (contentWidth * LINTEL.viewBox.height) / LINTEL.viewBox.width;
+  const height = Math.max(MIN_LINTEL_HEIGHT, Math.min(fullWidthHeight, freeHeight));
+  return { monument: LINTEL, height };
 }
 
 export function DailyScreen({ navigation }: ScreenProps<'Daily'>): ReactElement {
@@ -42,7 +53,7 @@ export function DailyScreen({ navigation }: ScreenProps<'Daily'>): ReactElement 
   const isCompact = useIsCompact();
   const today = useAppSelector(selectLocalDate);
   const yesterdayRecord = useAppSelector(selectUnfinishedYesterdayRecord);
-  const stelaHeight = useStelaHeight(yesterdayRecord !== undefined);
+  const { monument, height } = useMonument(yesterdayRecord !== undefined);
   useDailyAssignment(today);
 
   const { dayName, longCount } = getMayaDate(today);
@@ -78,7 +89,7 @@ export function DailyScreen({ navigation }: ScreenProps<'Daily'>): ReactElement 
       contentStyle={styles.content}
       testID="daily-screen"
     >
-      <HorizonSection horizonY={LONG_COUNT_HEIGHT + stelaHeight}>
+      <HorizonSection horizonY={LONG_COUNT_HEIGHT + height}>
         <RichText
           color="textMuted"
           boldColor="text"
@@ -92,17 +103,16 @@ export function DailyScreen({ navigation }: ScreenProps<'Daily'>): ReactElement 
           accessibilityRole="image"
           accessibilityLabel={t('stelaLabel', { longCount, dayName })}
         >
-          <DailyStela date={today} height={stelaHeight} />
+          <DailyMonument monument={monument} date={today} height={height} />
         </View>
       </HorizonSection>
-      {!isCompact && <StreakWeek />}
-      <EnterView style={[styles.cards, isCompact ? styles.cardsFirst : styles.cardsLast]}>
+      <StreakWeek />
+      <EnterView style={[styles.cards, isCompact && styles.compactCards]}>
         <DailyCard date={today}>{!isCompact && action}</DailyCard>
         {yesterdayRecord && (
           <YesterdayRow date={addDays(today, -1)} typeId={yesterdayRecord.typeId} />
         )}
       </EnterView>
-      {isCompact && <StreakWeek />}
     </Screen>
   );
 }
@@ -110,7 +120,7 @@ export function DailyScreen({ navigation }: ScreenProps<'Daily'>): ReactElement 
 const styles = StyleSheet.create({
   content: { paddingTop: 0 },
   longCount: { height: LONG_COUNT_HEIGHT },
-  cards: { gap: spacing.md },
-  cardsFirst: { marginBottom: spacing.md },
-  cardsLast: { marginTop: spacing.md },
+  cards: { gap: spacing.md, marginTop: spacing.md },
+  // Only one card is in view, and yesterday's has no button in the footer.
+  compactCards: { flexDirection: 'column-reverse', marginTop: spacing.sm },
 });

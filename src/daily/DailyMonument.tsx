@@ -6,7 +6,6 @@ import type { Art } from '../art/art';
 import { ArtIcon } from '../art/ArtIcon';
 import { ArtPaths } from '../art/ArtPaths';
 import { ArtShape } from '../art/ArtShape';
-import { dailyStela } from '../art/dailyStela';
 import { daySigns } from '../art/daySigns';
 import { periodSigns } from '../art/periodSigns';
 import { skyline } from '../art/skyline';
@@ -16,13 +15,12 @@ import { NumeralShape } from '../field-notes/illustrations/NumeralShape';
 import type { LocalDate } from '../state/localDate';
 import { boardColors, fontFamilies, useTheme } from '../theme';
 import { getMayaDate } from './mayaDate';
+import type { Monument } from './monuments';
 
-const STELA_WIDTH = 262;
-const STELA_HEIGHT = 386;
-const RECESS_GRID = { left: 31, top: 88, columnStep: 97, rowStep: 81, width: 91 };
+const RECESS_WIDTH = 91;
 
 interface GlyphBlockProps {
-  /** Blocks are read in pairs from the top, as on a real stela. */
+  recesses: Monument['recesses'];
   index: number;
   value: number;
   name: string;
@@ -31,20 +29,21 @@ interface GlyphBlockProps {
 }
 
 function GlyphBlock({
+  recesses,
   index,
   value,
   name,
   art,
   color = boardColors.given,
 }: GlyphBlockProps): ReactElement {
-  const left = RECESS_GRID.left + (index % 2) * RECESS_GRID.columnStep;
-  const top = RECESS_GRID.top + Math.floor(index / 2) * RECESS_GRID.rowStep;
+  const left = recesses.left + (index % recesses.columnCount) * recesses.columnStep;
+  const top = recesses.top + Math.floor(index / recesses.columnCount) * recesses.rowStep;
   return (
     <G transform={`translate(${left} ${top})`}>
       <NumeralShape value={value} x={20} y={30} size={36} color={color} isUpright />
       <ArtShape art={art} x={63} y={30} size={48} color={color} />
       <Text
-        x={RECESS_GRID.width / 2}
+        x={RECESS_WIDTH / 2}
         y={69}
         textAnchor="middle"
         fontFamily={fontFamilies.sansBold}
@@ -57,38 +56,40 @@ function GlyphBlock({
   );
 }
 
-interface DailyStelaProps {
+interface DailyMonumentProps {
+  monument: Monument;
   date: LocalDate;
   height: number;
 }
 
-/** A stela carved with the Long Count and Tzolk’in of `date`, standing behind the treeline. */
-export const DailyStela = memo(function DailyStela({
+/** A stone carved with the Long Count and Tzolk’in of `date`, standing behind the treeline. */
+export const DailyMonument = memo(function DailyMonument({
+  monument,
   date,
   height,
-}: DailyStelaProps): ReactElement {
+}: DailyMonumentProps): ReactElement {
   const { colors } = useTheme();
   const { width: windowWidth } = useWindowDimensions();
   const { longCountDigits, number, signIndex } = getMayaDate(date);
+  const { art, viewBox, introductoryGlyph, recesses, treelineOffset } = monument;
   return (
     <View style={styles.scene}>
       <Svg
-        width={(height * STELA_WIDTH) / STELA_HEIGHT}
+        width={(height * viewBox.width) / viewBox.height}
         height={height}
-        viewBox={`-6 0 ${STELA_WIDTH + 4} ${STELA_HEIGHT}`}
+        viewBox={`${viewBox.x} 0 ${viewBox.width} ${viewBox.height}`}
         aria-hidden
       >
-        <ArtPaths art={dailyStela} />
+        <ArtPaths art={art} />
         <ArtShape
           art={periodSigns.initialSeries}
-          x={125}
-          y={46}
-          size={72}
+          {...introductoryGlyph}
           color={boardColors.given}
         />
         {LONG_COUNT_PERIODS.map(({ key, name }, index) => (
           <GlyphBlock
             key={key}
+            recesses={recesses}
             index={index}
             value={longCountDigits[index]}
             name={name}
@@ -96,6 +97,7 @@ export const DailyStela = memo(function DailyStela({
           />
         ))}
         <GlyphBlock
+          recesses={recesses}
           index={LONG_COUNT_PERIODS.length}
           value={number}
           name={getDaySignName(signIndex)}
@@ -103,7 +105,7 @@ export const DailyStela = memo(function DailyStela({
           color={boardColors.entry}
         />
       </Svg>
-      <View style={styles.treeline}>
+      <View style={[styles.treeline, { bottom: -treelineOffset }]}>
         <ArtIcon art={skyline.near} size={windowWidth} color={colors.background} />
       </View>
     </View>
@@ -112,5 +114,5 @@ export const DailyStela = memo(function DailyStela({
 
 const styles = StyleSheet.create({
   scene: { alignItems: 'center' },
-  treeline: { position: 'absolute', bottom: -10, pointerEvents: 'none' },
+  treeline: { position: 'absolute', pointerEvents: 'none' },
 });
