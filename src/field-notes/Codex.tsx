@@ -85,7 +85,7 @@ interface CodexProps {
 
 /** A screenfold book with one leaf per family. */
 export function Codex({ entries, maxWidth, selectedFamily, onSelect }: CodexProps): ReactElement {
-  const leafWidth = Math.min(LEAF_WIDTH, Math.floor(maxWidth / entries.length));
+  const leafWidth = Math.floor(maxWidth / entries.length);
   return (
     <View style={styles.codex}>
       {entries.map((entry) => (

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { AppText, EnterView, Icon, TypePlate } from '../components';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { usePuzzleText } from '../puzzles/usePuzzleText';
-import { createThemedStyles, spacing, useTheme } from '../theme';
+import { createThemedStyles, spacing, useIsTextLarge, useTheme } from '../theme';
 import type { FamilyEntry } from './families';
 import { NumeralIcon } from './NumeralIcon';
 
@@ -13,13 +13,18 @@ function TypeButton({ typeId, isMet }: { typeId: string; isMet: boolean }): Reac
   const { t } = useTranslation('fieldNotes');
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isTextLarge = useIsTextLarge();
   const name = usePuzzleText(typeId).getText('name');
   return (
     <Pressable
       accessibilityRole="button"
       accessibilityLabel={isMet ? name : t('unmetLabel', { name })}
       onPress={() => navigation.navigate('PuzzleGuide', { typeId })}
-      style={({ pressed }) => [styles.type, pressed && styles.typePressed]}
+      style={({ pressed }) => [
+        styles.type,
+        isTextLarge && styles.wideType,
+        pressed && styles.typePressed,
+      ]}
       testID={`type-${typeId}`}
     >
       <TypePlate typeId={typeId} size={52} variant={isMet ? 'limestone' : 'dim'} />
@@ -65,10 +70,10 @@ export function FamilySection({
         testID={`family-${entry.family}`}
       >
         <NumeralIcon value={entry.ordinal} color={isExpanded ? colors.primary : colors.textMuted} />
-        <AppText variant="heading" style={styles.name}>
+        <AppText variant="heading" maxFontSizeMultiplier={1.3} style={styles.name}>
           {family}
         </AppText>
-        <AppText variant="caption" color="textMuted">
+        <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
           {t('familyProgress', progress)}
         </AppText>
         <Icon
@@ -101,5 +106,6 @@ const useStyles = createThemedStyles((colors) => ({
   name: { flex: 1 },
   types: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, paddingBottom: spacing.md },
   type: { width: '33.3%', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs },
+  wideType: { width: '50%' },
   typePressed: { opacity: 0.6 },
 }));

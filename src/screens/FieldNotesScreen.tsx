@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ScrollView } from 'react-native';
+import { StyleSheet, useWindowDimensions, type ScrollView } from 'react-native';
 
 import { AppText, ListGroup, Screen, SectionHeader, TopBar } from '../components';
 import { ARTICLE_IDS } from '../field-notes/articles/articleIndex';
@@ -17,7 +17,9 @@ import { PUZZLE_TYPES } from '../puzzles/registry';
 import { useAppSelector } from '../state/hooks';
 import { spacing, useIsCompact } from '../theme';
 
-const HORIZON_Y = 210;
+const MIN_HORIZON_Y = 210;
+/** The skyline's height grows with the window's width. */
+const HORIZON_WIDTH_RATIO = 0.46;
 /** The height of the codex and of a collapsed row, on a compact screen. */
 const COMPACT_CODEX_HEIGHT = 150;
 const ROW_HEIGHT = 55;
@@ -25,6 +27,7 @@ const ROW_HEIGHT = 55;
 export function FieldNotesScreen({ navigation }: ScreenProps<'FieldNotes'>): ReactElement {
   const { t } = useTranslation('fieldNotes');
   const contentWidth = useContentWidth();
+  const { width } = useWindowDimensions();
   const isCompact = useIsCompact();
   const scrollRef = useRef<ScrollView>(null);
   const metTypeIds = useAppSelector(selectMetTypeIds);
@@ -47,8 +50,13 @@ export function FieldNotesScreen({ navigation }: ScreenProps<'FieldNotes'>): Rea
       scrollRef={scrollRef}
       testID="field-notes-screen"
     >
-      <HorizonSection horizonY={HORIZON_Y}>
-        <AppText color="textMuted" align="center" style={styles.subtitle}>
+      <HorizonSection horizonY={Math.max(MIN_HORIZON_Y, width * HORIZON_WIDTH_RATIO)}>
+        <AppText
+          color="textMuted"
+          align="center"
+          maxFontSizeMultiplier={1.4}
+          style={styles.subtitle}
+        >
           {t('subtitle', { met: metTypeIds.length, total: PUZZLE_TYPES.length })}
         </AppText>
         <Codex

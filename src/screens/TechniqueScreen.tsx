@@ -15,13 +15,24 @@ import { TechniqueChips } from '../field-notes/guide/TechniqueChips';
 import { WorkedPosition } from '../field-notes/guide/WorkedPosition';
 import type { ScreenProps } from '../navigation/routes';
 import { usePuzzleText } from '../puzzles/usePuzzleText';
-import { spacing } from '../theme';
+import { spacing, useIsCompact } from '../theme';
 
 export function TechniqueScreen({ navigation, route }: ScreenProps<'Technique'>): ReactElement {
   const { typeId, techniqueKey } = route.params;
   const { t } = useTranslation('fieldNotes');
   const text = usePuzzleText(typeId);
   const typeName = text.getText('name');
+  // On a small screen the summary would push the explanation out of view, so it follows it.
+  const isCompact = useIsCompact();
+  const summary = (
+    <RichText
+      variant="prose"
+      align="center"
+      style={isCompact ? styles.summaryLast : styles.summaryFirst}
+    >
+      {text.getText(`techniques.${techniqueKey}.summary`)}
+    </RichText>
+  );
   return (
     <Screen
       // Another technique starts at the top of the page, on its own frame.
@@ -35,10 +46,9 @@ export function TechniqueScreen({ navigation, route }: ScreenProps<'Technique'>)
       }
       testID="technique-screen"
     >
-      <RichText variant="prose" align="center" style={styles.summary}>
-        {text.getText(`techniques.${techniqueKey}.summary`)}
-      </RichText>
+      {!isCompact && summary}
       <WorkedPosition typeId={typeId} techniqueKey={techniqueKey} />
+      {isCompact && summary}
       <SectionHeader title={t('technique.all')} />
       <TechniqueChips
         typeId={typeId}
@@ -59,6 +69,7 @@ export function TechniqueScreen({ navigation, route }: ScreenProps<'Technique'>)
 }
 
 const styles = StyleSheet.create({
-  summary: { marginBottom: spacing.md },
+  summaryFirst: { marginBottom: spacing.md },
+  summaryLast: { marginTop: spacing.lg },
   guide: { marginTop: spacing.md },
 });

@@ -40,7 +40,7 @@ export function InkArticle(): ReactElement {
             title={`**${t(`${level}.title`)}**`}
             subtitle={t(`${level}.body`)}
             trailing={
-              <AppText variant="captionBold" color="ink">
+              <AppText variant="captionBold" color="ink" maxFontSizeMultiplier={1.3}>
                 {t('price', { price: INK_PRICES[level] })}
               </AppText>
             }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useBoardState } from '../../boards/useBoardState';
@@ -14,8 +14,15 @@ const MAX_BOARD_HEIGHT = 420;
 const BOARD_HEIGHT_RATIO = 0.4;
 const NO_CLUES: ReadonlySet<number> = new Set();
 
+interface FrameBoardProps {
+  board: ExampleBoard;
+  frame: Frame;
+  /** Shown directly under the board, so that a tall reference cannot push it off the screen. */
+  explanation?: ReactNode;
+}
+
 /** A read-only board, with its reference strip if the type has one. */
-export function FrameBoard({ board, frame }: { board: ExampleBoard; frame: Frame }): ReactElement {
+export function FrameBoard({ board, frame, explanation }: FrameBoardProps): ReactElement {
   const { height } = useWindowDimensions();
   const maxWidth = useContentWidth();
   const maxHeight = Math.min(
@@ -28,16 +35,17 @@ export function FrameBoard({ board, frame }: { board: ExampleBoard; frame: Frame
   const completedClues = frame.page ? state.completedClues : NO_CLUES;
   const boardProps = { ...state, completedClues, highlights: frame.highlights };
   return (
-    <View style={styles.container} testID="example-board">
-      <View style={styles.board}>
+    <View style={styles.container}>
+      <View style={styles.board} testID="example-board">
         <Board {...boardProps} maxWidth={maxWidth} maxHeight={maxHeight} />
       </View>
+      {explanation}
       {Reference && <Reference {...boardProps} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm, marginBottom: spacing.md },
+  container: { gap: spacing.md },
   board: { alignItems: 'center' },
 });

@@ -28,23 +28,14 @@ export function SolvedExample({ typeId }: { typeId: string }): ReactElement {
 
   function renderStep({ frames, index }: Walkthrough): ReactElement {
     return (
-      <>
-        <StepCard
-          typeId={typeId}
-          page={frames[index].page}
-          index={index}
-          stepCount={frames.length}
-          onPrevious={index > 0 ? () => showFrame(frames, index - 1) : undefined}
-          onNext={() => showFrame(frames, index + 1)}
-        />
-        <TextButton
-          label={t('example.finish')}
-          accessibilityLabel={t('example.finish')}
-          size="small"
-          onPress={() => setWalkthrough(undefined)}
-          style={styles.finish}
-        />
-      </>
+      <StepCard
+        typeId={typeId}
+        page={frames[index].page}
+        index={index}
+        stepCount={frames.length}
+        onPrevious={index > 0 ? () => showFrame(frames, index - 1) : undefined}
+        onNext={() => showFrame(frames, index + 1)}
+      />
     );
   }
 
@@ -53,9 +44,16 @@ export function SolvedExample({ typeId }: { typeId: string }): ReactElement {
       <FrameBoard
         board={board}
         frame={walkthrough ? walkthrough.frames[walkthrough.index] : solvedFrame}
+        explanation={walkthrough && renderStep(walkthrough)}
       />
       {walkthrough ? (
-        renderStep(walkthrough)
+        <TextButton
+          label={t('example.finish')}
+          accessibilityLabel={t('example.finish')}
+          size="small"
+          onPress={() => setWalkthrough(undefined)}
+          style={styles.finish}
+        />
       ) : (
         <View style={styles.caption}>
           <AppText variant="heading" style={styles.title}>
@@ -67,6 +65,7 @@ export function SolvedExample({ typeId }: { typeId: string }): ReactElement {
             icon="play"
             size="small"
             onPress={() => showFrame(getDeductionFrames(board.model, board.solution), 0)}
+            style={styles.start}
             testID="start-walkthrough"
           />
         </View>
@@ -76,7 +75,15 @@ export function SolvedExample({ typeId }: { typeId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    marginTop: spacing.md,
+  },
+  title: { flexShrink: 1 },
+  start: { flexShrink: 1 },
   finish: { marginTop: spacing.xs, marginBottom: -spacing.md },
 });

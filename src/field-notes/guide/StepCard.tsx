@@ -6,7 +6,7 @@ import { AppText, Card, IconButton, RichText } from '../../components';
 import type { HintPage } from '../../engine/hints';
 import { getPuzzleType } from '../../puzzles/registry';
 import { usePuzzleText } from '../../puzzles/usePuzzleText';
-import { createThemedStyles, spacing } from '../../theme';
+import { createThemedStyles, spacing, useIsCompact } from '../../theme';
 
 interface StepCardProps {
   typeId: string;
@@ -29,10 +29,11 @@ export function StepCard({
 }: StepCardProps): ReactElement {
   const { t } = useTranslation('fieldNotes');
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const text = usePuzzleText(typeId);
   const { HintDiagram } = getPuzzleType(typeId).loadView();
   return (
-    <Card borderColor="ink" style={styles.card}>
+    <Card borderColor="ink" style={isCompact ? styles.compactCard : styles.card}>
       <View style={styles.controls}>
         <IconButton
           icon="arrow-back"
@@ -42,10 +43,15 @@ export function StepCard({
           testID="previous-step"
         />
         <View style={styles.fill}>
-          <AppText variant="overline" color="textMuted" align="center">
+          <AppText variant="overline" color="textMuted" align="center" maxFontSizeMultiplier={1.2}>
             {t('walkthrough.position', { step: index + 1, total: stepCount })}
           </AppText>
-          <AppText variant="heading" color="ink" align="center">
+          <AppText
+            variant={isCompact ? 'bodyBold' : 'heading'}
+            maxFontSizeMultiplier={1.3}
+            color="ink"
+            align="center"
+          >
             {page
               ? text.getText(`techniques.${page.techniqueKey}.name`)
               : t('technique.resultTitle')}
@@ -76,6 +82,7 @@ export function StepCard({
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: spacing.sm + 2 },
+  compactCard: { gap: spacing.sm - 2, paddingVertical: spacing.sm + 2 },
   controls: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   fill: { flex: 1 },
   track: { height: 3, borderRadius: 2, backgroundColor: colors.border, overflow: 'hidden' },

@@ -19,7 +19,12 @@ export function TechniquePreview({ typeId }: { typeId: string }): ReactElement {
   const name = text.getText(`techniques.${techniqueKey}.name`);
   return (
     <View>
-      <TechniqueChips typeId={typeId} selectedKey={techniqueKey} onSelect={setTechniqueKey} />
+      <TechniqueChips
+        typeId={typeId}
+        selectedKey={techniqueKey}
+        isSingleRow
+        onSelect={setTechniqueKey}
+      />
       <RichText color="textMuted" aria-live="polite">
         {text.getText(`techniques.${techniqueKey}.summary`)}
       </RichText>

@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { getTechniqueVariant } from '../../puzzles/content';
 import { createExampleBoard } from './exampleBoard';
@@ -24,16 +23,19 @@ export function WorkedPosition({ typeId, techniqueKey }: WorkedPositionProps): R
   );
   const [index, setIndex] = useState(techniqueIndex);
   return (
-    <View>
-      <FrameBoard board={board} frame={frames[index]} />
-      <StepCard
-        typeId={typeId}
-        page={frames[index].page}
-        index={index}
-        stepCount={frames.length}
-        onPrevious={index > 0 ? () => setIndex(index - 1) : undefined}
-        onNext={index < frames.length - 1 ? () => setIndex(index + 1) : undefined}
-      />
-    </View>
+    <FrameBoard
+      board={board}
+      frame={frames[index]}
+      explanation={
+        <StepCard
+          typeId={typeId}
+          page={frames[index].page}
+          index={index}
+          stepCount={frames.length}
+          onPrevious={index > 0 ? () => setIndex(index - 1) : undefined}
+          onNext={index < frames.length - 1 ? () => setIndex(index + 1) : undefined}
+        />
+      }
+    />
   );
 }
