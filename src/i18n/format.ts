@@ -10,6 +10,8 @@ const DATE_STYLES = {
   dayMonth: { day: 'numeric', month: 'long' },
   /** Friday, March 5 */
   weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** Friday, March 5, 2027 */
+  full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   /** March 2027 */
   monthYear: { month: 'long', year: 'numeric' },
   /** Fri */

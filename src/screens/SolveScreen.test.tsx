@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createSolvedPieces } from '../../dev/solvedPieces';
 import { renderApp, type RenderedApp } from '../../test/renderApp';
-import { createSampleDailies, createSampleSolves, SAMPLE_VARIANT } from '../../test/sampleSaves';
+import { createSampleDailies } from '../../test/sampleSaves';
 import { pieceSolved } from '../puzzle-session/actions';
+import { getPiece, getPieceVariants } from '../puzzles/content';
 import { addDays, getLocalDate } from '../state/localDate';
 import { createFakeClock } from '../../test/fakes/fakeDeviceServices';
 
@@ -10,7 +12,7 @@ const ANIMATION_TIMEOUT = { timeout: 10_000 };
 
 function renderSolve(
   dayIndex: number,
-  solvedPieces = createSampleSolves(dayIndex + 1),
+  solvedPieces = createSolvedPieces(dayIndex + 1, 0),
 ): Promise<RenderedApp> {
   return renderApp({
     savedState: { solvedPieces },
@@ -23,9 +25,8 @@ async function renderSolveWithAdDue(): Promise<RenderedApp> {
   const app = await renderSolve(6);
   for (const dayIndex of [4, 5, 6]) {
     const source = { kind: 'wheel', dayIndex } as const;
-    await act(async () =>
-      app.store.dispatch(pieceSolved({ source, variant: SAMPLE_VARIANT, solvedAt: 0 })),
-    );
+    const [variant] = getPieceVariants(getPiece(dayIndex));
+    await act(async () => app.store.dispatch(pieceSolved({ source, variant, solvedAt: 0 })));
   }
   return app;
 }
@@ -37,7 +38,7 @@ function renderDailySolve(): Promise<RenderedApp> {
   return renderApp({
     services: { clock },
     savedState: {
-      solvedPieces: createSampleSolves(1),
+      solvedPieces: createSolvedPieces(1, 0),
       dailyRecords: createSampleDailies(addDays(date, 1), 3),
     },
     route: { name: 'Solve', params: { source: { kind: 'daily', date } } },
@@ -54,14 +55,24 @@ describe('a wheel piece', () => {
   });
 
   test('offers the following day before a skipped one', async () => {
-    const solvedPieces = createSampleSolves(6);
+    const solvedPieces = createSolvedPieces(6, 0);
     delete solvedPieces[3];
     await renderSolve(5, solvedPieces);
     expect(screen.getByTestId('solve-next')).toHaveAccessibleName('Next day · 7 Manik’');
   });
 
+  test('Next day opens the board of that day', async () => {
+    const { navigation } = await renderSolve(5);
+    await fireEvent.press(screen.getByTestId('solve-next'));
+    await screen.findByTestId('puzzle-screen', {}, ANIMATION_TIMEOUT);
+    expect(screen.getByTestId('board')).toBeOnTheScreen();
+    expect(navigation.getCurrentRoute()?.params).toEqual({
+      source: { kind: 'wheel', dayIndex: 6 },
+    });
+  });
+
   test('returns to a skipped day after the last one', async () => {
-    const solvedPieces = createSampleSolves(13);
+    const solvedPieces = createSolvedPieces(13, 0);
     delete solvedPieces[3];
     await renderSolve(12, solvedPieces);
     expect(screen.getByTestId('solve-next')).toHaveAccessibleName('Next day · 4 K’an');
@@ -81,6 +92,11 @@ describe('a wheel piece', () => {
 });
 
 describe('the gilding', () => {
+  test('starts from the solved board', async () => {
+    await renderSolve(5);
+    expect(screen.getByTestId('sealed-board', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
   test('plays a medium haptic when the gold has risen', async () => {
     const { services } = await renderSolve(5);
     await waitFor(

@@ -22,6 +22,21 @@ test('lists the 13 pieces', async () => {
   expect(screen.getAllByTestId(/^piece-\d+$/)).toHaveLength(13);
 });
 
+test('a tile opens the board of its day', async () => {
+  const { navigation } = await renderTrecena(1);
+  await fireEvent.press(screen.getByTestId('piece-6'));
+  expect(await screen.findByTestId('board')).toBeOnTheScreen();
+  expect(navigation.getCurrentRoute()?.params).toEqual({ source: { kind: 'wheel', dayIndex: 6 } });
+});
+
+test('shows a solid title bar once the picture has scrolled away', async () => {
+  await renderTrecena(1);
+  await fireEvent.scroll(screen.getByTestId('trecena-screen-scroll'), {
+    nativeEvent: { contentOffset: { y: 400 } },
+  });
+  expect(screen.getByTestId('collapsed-header')).toHaveTextContent('Trecena of Imix');
+});
+
 test('marks the three practice pieces', async () => {
   await renderTrecena(1);
   expect(screen.getAllByText('Practice')).toHaveLength(3);

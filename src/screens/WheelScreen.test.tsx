@@ -70,7 +70,20 @@ describe('touching the wheel', () => {
   });
 });
 
+test('Continue opens the board of the next day', async () => {
+  const { navigation } = await renderWheel(5);
+  await fireEvent.press(screen.getByTestId('continue-card'));
+  expect(await screen.findByTestId('board')).toBeOnTheScreen();
+  expect(navigation.getCurrentRoute()?.params).toEqual({ source: { kind: 'wheel', dayIndex: 5 } });
+});
+
 describe('acts', () => {
+  test('a locked act gives the weekday and date of its opening', async () => {
+    const app = await renderWheel(130);
+    await receiveSchedule(app, [{ act: 3, opensAt: new Date(2030, 0, 1, 12).getTime() }]);
+    expect(screen.getByText('Tuesday, January 1, 2030')).toBeOnTheScreen();
+  });
+
   test('the chip counts the days until the next act', async () => {
     const app = await renderWheel(71);
     await receiveSchedule(app, [{ act: 3, opensAt: app.services.clock.getNow() + 12 * DAY_MS }]);

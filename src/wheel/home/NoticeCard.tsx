@@ -1,14 +1,27 @@
 import { type ReactElement, useEffect } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 
 import { AppText, Card, EnterView, Icon, IconButton, Plate, TextButton } from '../../components';
 import { daySigns } from '../../art/daySigns';
-import { createThemedStyles, radii, spacing, useIsCompact, useTheme } from '../../theme';
+import {
+  createThemedStyles,
+  MAX_CONTENT_WIDTH,
+  radii,
+  spacing,
+  useIsCompact,
+  useTheme,
+} from '../../theme';
 import { getTrecenaName } from '../dayNames';
+import { getTrecenaCentreAngle } from '../graphic/geometry';
+import { getPolarPoint } from '../graphic/polar';
 import { getTrecenaSignIndex } from '../wheelLayout';
 import { MAX_FONT_SCALE } from './constants';
+import { NoticePointer } from './NoticePointer';
+
+/** The pointer's largest offset, as a fraction of the width. It stays clear of the card's corners. */
+const POINTER_RANGE = 0.36;
 
 interface NoticeCardProps {
   trecena: number;
@@ -35,6 +48,9 @@ export function NoticeCard({
   const styles = useStyles();
   const isCompact = useIsCompact();
   const isFocused = useIsFocused();
+  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  const sectorCentre = getPolarPoint(width * POINTER_RANGE, getTrecenaCentreAngle(trecena));
+  const borderColor = isLocked ? 'textMuted' : 'primary';
 
   useEffect(() => {
     if (isFocused) AccessibilityInfo.announceForAccessibility(`${title}. ${detail}`);
@@ -42,10 +58,7 @@ export function NoticeCard({
 
   return (
     <EnterView style={styles.anchor} testID={testID}>
-      <Card
-        borderColor={isLocked ? 'textMuted' : 'primary'}
-        style={[styles.card, isCompact && styles.compactCard]}
-      >
+      <Card borderColor={borderColor} style={[styles.card, isCompact && styles.compactCard]}>
         <View style={styles.message}>
           {!isCompact && (
             <View>
@@ -104,6 +117,7 @@ export function NoticeCard({
           )}
         </View>
       </Card>
+      <NoticePointer offsetX={sectorCentre.x} borderColor={borderColor} />
     </EnterView>
   );
 }

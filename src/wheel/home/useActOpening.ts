@@ -30,5 +30,5 @@ export function useActOpening(actNumber: number): ActOpeningText {
   if (count === 0) {
     return { summary: t('act.opensToday', { act }), detail: formatDateTime(opensAt, locale) };
   }
-  return { summary: t('act.opensIn', { act, count }), detail: formatDate(opensAt, locale) };
+  return { summary: t('act.opensIn', { act, count }), detail: formatDate(opensAt, locale, 'full') };
 }

@@ -28,6 +28,7 @@ export function DailySolve({ date }: { date: LocalDate }): ReactElement {
   const showDaily = (): void => navigation.popTo('Daily');
   return (
     <SolveLayout
+      source={{ kind: 'daily', date }}
       dayIndex={getDayIndexOfDate(date)}
       typeId={record.typeId}
       overline={t('solve.dailyOverline', { date: formatDate(date, locale, 'dayMonth') })}

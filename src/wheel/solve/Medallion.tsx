@@ -5,7 +5,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { GradientDefs } from '../../art/GradientDefs';
 import { useSvgIdPrefix } from '../../art/useSvgIdPrefix';
 import type { TzolkinDate } from '../../calendar/tzolkin';
-import { TypePlate } from '../../components';
+import type { PieceBoards } from '../../puzzle-session/playableLayer';
 import { durations, goldRamp, palettes } from '../../theme';
 import { Glow } from '../graphic/Glow';
 import { createDiagonalGradient, stoneColors } from '../graphic/paints';
@@ -14,9 +14,13 @@ import { Rays, RAYS_INNER_RATIO } from '../graphic/Rays';
 import { TimelineView, TRANSPARENT } from '../timeline/TimelineView';
 import type { Timeline } from '../timeline/useTimeline';
 import { DayGlyph, GLYPH_HEIGHT } from './DayGlyph';
+import { SealedBoard } from './SealedBoard';
 import { REVEAL_START_MS, RISE_START_MS } from './solveSequence';
 
 const MEDALLION_UNITS = 272;
+/** The board starts at about its size on the Puzzle screen, and ends at that of the day sign. */
+const BOARD_SIZE_RATIO = 1.3;
+const BOARD_END_SCALE = 0.36;
 const BEAD_COUNT = 52;
 const BEADS_PATH = Array.from({ length: BEAD_COUNT }, (_, index) =>
   buildCirclePath(getPolarPoint(120, (index * 360) / BEAD_COUNT), 1.7),
@@ -47,12 +51,13 @@ function Disc({ size }: { size: number }): ReactElement {
 interface MedallionProps {
   size: number;
   date: TzolkinDate;
-  typeId: string;
+  /** Undefined if the bundled content no longer has the daily's variant. */
+  boards: PieceBoards | undefined;
   timeline: Timeline;
 }
 
 /** The solved board shrinks into the day's stone sign, which then fills with gold from below. */
-export function Medallion({ size, date, typeId, timeline }: MedallionProps): ReactElement {
+export function Medallion({ size, date, boards, timeline }: MedallionProps): ReactElement {
   const scale = size / MEDALLION_UNITS;
   const glyph = { date, scale };
   const glyphHeight = GLYPH_HEIGHT * scale;
@@ -88,14 +93,9 @@ export function Medallion({ size, date, typeId, timeline }: MedallionProps): Rea
           <DayGlyph {...glyph} material="gold" />
         </TimelineView>
       </TimelineView>
-      {!timeline.isFinished && (
-        <TimelineView
-          {...shrink}
-          from={{ scale: 1.25 }}
-          to={{ opacity: 0, scale: 0.47 }}
-          style={styles.layer}
-        >
-          <TypePlate typeId={typeId} size={size} variant="gold" />
+      {boards && !timeline.isFinished && (
+        <TimelineView {...shrink} to={{ opacity: 0, scale: BOARD_END_SCALE }} style={styles.layer}>
+          <SealedBoard boards={boards} size={size * BOARD_SIZE_RATIO} />
         </TimelineView>
       )}
     </View>

@@ -3,12 +3,15 @@ import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shallowEqual } from 'react-redux';
 
 import { showDueInterstitial } from '../../ads/interstitial';
 import { getTzolkinDate } from '../../calendar/tzolkin';
 import { AppText, Backdrop, Button, Screen } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useAppDispatch } from '../../state/hooks';
+import type { PuzzleSource } from '../../puzzle-session/puzzleSource';
+import { selectSolvedBoards } from '../../puzzle-session/selectors';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { durations, spacing, useIsCompact } from '../../theme';
 import { getDayName } from '../dayNames';
 import { FloatingButton } from '../FloatingButton';
@@ -35,6 +38,7 @@ function useInterstitialOnLeave(onLeave: () => void): void {
 }
 
 interface SolveLayoutProps {
+  source: PuzzleSource;
   /** The position in the Tzolk'in of the day to show. */
   dayIndex: number;
   typeId: string;
@@ -46,6 +50,7 @@ interface SolveLayoutProps {
 
 /** The gilding of a day sign, and what follows it. Render it in the dark theme. */
 export function SolveLayout({
+  source,
   dayIndex,
   typeId,
   overline,
@@ -57,6 +62,7 @@ export function SolveLayout({
   const { width, height } = useWindowDimensions();
   const topInset = useSafeAreaInsets().top;
   const isCompact = useIsCompact();
+  const boards = useAppSelector((state) => selectSolvedBoards(state, source), shallowEqual);
   const timeline = useTimeline({ durationMs: SOLVE_DURATION_MS, cues: SOLVE_CUES });
   useInterstitialOnLeave(timeline.skip);
 
@@ -98,7 +104,7 @@ export function SolveLayout({
         <Medallion
           size={medallionSize}
           date={getTzolkinDate(dayIndex)}
-          typeId={typeId}
+          boards={boards}
           timeline={timeline}
         />
       </View>
@@ -112,7 +118,7 @@ export function SolveLayout({
           </AppText>
         </View>
         <SolveNote typeId={typeId} />
-        <View style={!isCompact && styles.progress}>{progress}</View>
+        <View style={isCompact ? styles.compactProgress : styles.progress}>{progress}</View>
       </TimelineView>
     </Screen>
   );
@@ -122,4 +128,5 @@ const styles = StyleSheet.create({
   content: { paddingTop: 0, paddingBottom: spacing.xs },
   stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   progress: { paddingVertical: spacing.md },
+  compactProgress: { paddingBottom: spacing.xs },
 });

@@ -36,6 +36,7 @@ export function WheelSolve({ dayIndex }: { dayIndex: number }): ReactElement {
         };
   return (
     <SolveLayout
+      source={{ kind: 'wheel', dayIndex }}
       dayIndex={dayIndex}
       typeId={typeId}
       overline={t('solve.overline', { dayNumber: dayIndex + 1 })}

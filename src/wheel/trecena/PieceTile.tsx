@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectPieceState, selectSolvedDayIndexes } from '../../progress/selectors';
 import { getPiece } from '../../puzzles/content';
 import { useAppSelector } from '../../state/hooks';
-import { createThemedStyles, MAX_CONTENT_WIDTH, radii, spacing } from '../../theme';
+import { createThemedStyles, MAX_CONTENT_WIDTH, radii, spacing, useIsTextLarge } from '../../theme';
 import { getDayName } from '../dayNames';
 import { usePieceName } from '../usePieceName';
 import { PiecePlate } from './PiecePlate';
@@ -18,6 +18,7 @@ export function PieceTile({ dayIndex }: { dayIndex: number }): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isTablet = useWindowDimensions().width > MAX_CONTENT_WIDTH;
+  const isTextLarge = useIsTextLarge();
   const piece = getPiece(dayIndex);
   const name = usePieceName(piece);
   const pieceState = useAppSelector((state) => selectPieceState(state, dayIndex));
@@ -35,6 +36,17 @@ export function PieceTile({ dayIndex }: { dayIndex: number }): ReactElement {
     if (isLocked) navigation.navigate('Article', { articleId: 'keystones' });
     else navigation.navigate('Puzzle', { source: { kind: 'wheel', dayIndex } });
   };
+
+  const sourcePlates = piece.isKeystone && (
+    <View
+      style={[styles.sources, !isTextLarge && styles.trailingSources]}
+      testID="keystone-sources"
+    >
+      {piece.dependsOn.map((source) => (
+        <PiecePlate key={source} dayIndex={source} size={isTablet ? 40 : 28} />
+      ))}
+    </View>
+  );
 
   return (
     <Pressable
@@ -68,14 +80,9 @@ export function PieceTile({ dayIndex }: { dayIndex: number }): ReactElement {
             </View>
           )}
         </View>
+        {isTextLarge && sourcePlates}
       </View>
-      {piece.isKeystone && (
-        <View style={styles.sources} testID="keystone-sources">
-          {piece.dependsOn.map((source) => (
-            <PiecePlate key={source} dayIndex={source} size={isTablet ? 40 : 28} />
-          ))}
-        </View>
-      )}
+      {!isTextLarge && sourcePlates}
     </Pressable>
   );
 }
@@ -113,11 +120,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surfaceRaised,
   },
-  sources: {
-    maxWidth: '40%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: spacing.xs,
-  },
+  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingVertical: spacing.xs },
+  trailingSources: { maxWidth: '40%', justifyContent: 'flex-end' },
 }));

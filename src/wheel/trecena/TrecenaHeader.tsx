@@ -59,6 +59,7 @@ export function TrecenaHeader({ trecena }: { trecena: number }): ReactElement {
           color="textMuted"
           boldColor="goldText"
           align="center"
+          maxFontSizeMultiplier={1.4}
           testID="trecena-count"
         >
           {t('trecena.subtitle', {

@@ -10,6 +10,11 @@ export function getHeaderScale(windowHeight: number): number {
   return Math.min(3, Math.max(1.55, windowHeight / 392));
 }
 
+/** The scroll offset at which the title has reached the back button. */
+export function getCollapseOffset(windowHeight: number): number {
+  return (getHeaderScale(windowHeight) * HEADER_DEPTH) / 2;
+}
+
 /** Frames `trecena` upright across the window. */
 export function createHeaderViewport(
   trecena: number,
