@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { ARTICLE_IDS } from '../../src/field-notes/articles/articleIndex';
-import { PUZZLE_TYPES } from '../../src/puzzles/registry';
+import { groupTypesByFamily } from '../../src/field-notes/families';
+import { getPuzzleType, PUZZLE_TYPES } from '../../src/puzzles/registry';
 import { captureScene } from '../support/captureScene';
 import { openApp, openRoute } from '../support/openApp';
 import { expect, test } from '../support/test';
@@ -49,8 +50,9 @@ for (const locale of ['en', 'de', 'bg'] as const) {
   });
 }
 
-for (const puzzleType of PUZZLE_TYPES) {
-  const typeId = puzzleType.id;
+// The board scenes show every type, so the guide needs only one type of each family.
+for (const { typeIds } of groupTypesByFamily(PUZZLE_TYPES, [])) {
+  const [typeId] = typeIds;
 
   test(`guide of ${typeId}`, async ({ page }) => {
     await openApp(page, { route: { name: 'PuzzleGuide', params: { typeId } } });
@@ -63,7 +65,7 @@ for (const puzzleType of PUZZLE_TYPES) {
   });
 
   test(`hardest technique of ${typeId}`, async ({ page }) => {
-    const [techniqueKey] = puzzleType.loadLogic().techniqueKeys.slice(-1);
+    const [techniqueKey] = getPuzzleType(typeId).loadLogic().techniqueKeys.slice(-1);
     await openApp(page, { route: { name: 'Technique', params: { typeId, techniqueKey } } });
     await expect(page.getByTestId('step-explanation')).not.toBeEmpty();
     await captureScene(page, `technique-${typeId}`);

@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { createSolvedPieces } from '../../dev/solvedPieces';
 import type { Locale } from '../../src/i18n/locales';
 import type { Route } from '../../src/navigation/routes';
-import {
-  createSampleDailies,
-  createSampleSession,
-  createSampleSolves,
-} from '../../test/sampleSaves';
+import { createSampleDailies, createSampleSession } from '../../test/sampleSaves';
 import { captureScene } from '../support/captureScene';
 import { openApp, type OpenAppOptions } from '../support/openApp';
 import { expect, test } from '../support/test';
@@ -17,6 +14,7 @@ const FUTURE_OPENINGS = [
   { act: 3, opensAt: Date.parse('2027-01-26T12:00:00Z') },
   { act: 4, opensAt: Date.parse('2027-03-20T12:00:00Z') },
 ];
+const PAST_OPENINGS = FUTURE_OPENINGS.map(({ act }) => ({ act, opensAt: 0 }));
 
 interface Scene {
   solvedCount: number;
@@ -52,6 +50,11 @@ const SCENES: Record<string, Scene> = {
     savedState: { sessions: { 'wheel-5': createSampleSession() } },
     route: { name: 'Trecena', params: { trecena: 1 } },
   },
+  'trecena-late': {
+    solvedCount: 250,
+    openings: PAST_OPENINGS,
+    route: { name: 'Trecena', params: { trecena: 20 } },
+  },
   'trecena-keystone': { solvedCount: 60, route: { name: 'Trecena', params: { trecena: 5 } } },
   solve: createSolveScene(71),
   'solve-keystone': createSolveScene(64),
@@ -67,7 +70,7 @@ const TRANSLATED_SCENE_NAMES = ['wheel-in-progress', 'wheel-locked-act', 'trecen
 async function openScene(page: Page, scene: Scene, locale?: Locale): Promise<void> {
   const { solvedCount, openings = FUTURE_OPENINGS, route, tappedTestId } = scene;
   const savedState = {
-    solvedPieces: createSampleSolves(solvedCount),
+    solvedPieces: createSolvedPieces(solvedCount, 0),
     actSchedule: { openings },
     ...scene.savedState,
   };
@@ -82,6 +85,14 @@ for (const [name, scene] of Object.entries(SCENES)) {
     await captureScene(page, name);
   });
 }
+
+test('trecena-scrolled', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openScene(page, SCENES['trecena-keystone']);
+  await page.getByTestId('piece-64').scrollIntoViewIfNeeded();
+  await expect(page.getByTestId('collapsed-header')).toBeVisible();
+  await captureScene(page, 'trecena-scrolled');
+});
 
 for (const locale of ['de', 'es', 'fr', 'bg'] as const) {
   for (const name of TRANSLATED_SCENE_NAMES) {

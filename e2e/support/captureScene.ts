@@ -1,28 +1,35 @@
 import type { Page } from '@playwright/test';
 
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 568 },
-];
-const COLOR_SCHEMES = ['dark', 'light'] as const;
+const DISPLAYS = [
+  { width: 390, height: 844, colorScheme: 'dark' },
+  { width: 390, height: 844, colorScheme: 'light' },
+  { width: 320, height: 568, colorScheme: 'light' },
+  { width: 320, height: 568, colorScheme: 'dark' },
+  { width: 820, height: 1180, colorScheme: 'dark' },
+  { width: 820, height: 1180, colorScheme: 'light' },
+] as const;
+const DEFAULT_DISPLAY_PATTERN = '390x844|320x568';
 /** Longer than a sheet's or a screen's entrance. */
 const ENTRANCE_WAIT_MS = 600;
 const LAYOUT_WAIT_MS = 150;
 
-/** Writes screenshots/<size>-<theme>/<name>.png for both sizes and themes, then restores the page. */
+/**
+ * Writes screenshots/<width>x<height>-<theme>/<name>.png for each display, then restores the page.
+ * SCREENSHOT_DISPLAYS is a regular expression that selects displays by that directory name, such as
+ * `820x1180` for the tablet. It defaults to both phone sizes in both themes.
+ */
 export async function captureScene(page: Page, name: string): Promise<void> {
-  const initialViewport = page.viewportSize() ?? VIEWPORTS[0];
+  const displayPattern = new RegExp(process.env.SCREENSHOT_DISPLAYS ?? DEFAULT_DISPLAY_PATTERN);
+  const initialViewport = page.viewportSize();
   await page.waitForTimeout(ENTRANCE_WAIT_MS);
-  for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport);
-    for (const colorScheme of COLOR_SCHEMES) {
-      await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(LAYOUT_WAIT_MS);
-      await page.screenshot({
-        path: `screenshots/${viewport.width}x${viewport.height}-${colorScheme}/${name}.png`,
-      });
-    }
+  for (const { width, height, colorScheme } of DISPLAYS) {
+    const displayName = `${width}x${height}-${colorScheme}`;
+    if (!displayPattern.test(displayName)) continue;
+    await page.setViewportSize({ width, height });
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(LAYOUT_WAIT_MS);
+    await page.screenshot({ path: `screenshots/${displayName}/${name}.png` });
   }
-  await page.setViewportSize(initialViewport);
+  if (initialViewport) await page.setViewportSize(initialViewport);
   await page.emulateMedia({ colorScheme: 'dark' });
 }
