@@ -3,8 +3,8 @@ import { Path } from 'react-native-svg';
 
 import type { BoardProps } from '../../boards/boardProps';
 import { createCircleFrame, getCenter, getFramesPath, selectFrames } from '../../boards/geometry';
-import { getPresenceTool } from '../../boards/input/linkInput';
 import { PaintBoard } from '../../boards/input/PaintBoard';
+import { createSinglePieceDrag } from '../../boards/input/singlePieceDrag';
 import { HighlightHalo } from '../../boards/shapes/HighlightHalo';
 import { getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
@@ -51,15 +51,11 @@ export function Board(board: BoardProps<AkariGivens>): ReactElement {
     params: { ...getPositionParams(plan.size, clue), total: plan.symbols[clue] },
   });
 
-  // Torches never stand side by side, so a drag places only one, where it ends.
-  const getPaintedCells = (path: readonly number[]): readonly number[] =>
-    getPresenceTool(board) === PRESENT ? path.slice(-1) : path;
-
   return (
     <PaintBoard
       {...{ board, layout, getCellLabel, getClueLabel }}
       initialTool={PRESENT}
-      getPaintedCells={getPaintedCells}
+      getPaintedCells={createSinglePieceDrag(board, PRESENT)}
     >
       {(shownValues) => (
         <>

@@ -3,6 +3,7 @@ import { Path } from 'react-native-svg';
 
 import {
   BOARD_WIDTH,
+  getCenter,
   getFramePath,
   getFramesPath,
   insetFrame,
@@ -16,7 +17,8 @@ import { boardColors } from '../../theme';
 import { FACE_HEIGHT, FLOOR_FRAME, type AkariLayout } from './layout';
 
 const NIGHT_COLOR = '#1B1A22';
-const FLAGSTONE_COLORS = ['#34323F', '#2E2C39'];
+const FLAGSTONE_COLORS = ['#3B3A52', '#33324A'];
+const FLOOR_CARVING_COLOR = '#4C4B69';
 const VAULT_COUNT = 7;
 const VAULT_PITCH = 46;
 const PLINTH_TOP = FACE_HEIGHT - 10;
@@ -49,6 +51,34 @@ function getFlagstonesPath(layout: AkariLayout, parity: number): string {
   return getFramesPath(frames.filter((frame) => getParity(frame) === parity));
 }
 
+/** Returns a lozenge carved in each flagstone, and a bracket in two of its corners. */
+function getFloorCarvingsPath({ cellFrames, pitch }: AkariLayout): string {
+  const radius = 0.13 * pitch;
+  return selectFrames(cellFrames, createRange(cellFrames.length))
+    .map((frame) => {
+      const { x, y } = getCenter(frame);
+      const rim = insetFrame(frame, 0.08 * pitch);
+      return (
+        `M${x} ${y - radius}l${radius} ${radius}l${-radius} ${radius}l${-radius} ${-radius}Z` +
+        `M${rim.x} ${rim.y + rim.height / 3}V${rim.y}h${rim.width / 3}` +
+        `M${rim.x + rim.width} ${rim.y + (2 * rim.height) / 3}v${rim.height / 3}h${-rim.width / 3}`
+      );
+    })
+    .join('');
+}
+
+const Floor = memo(function Floor({ layout }: { readonly layout: AkariLayout }): ReactElement {
+  return (
+    <>
+      <Path d={getFramePath(insetFrame(FLOOR_FRAME, -1))} fill={NIGHT_COLOR} />
+      {FLAGSTONE_COLORS.map((color, parity) => (
+        <Path key={color} d={getFlagstonesPath(layout, parity)} fill={color} />
+      ))}
+      <Path d={getFloorCarvingsPath(layout)} fill="none" stroke={FLOOR_CARVING_COLOR} />
+    </>
+  );
+});
+
 interface PalaceProps {
   readonly layout: AkariLayout;
   /** How much of the floor is lit, from 0 to 1. The vaults of the facade light up with it. */
@@ -70,10 +100,7 @@ export const Palace = memo(function Palace({ layout, litShare }: PalaceProps): R
         stroke={boardColors.edge}
         strokeWidth={0.9}
       />
-      <Path d={getFramePath(insetFrame(FLOOR_FRAME, -1))} fill={NIGHT_COLOR} />
-      {FLAGSTONE_COLORS.map((color, parity) => (
-        <Path key={color} d={getFlagstonesPath(layout, parity)} fill={color} />
-      ))}
+      <Floor layout={layout} />
     </>
   );
 });

@@ -1,13 +1,15 @@
 import { useMemo, type ReactElement } from 'react';
+import { Path } from 'react-native-svg';
 
 import type { BoardProps } from '../../boards/boardProps';
-import { BOARD_WIDTH, createGridFrames } from '../../boards/geometry';
+import { BOARD_WIDTH, createGridFrames, getFramesPath } from '../../boards/geometry';
 import { PaintBoard } from '../../boards/input/PaintBoard';
+import { createSinglePieceDrag } from '../../boards/input/singlePieceDrag';
 import { getDaySignName } from '../../calendar/tzolkin';
 import { getGridSize, getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
-import { Codex, createGrid, getBoardHeight } from './Codex';
+import { Codex, createGrid, getBoardHeight, PAPER_COLOR } from './Codex';
 import { KEPT, SHADED, type HitoriGivens } from './givens';
 import { SignCell } from './SignCell';
 
@@ -30,6 +32,14 @@ export function Board(props: BoardProps<HitoriGivens>): ReactElement {
   );
   const layout = { width: BOARD_WIDTH, height: getBoardHeight(grid), cellFrames, clueFrames: [] };
 
+  // Outlines are hard to find among so many framed signs, so an explanation fades the others.
+  const { regionCells = [], evidenceCells = [], targetCells = [], isLesson } = board.highlights;
+  const hintCells = [...regionCells, ...evidenceCells, ...targetCells];
+  const isExplaining = targetCells.length > 0 && !isLesson;
+  const fadedFrames = cellFrames.filter(
+    (_, cell) => isExplaining && board.values[cell] !== SHADED && !hintCells.includes(cell),
+  );
+
   const getCellLabel = (cell: number): Message => ({
     key: 'labels.cell',
     params: {
@@ -40,13 +50,19 @@ export function Board(props: BoardProps<HitoriGivens>): ReactElement {
   });
 
   return (
-    <PaintBoard {...{ board, layout, getCellLabel }} initialTool={SHADED} hidesQuestionMarks>
+    <PaintBoard
+      {...{ board, layout, getCellLabel }}
+      initialTool={SHADED}
+      getPaintedCells={createSinglePieceDrag(board, SHADED)}
+      hidesQuestionMarks
+    >
       {(values) => (
         <>
           <Codex grid={grid} />
           {cellFrames.map((frame, cell) => (
             <SignCell key={cell} frame={frame} signIndex={signs[cell]} value={values[cell]} />
           ))}
+          <Path d={getFramesPath(fadedFrames)} fill={PAPER_COLOR} fillOpacity={0.6} />
         </>
       )}
     </PaintBoard>

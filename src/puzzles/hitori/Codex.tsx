@@ -13,6 +13,8 @@ import type { GridSize } from '../../engine/grid';
 import { createRandom } from '../../engine/random';
 import { boardColors } from '../../theme';
 
+export const PAPER_COLOR = '#F3E8CC';
+
 const FOLD_WIDTH = 13;
 const FOLD_DROP = 10;
 const SIDE_MARGIN = 21;
@@ -80,7 +82,12 @@ export const Codex = memo(function Codex({ grid }: { readonly grid: GridGeometry
   return (
     <>
       <Path d={getFoldsPath(height)} fill="#B9A274" />
-      <Path d={getPagePath(height)} fill="#F3E8CC" stroke={boardColors.edge} strokeWidth={0.8} />
+      <Path
+        d={getPagePath(height)}
+        fill={PAPER_COLOR}
+        stroke={boardColors.edge}
+        strokeWidth={0.8}
+      />
       <Path d={getFibersPath(height)} fill="none" stroke={boardColors.line} strokeOpacity={0.35} />
       <Path d={getInnerLinesPath(grid)} stroke={RED_INK} strokeOpacity={0.25} />
       <Path d={getFramePath(border) + foldRulesPath} fill="none" stroke={RED_INK} strokeWidth={3} />

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import type { BoardProps } from '../../boards/boardProps';
 import { PaintBoard } from '../../boards/input/PaintBoard';
+import { createSinglePieceDrag } from '../../boards/input/singlePieceDrag';
 import { createLineCountLayout } from '../../boards/lineCountLayout';
 import { CrossMarks } from '../../boards/shapes/CrossMarks';
 import { LineCountClues } from '../../boards/shapes/LineCountClues';
@@ -40,6 +41,7 @@ export function Board(board: BoardProps<TentsGivens>): ReactElement {
       {...{ board, layout, getCellLabel }}
       getClueLabel={(clue) => getLineCountLabel(lines[clue])}
       initialTool={ALTAR}
+      getPaintedCells={createSinglePieceDrag(board, ALTAR)}
     >
       {(values) => (
         <>

@@ -117,7 +117,12 @@ export function createLinePair(first: CountedLine, second: CountedLine): Techniq
             evidenceClues: [first.clue, second.clue],
             explanation: {
               key: value === ALTAR ? 'hints.linePairAltar' : 'hints.linePairBlank',
-              params: { ...first.params, otherLine: second.params.line, missingCount },
+              params: {
+                ...first.params,
+                otherLine: second.params.line,
+                missingCount,
+                capacity: missingCount - 1,
+              },
             },
           };
         }
