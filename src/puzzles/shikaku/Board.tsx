@@ -5,13 +5,14 @@ import type { BoardProps } from '../../boards/boardProps';
 import { BoardCanvas } from '../../boards/canvas/BoardCanvas';
 import {
   BOARD_WIDTH,
+  getBoundingFrame,
   getCenter,
   getFramePath,
   insetFrame,
+  selectFrames,
   type BoardLayout,
 } from '../../boards/geometry';
 import type { GridGeometry } from '../../boards/shapes/cellGroupPaths';
-import { COMPLETED_CLUE_OPACITY } from '../../boards/shapes/markPaths';
 import { Numeral } from '../../boards/shapes/Numeral';
 import { getGridSize, getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
@@ -34,7 +35,7 @@ import { StonePreview } from './StonePreview';
 import { useStoneInput } from './useStoneInput';
 import { getSquareCell } from './wall';
 
-const MAX_NUMERAL_SIZE = 54;
+const MAX_NUMERAL_SIZE = 58;
 const OUTLINE_COLORS = [boardColors.clay, boardColors.entry, '#6B4E9B'];
 
 /** Draws the shapes that a hint compares, each at its own inset so that all stay visible. */
@@ -66,7 +67,7 @@ function ShapeOutlines({
 }
 
 export function Board(board: BoardProps<ShikakuGivens>): ReactElement {
-  const { typeId, givens, values, completedClues, highlights, input } = board;
+  const { typeId, givens, values, highlights, input } = board;
   const { getText } = usePuzzleText(typeId);
   const grid = useMemo(() => createGrid(getGridSize(givens.grid)), [givens]);
   const clues = useMemo(() => listClues(givens), [givens]);
@@ -82,15 +83,16 @@ export function Board(board: BoardProps<ShikakuGivens>): ReactElement {
   const stones = listLaidStones(size, values);
   const { interaction, preview } = useStoneInput(board, size, clues);
 
+  const cellFrames = [
+    ...values.map((shape) =>
+      shape === EMPTY ? undefined : getStoneFrame(grid, decodeRectangle(size, shape)),
+    ),
+    ...squareFrames,
+  ];
   const layout: BoardLayout = {
     width: BOARD_WIDTH,
     height: getBoardHeight(grid),
-    cellFrames: [
-      ...values.map((shape) =>
-        shape === EMPTY ? undefined : getStoneFrame(grid, decodeRectangle(size, shape)),
-      ),
-      ...squareFrames,
-    ],
+    cellFrames,
     clueFrames: clues.map(({ square }) => squareFrames[square]),
   };
 
@@ -111,6 +113,10 @@ export function Board(board: BoardProps<ShikakuGivens>): ReactElement {
     clue,
     getSquareCell({ clues }, clues[clue].square),
   ]);
+  // A hint that rules out a shape targets only its clue, and has the shape's squares as its region.
+  const { targetCells = [], regionCells } = highlights;
+  const isShapeRuledOut = targetCells.length === 1 && values[targetCells[0]] === EMPTY;
+  const ruledOutFrames = isShapeRuledOut ? selectFrames(cellFrames, regionCells) : [];
   const corner = input?.selection.target;
   return (
     <BoardCanvas
@@ -131,13 +137,19 @@ export function Board(board: BoardProps<ShikakuGivens>): ReactElement {
         />
       ))}
       <ShapeOutlines grid={grid} shapes={highlights.notes?.flatMap((note) => note.values) ?? []} />
-      {clues.map(({ square, area }, clue) => (
+      {ruledOutFrames.length > 0 && (
+        <Path
+          d={getFramePath(getBoundingFrame(ruledOutFrames))}
+          fill={boardColors.hint}
+          fillOpacity={0.6}
+        />
+      )}
+      {clues.map(({ square, area }) => (
         <Numeral
           key={square}
           {...getCenter(squareFrames[square])}
           size={Math.min(MAX_NUMERAL_SIZE, grid.pitch - 1)}
           value={area}
-          opacity={completedClues.has(clue) ? COMPLETED_CLUE_OPACITY : 1}
         />
       ))}
       {preview && (

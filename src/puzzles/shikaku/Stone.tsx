@@ -1,14 +1,16 @@
 import { memo, type ReactElement } from 'react';
-import { Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import { getCenter, getFramePath, insetFrame, type Point } from '../../boards/geometry';
 import type { GridGeometry } from '../../boards/shapes/cellGroupPaths';
 import { boardColors } from '../../theme';
-import { getStoneFrame } from './layout';
+import { getStoneFrame, JOINT_WIDTH } from './layout';
 import { createRectangle, decodeRectangle, listSquares } from './rectangles';
 
 const RELIEF_HEIGHT = 3;
-const STONE_COLORS = ['#FFFBF1', '#F5D9BC', '#F8EDD3', '#F1CFAE', '#FBF3E2'];
+const STONE_COLORS = ['#FFF9EA', '#F0C398', '#F1D896', '#E6A985', '#F9E6C6'];
+const MORTAR_COLOR = '#5F4B2E';
+const CARVING_COLOR = '#94522F';
 const UNCARVED_COLOR = '#C9C2B4';
 
 /** Each returns path data around a centre, in steps of `unit`: a diamond, a stair and a fret. */
@@ -52,25 +54,27 @@ export const Stone = memo(function Stone({
     .map((square) => getCenter(getStoneFrame(grid, createRectangle(size, square, square))))
     .map(({ x, y }) => getMotifPath({ x, y: y - RELIEF_HEIGHT / 2 }, pitch / 15))
     .join('');
+  const carvingsPath = getFramePath(insetFrame(face, pitch / 14)) + motifsPath;
   return (
     <>
-      <Path d={getFramePath(frame)} fill={boardColors.base} />
+      <Path
+        d={getFramePath(frame)}
+        fill={boardColors.edge}
+        stroke={MORTAR_COLOR}
+        strokeWidth={JOINT_WIDTH}
+      />
       <Path
         d={getFramePath(face)}
         fill={isCarved ? STONE_COLORS[clue % STONE_COLORS.length] : UNCARVED_COLOR}
-        stroke={isCarved ? boardColors.edge : boardColors.pencil}
-        strokeWidth={isCarved ? 1 : 1.6}
-        strokeDasharray={isCarved ? undefined : '7 3'}
+        stroke={isCarved ? undefined : boardColors.tile}
+        strokeWidth={1.6}
+        strokeDasharray="7 3"
       />
       {isCarved && (
-        <Path
-          d={getFramePath(insetFrame(face, pitch / 14)) + motifsPath}
-          fill="none"
-          stroke={boardColors.clay}
-          strokeOpacity={0.32}
-          strokeWidth={1.2}
-          strokeLinejoin="round"
-        />
+        <G fill="none" strokeWidth={Math.max(1.2, pitch / 32)} strokeLinejoin="round">
+          <Path d={carvingsPath} stroke="#FFFFFF" strokeOpacity={0.7} transform="translate(0 1)" />
+          <Path d={carvingsPath} stroke={CARVING_COLOR} strokeOpacity={0.5} />
+        </G>
       )}
     </>
   );

@@ -5,10 +5,10 @@ import type { GridSize } from '../../engine/grid';
 import { getDimensions, type Rectangle } from './rectangles';
 
 export const ROOF_HEIGHT = 70;
+export const JOINT_WIDTH = 3;
 
 const SIDE_MARGIN = 15;
 const VERTICAL_MARGIN = 10;
-const JOINT_WIDTH = 3;
 const STONE_RADIUS = 7;
 
 export function createGrid(size: GridSize): GridGeometry {

@@ -5,7 +5,7 @@ import { solveByDeduction } from '../../engine/solver';
 import { listClues } from './givens';
 import { logic } from './logic';
 import { createRectangle, encodeRectangle } from './rectangles';
-import { listLaidStones, listStonePlacements } from './stoneMoves';
+import { isMatchingStone, listLaidStones, listStonePlacements } from './stoneMoves';
 
 const SIZE = { rowCount: 3, columnCount: 3 };
 const PINWHEEL = {
@@ -86,5 +86,17 @@ describe('listStonePlacements', () => {
     const rectangle = createRectangle(SIZE, corner, oppositeCorner);
 
     expect(listStonePlacements(SIZE, clues, [], rectangle)).toBeUndefined();
+  });
+});
+
+describe('isMatchingStone', () => {
+  const clues = listClues(THREE_STONES);
+
+  it('accepts a rectangle with the area of its numeral', () => {
+    expect(isMatchingStone(SIZE, clues, createRectangle(SIZE, 0, 2))).toBe(true);
+  });
+
+  it('rejects a rectangle with another area', () => {
+    expect(isMatchingStone(SIZE, clues, createRectangle(SIZE, 0, 1))).toBe(false);
   });
 });

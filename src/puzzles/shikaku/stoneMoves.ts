@@ -6,6 +6,7 @@ import {
   containsSquare,
   decodeRectangle,
   encodeRectangle,
+  getArea,
   type Rectangle,
 } from './rectangles';
 
@@ -30,6 +31,27 @@ export function listRemovals(stones: readonly LaidStone[], rectangle: Rectangle)
     .map(({ clue }) => ({ cell: clue, value: EMPTY }));
 }
 
+/** Returns the clue inside `rectangle`, if it contains exactly one. */
+function findOnlyClue(
+  size: GridSize,
+  clues: readonly Clue[],
+  rectangle: Rectangle,
+): number | undefined {
+  const containedClues = clues.flatMap(({ square }, clue) =>
+    containsSquare(size, rectangle, square) ? clue : [],
+  );
+  return containedClues.length === 1 ? containedClues[0] : undefined;
+}
+
+export function isMatchingStone(
+  size: GridSize,
+  clues: readonly Clue[],
+  rectangle: Rectangle,
+): boolean {
+  const clue = findOnlyClue(size, clues, rectangle);
+  return clue !== undefined && clues[clue].area === getArea(rectangle);
+}
+
 /**
  * Returns the placements that lay `rectangle`, of any area, over the stones beneath it. Undefined
  * unless it contains exactly one clue.
@@ -40,11 +62,8 @@ export function listStonePlacements(
   stones: readonly LaidStone[],
   rectangle: Rectangle,
 ): Placement[] | undefined {
-  const containedClues = clues.flatMap(({ square }, clue) =>
-    containsSquare(size, rectangle, square) ? clue : [],
-  );
-  if (containedClues.length !== 1) return undefined;
-  const [clue] = containedClues;
+  const clue = findOnlyClue(size, clues, rectangle);
+  if (clue === undefined) return undefined;
   return [
     ...listRemovals(stones, rectangle).filter(({ cell }) => cell !== clue),
     { cell: clue, value: encodeRectangle(size, rectangle) },

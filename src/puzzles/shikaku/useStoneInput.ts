@@ -6,11 +6,12 @@ import type { GridSize } from '../../engine/grid';
 import { EMPTY, type Placement } from '../../engine/model';
 import type { Clue } from './givens';
 import { createRectangle, type Rectangle } from './rectangles';
-import { listLaidStones, listRemovals, listStonePlacements } from './stoneMoves';
+import { isMatchingStone, listLaidStones, listRemovals, listStonePlacements } from './stoneMoves';
 
 export interface Preview {
   readonly rectangle: Rectangle;
   readonly fingerSquare: number;
+  /** Whether the rectangle holds exactly one numeral and has its area. */
   readonly isValid: boolean;
   /** Whether the player has released a rectangle that does not hold exactly one numeral. */
   readonly isRejected: boolean;
@@ -74,7 +75,7 @@ export function useStoneInput(
     preview: span && {
       rectangle: getRectangle(span),
       fingerSquare: span.oppositeCorner,
-      isValid: !isClearing && listPlacements(span) !== undefined,
+      isValid: !isClearing && isMatchingStone(size, clues, getRectangle(span)),
       isRejected: dragSpan === undefined,
     },
   };
