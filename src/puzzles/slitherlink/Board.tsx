@@ -3,20 +3,14 @@ import { Path } from 'react-native-svg';
 
 import { ArtShape } from '../../art/ArtShape';
 import { boardPieces } from '../../art/boardPieces';
-import type { BoardProps, Move } from '../../boards/boardProps';
+import type { BoardProps } from '../../boards/boardProps';
+import { BoardCanvas } from '../../boards/canvas/BoardCanvas';
 import { getCenter, getFramesPath, selectFrames } from '../../boards/geometry';
-import { EdgeBoard } from '../../boards/input/EdgeBoard';
-import {
-  getNodeLabelParams,
-  getPresenceState,
-  getPresenceTool,
-  listTogglePlacements,
-} from '../../boards/input/linkInput';
+import { getNodeLabelParams, getPresenceState } from '../../boards/input/linkInput';
 import { HighlightHalo } from '../../boards/shapes/HighlightHalo';
 import { COMPLETED_CLUE_OPACITY } from '../../boards/shapes/markPaths';
 import { Numeral } from '../../boards/shapes/Numeral';
 import { getPositionParams } from '../../engine/grid';
-import { findLink, listPathLinks } from '../../engine/linkGraph';
 import type { Message } from '../../engine/message';
 import { ABSENT, PRESENT } from '../../engine/techniques/presence';
 import { boardColors } from '../../theme';
@@ -24,12 +18,14 @@ import { Clearing } from './Clearing';
 import { createWallGrid, isNumbered, type SlitherlinkGivens } from './givens';
 import { createLayout } from './layout';
 import { Masonry } from './Masonry';
+import { useWallInput } from './useWallInput';
 import { countWalls, isSingleLoop, listEnclosedSquares } from './walls';
 
 export function Board(board: BoardProps<SlitherlinkGivens>): ReactElement {
-  const { givens, values, completedClues } = board;
+  const { givens, values, completedClues, input } = board;
   const grid = useMemo(() => createWallGrid(givens), [givens]);
   const layout = useMemo(() => createLayout(grid), [grid]);
+  const { interaction, shownValues } = useWallInput(board, grid, layout);
   const isClosed = isSingleLoop(grid, (edge) => values[edge] === PRESENT);
   const enclosedSquares = isClosed ? listEnclosedSquares(grid, values) : [];
 
@@ -40,7 +36,7 @@ export function Board(board: BoardProps<SlitherlinkGivens>): ReactElement {
     return completedClues.has(clue) && isSettled;
   };
 
-  const nodes = layout.postTargets.map((frame, post) => ({
+  const targets = layout.postTargets.map((frame, post) => ({
     frame,
     label: {
       key: 'labels.post',
@@ -56,15 +52,11 @@ export function Board(board: BoardProps<SlitherlinkGivens>): ReactElement {
     },
   });
 
-  const createMove = (posts: readonly number[]): Move => ({
-    placements: listTogglePlacements(values, listPathLinks(grid, posts), getPresenceTool(board)),
-  });
-
+  const selectedPost = input?.selection.target;
   return (
-    <EdgeBoard
-      {...{ board, layout, nodes, createMove }}
-      canConnect={(from, to) => findLink(grid, from, to) !== undefined}
-      isChained
+    <BoardCanvas
+      {...{ board, layout, targets, interaction }}
+      selectedFrame={selectedPost === undefined ? undefined : layout.postTargets[selectedPost]}
       getClueLabel={(clue) => (clue < grid.squares.length ? getClueLabel(clue) : undefined)}
     >
       <Clearing layout={layout} />
@@ -83,7 +75,7 @@ export function Board(board: BoardProps<SlitherlinkGivens>): ReactElement {
             color={boardColors.line}
           />
         ))}
-      <Masonry {...{ grid, layout, values }} />
+      <Masonry {...{ grid, layout }} values={shownValues} />
       <HighlightHalo highlights={board.highlights} layout={layout} />
       {grid.squares.filter(isNumbered).map(({ clue, total }) => (
         <Numeral
@@ -94,6 +86,6 @@ export function Board(board: BoardProps<SlitherlinkGivens>): ReactElement {
           opacity={isDimmed(clue) ? COMPLETED_CLUE_OPACITY : 1}
         />
       ))}
-    </EdgeBoard>
+    </BoardCanvas>
   );
 }

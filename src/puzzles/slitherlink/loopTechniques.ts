@@ -101,13 +101,14 @@ function findInsideOutside(
   const { edge, walk } = shortest;
   const wallCount = countWalls(state.values, walk);
   const isOdd = wallCount % 2 === 1;
+  const parity = isOdd ? 'odd' : 'even';
   return {
     placements: [{ cell: edge, value: isOdd ? PRESENT : ABSENT }],
     regionCells: [edge],
     evidenceCells: walk,
     explanation: {
       key: 'hints.insideOutside',
-      params: { context: isOdd ? 'odd' : 'even', wallCount },
+      params: { context: wallCount === 0 ? 'noWalls' : parity, wallCount },
     },
   };
 }
