@@ -2,14 +2,16 @@ import { useMemo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import type { BoardProps } from '../../boards/boardProps';
+import { BoardCanvas } from '../../boards/canvas/BoardCanvas';
+import { listCellTargets } from '../../boards/canvas/cellTargets';
 import {
   BOARD_WIDTH,
   createGridFrames,
   getCenter,
   getFramesPath,
   insetFrame,
+  selectFrames,
 } from '../../boards/geometry';
-import { ValueBoard } from '../../boards/input/ValueBoard';
 import { CandidateList } from '../../boards/shapes/CandidateList';
 import { getCellKind } from '../../boards/shapes/CellFace';
 import { Numeral } from '../../boards/shapes/Numeral';
@@ -21,13 +23,16 @@ import { createGrid, Farmland, getBoardHeight } from './Farmland';
 import { createField, isPlotFinished, listPlots, type Plot } from './field';
 import type { FillominoGivens } from './givens';
 import { Harvest, PlotBeds } from './PlotBeds';
+import { usePlotInput } from './usePlotInput';
 
 const CELL_GAP = 3;
 const FINISHED_GIVEN_OPACITY = 0.7;
 
-export function Board(board: BoardProps<FillominoGivens>): ReactElement {
-  const { givens, values, pencilMarks } = board;
+export function Board(props: BoardProps<FillominoGivens>): ReactElement {
+  const { givens, pencilMarks, input } = props;
   const field = useMemo(() => createField(givens), [givens]);
+  const { interaction, shownValues: values } = usePlotInput(props, field.neighborTable);
+  const board = { ...props, values };
   const grid = useMemo(() => createGrid(getGridSize(givens.grid)), [givens]);
   const cellFrames = useMemo(
     () => createGridFrames(grid.size, grid.origin, grid.pitch, CELL_GAP),
@@ -73,16 +78,20 @@ export function Board(board: BoardProps<FillominoGivens>): ReactElement {
     );
   }
 
+  const selectedCell = input?.selection.target;
+  const selectedPlot = selectedCell === undefined ? undefined : findPlot(selectedCell);
   return (
-    <ValueBoard
-      {...{ board, layout, getCellLabel }}
-      getRelatedCells={(cell) => findPlot(cell)?.cells ?? []}
+    <BoardCanvas
+      {...{ board, layout, interaction }}
+      targets={listCellTargets(board, layout, getCellLabel)}
+      selectedFrame={selectedCell === undefined ? undefined : cellFrames[selectedCell]}
+      relatedFrames={selectFrames(cellFrames, selectedPlot?.cells)}
     >
       <Farmland grid={grid} />
       <PlotBeds {...{ grid, cellFrames, plots }} />
       <Path d={entryTilesPath} fill={boardColors.tile} fillOpacity={0.75} />
       {field.cells.map(renderCell)}
       <Harvest {...{ grid, cellFrames, plots }} />
-    </ValueBoard>
+    </BoardCanvas>
   );
 }
