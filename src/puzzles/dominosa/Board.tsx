@@ -9,23 +9,33 @@ import {
   getPresenceState,
   getPresenceTool,
 } from '../../boards/input/linkInput';
+import { HighlightHalo } from '../../boards/shapes/HighlightHalo';
 import { Numeral } from '../../boards/shapes/Numeral';
 import { findLink, listPathLinks } from '../../engine/linkGraph';
 import type { Message } from '../../engine/message';
 import { PRESENT } from '../../engine/techniques/presence';
 import { Cloth } from './Cloth';
 import { Counters } from './Counters';
-import { createDominoGrid, getDominoName, type Domino, type DominosaGivens } from './givens';
+import {
+  createDominoGrid,
+  getDominoName,
+  overlapsCounter,
+  type Domino,
+  type DominosaGivens,
+} from './givens';
 import { createLayout } from './layout';
 import { listCounterPlacements } from './moves';
 import { TallyEntry } from './TallyEntry';
 
 export function Board(board: BoardProps<DominosaGivens>): ReactElement {
-  const { givens, values } = board;
+  const { givens, values, highlights } = board;
   const grid = useMemo(() => createDominoGrid(givens), [givens]);
   const layout = useMemo(() => createLayout(grid), [grid]);
   const countUses = ({ links }: Domino): number =>
     links.filter((link) => values[link] === PRESENT).length;
+
+  // A joined counter visibly closes the links that overlap it, so a hint does not cross them out.
+  const notes = highlights.notes?.filter(({ cell }) => !overlapsCounter(grid, values, cell));
 
   const nodes = grid.numerals.map((numeral, square) => ({
     frame: layout.squareFrames[square],
@@ -58,13 +68,15 @@ export function Board(board: BoardProps<DominosaGivens>): ReactElement {
 
   return (
     <EdgeBoard
-      {...{ board, layout, nodes, canConnect, createMove }}
+      {...{ layout, nodes, canConnect, createMove }}
+      board={{ ...board, highlights: { ...highlights, notes } }}
       getClueLabel={(clue) => (clue >= nodes.length ? getClueLabel(clue) : undefined)}
       hidesQuestionMarks
       getLinkedNodes={(path) => getConnectedPath(path, canConnect).slice(0, 2)}
     >
       <Cloth layout={layout} />
       <Counters {...{ grid, layout, values }} />
+      <HighlightHalo {...{ highlights, layout }} />
       {layout.squareFrames.map((frame, square) => (
         <Numeral
           key={square}

@@ -16,6 +16,8 @@ import { CLOTH_BORDER, type DominosaLayout } from './layout';
 
 const COTTON_COLOR = '#CDB88C';
 const OCHRE_COLOR = '#E3B25A';
+const FIELD_COLOR = '#C48F4B';
+const WEFT_COLOR = '#8A5426';
 const DIAMOND_PITCH = 14;
 const THREAD_PITCH = 3.5;
 
@@ -62,9 +64,10 @@ function getWeavePath({ x, y, width, height }: Frame): string {
 export const Cloth = memo(function Cloth({ layout }: { layout: DominosaLayout }): ReactElement {
   const { clothFrame, squareFrames, ledgeTop, width, height } = layout;
   const field = insetFrame(clothFrame, CLOTH_BORDER - 1);
-  const tokensPath = getFramesPath(
-    squareFrames.map((frame) => createCircleFrame(getCenter(frame), frame.width / 2)),
+  const tokenFrames = squareFrames.map((frame) =>
+    createCircleFrame(getCenter(frame), frame.width / 2),
   );
+  const tokensPath = getFramesPath(tokenFrames);
   const ledgeHeight = height - ledgeTop;
   const ledge = { x: 0, y: 0, width, height: ledgeHeight - TABLET_BASE_HEIGHT, radius: 14 };
   return (
@@ -78,16 +81,21 @@ export const Cloth = memo(function Cloth({ layout }: { layout: DominosaLayout })
       <Path d={getFramePath(clothFrame)} fill={boardColors.clay} />
       <Path d={getDiamondsPath(clothFrame, 0)} fill={boardColors.board} />
       <Path d={getDiamondsPath(clothFrame, 1)} fill={OCHRE_COLOR} />
-      <Path d={getFramePath(field)} fill={COTTON_COLOR} stroke="#6E3520" strokeWidth={1.2} />
+      <Path d={getFramePath(field)} fill={FIELD_COLOR} stroke="#6E3520" strokeWidth={1.2} />
       <Path
         d={getWeavePath(field)}
-        stroke={boardColors.edge}
-        strokeOpacity={0.3}
+        stroke={WEFT_COLOR}
+        strokeOpacity={0.35}
         strokeWidth={1.2}
         strokeDasharray="3 3"
       />
-      <Path d={tokensPath} fill={boardColors.edge} transform="translate(0 1.5)" />
-      <Path d={tokensPath} fill={boardColors.board} />
+      <Path d={tokensPath} fill={WEFT_COLOR} transform="translate(0 2.2)" />
+      <Path d={tokensPath} fill="#F8EFD9" stroke={WEFT_COLOR} strokeWidth={0.7} />
+      <Path
+        d={getFramesPath(tokenFrames.map((frame) => insetFrame(frame, 2.2)))}
+        fill="none"
+        stroke={boardColors.recess}
+      />
       <G transform={`translate(0 ${ledgeTop})`}>
         <Tablet width={width} height={ledgeHeight} outline={getFramePath(ledge)} />
       </G>

@@ -4,11 +4,11 @@ import { Path } from 'react-native-svg';
 import { getCenter, getFramesPath, insetFrame, type Frame } from '../../boards/geometry';
 import { ABSENT, PRESENT } from '../../engine/techniques/presence';
 import { boardColors } from '../../theme';
-import { listOverlappingLinks, type DominoGrid } from './givens';
+import { overlapsCounter, type DominoGrid } from './givens';
 import type { DominosaLayout } from './layout';
 
-const JADE_FACE_COLOR = '#BFE8D4';
-const JADE_SIDE_COLOR = '#2E8468';
+const JADE_FACE_COLOR = '#A9E0C6';
+const JADE_SIDE_COLOR = '#1F6B53';
 
 /** A line between the two halves of each frame. */
 function getDividersPath(frames: readonly Frame[], length: number): string {
@@ -32,16 +32,14 @@ interface CountersProps {
 export function Counters({ grid, layout, values }: CountersProps): ReactElement {
   const counters = layout.cellFrames.filter((_, link) => values[link] === PRESENT);
   const sticks = layout.cellFrames.filter(
-    (_, link) =>
-      values[link] === ABSENT &&
-      listOverlappingLinks(grid, link).every((other) => values[other] !== PRESENT),
+    (_, link) => values[link] === ABSENT && !overlapsCounter(grid, values, link),
   );
   const countersPath = getFramesPath(counters);
   return (
     <>
       <Path
         d={getDividersPath(sticks, 0.62 * layout.pitch)}
-        stroke="#6E3520"
+        stroke="#3F1D10"
         strokeWidth={3.4}
         strokeLinecap="round"
       />

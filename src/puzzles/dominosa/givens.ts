@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createRange } from '../../engine/arrays';
 import { getGridSize } from '../../engine/grid';
 import { createGridGraph, type LinkGraph } from '../../engine/linkGraph';
+import { PRESENT } from '../../engine/techniques/presence';
 import { createGridSchema, createIntegerSchema } from '../givensSchemas';
 
 const MAX_NUMERAL = 9;
@@ -79,4 +80,13 @@ export function listOverlappingLinks(grid: DominoGrid, link: number): number[] {
 
 export function getDominoName({ low, high }: Domino): string {
   return `${low}–${high}`;
+}
+
+/** Whether either square of `link` is joined to another neighbour. */
+export function overlapsCounter(
+  grid: DominoGrid,
+  values: readonly number[],
+  link: number,
+): boolean {
+  return listOverlappingLinks(grid, link).some((other) => values[other] === PRESENT);
 }

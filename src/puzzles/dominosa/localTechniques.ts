@@ -1,4 +1,5 @@
 import { getOtherNode } from '../../engine/linkGraph';
+import type { MessageParams } from '../../engine/message';
 import type { SolverState, Technique } from '../../engine/model';
 import { listPlacements } from '../../engine/solverState';
 import {
@@ -7,7 +8,13 @@ import {
   listPresenceEliminations,
   PRESENT,
 } from '../../engine/techniques/presence';
-import { getDominoName, listOverlappingLinks, type Domino, type DominoGrid } from './givens';
+import {
+  getDominoName,
+  listOverlappingLinks,
+  overlapsCounter,
+  type Domino,
+  type DominoGrid,
+} from './givens';
 
 /** Returns the domino that all of `links` would form, if it is the same. */
 function findCommonDomino(grid: DominoGrid, links: readonly number[]): Domino | undefined {
@@ -15,24 +22,48 @@ function findCommonDomino(grid: DominoGrid, links: readonly number[]): Domino | 
   return links.every((link) => grid.dominoesByLink[link] === domino) ? domino : undefined;
 }
 
+/** Returns the message parameters that say why `closedLinks` cannot be joined. */
+function describeClosedLinks(
+  grid: DominoGrid,
+  state: SolverState,
+  closedLinks: readonly number[],
+): MessageParams {
+  const dominoes = closedLinks
+    .filter((link) => !overlapsCounter(grid, state.values, link))
+    .map((link) => grid.dominoesByLink[link]);
+  if (dominoes.length === 0) return { context: 'taken' };
+  const isMade = ({ links }: Domino): boolean =>
+    links.some((link) => state.values[link] === PRESENT);
+  if (!dominoes.every(isMade)) return { context: 'ruledOut' };
+  return { context: 'repeated', pairs: [...new Set(dominoes)].map(getDominoName).sort() };
+}
+
 function createOnlyPartner(grid: DominoGrid, square: number): Technique {
   const links = grid.linksByNode[square];
   return {
     key: 'onlyPartner',
     difficulty: 1,
-    scope: links,
+    scope: links.flatMap((link) => [
+      ...listOverlappingLinks(grid, link),
+      ...grid.dominoesByLink[link].links,
+    ]),
     findDeduction(state) {
       const availableLinks = getAvailableCells(state, links);
       if (availableLinks.length !== 1) return undefined;
       const partner = grid.numerals[getOtherNode(grid, availableLinks[0], square)];
+      const closedLinks = getRuledOutCells(state, links);
       return {
         placements: listPlacements(state, availableLinks, PRESENT),
         regionCells: availableLinks,
         evidenceClues: [square],
-        candidateCells: getRuledOutCells(state, links),
+        candidateCells: closedLinks,
         explanation: {
           key: 'hints.onlyPartner',
-          params: { numeral: grid.numerals[square], partner },
+          params: {
+            numeral: grid.numerals[square],
+            partner,
+            ...describeClosedLinks(grid, state, closedLinks),
+          },
         },
       };
     },

@@ -37,6 +37,24 @@ describe('dominosa techniques', () => {
     ]);
   });
 
+  it('names the pair that the other free neighbour of a square would repeat', () => {
+    const model = logic.createModel({
+      grid: [
+        [0, 0, 1],
+        [0, 0, 1],
+      ],
+    });
+
+    const deductions = findDeductions(model, 'onlyPartner', [{ cell: 1, value: PRESENT }]);
+
+    expect(deductions.map(({ explanation }) => explanation.params)).toContainEqual({
+      numeral: 0,
+      partner: 1,
+      context: 'repeated',
+      pairs: ['0–0'],
+    });
+  });
+
   it('rules out a link that overlaps every position of a pair', () => {
     const [{ eliminations }] = findDeductions(logic.createModel(givens), 'overlap');
 
