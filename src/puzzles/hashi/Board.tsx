@@ -7,14 +7,15 @@ import { HighlightHalo } from '../../boards/shapes/HighlightHalo';
 import { Tablet } from '../../boards/shapes/Tablet';
 import { applyPlacements } from '../../engine/boardChecks';
 import { findLink, listPathLinks } from '../../engine/linkGraph';
-import { ABSENT, PRESENT } from '../../engine/techniques/presence';
+import { EMPTY } from '../../engine/model';
+import { ABSENT } from '../../engine/techniques/presence';
 import { boardColors } from '../../theme';
 import { City } from './City';
 import { Forest } from './Forest';
 import { createCityMap, type HashiGivens } from './givens';
 import { createLayout } from './layout';
 import { getRouteState, listRoutePlacements } from './moves';
-import { countMissingRoads, countRoads } from './roadCounts';
+import { countMissingRoads, isRouteCrossed } from './roadCounts';
 import { Roads, RouteMarks } from './Roads';
 
 export function Board(board: BoardProps<HashiGivens>): ReactElement {
@@ -38,9 +39,7 @@ export function Board(board: BoardProps<HashiGivens>): ReactElement {
 
   function canConnect(from: number, to: number): boolean {
     const link = findLink(map, from, to);
-    if (link === undefined) return false;
-    const isCrossed = map.crossingLinks[link].some((other) => countRoads(values, other) > 0);
-    return tool !== PRESENT || !isCrossed;
+    return link !== undefined && (tool === EMPTY || !isRouteCrossed(map, values, link));
   }
 
   const createMove = (cities: readonly number[]): Move => ({

@@ -16,7 +16,7 @@ import { FOREST_SHADOW } from './Forest';
 import type { CityMap } from './givens';
 import type { HashiLayout } from './layout';
 import { getRouteState } from './moves';
-import { countMissingRoads, countRoads } from './roadCounts';
+import { countMissingRoads, countRoads, isRouteCrossed } from './roadCounts';
 
 /** By road count: the distance of each road from the centre line, in road widths. */
 const ROAD_OFFSETS = [[], [0], [-0.68, 0.68]];
@@ -65,13 +65,16 @@ export function RouteMarks({ map, layout, values }: RoadsProps): ReactElement {
   const marks = map.links.map((_, link) => ({
     center: getCenter(layout.routeFrames[link]),
     state: getRouteState(values, link),
+    isCrossed: isRouteCrossed(map, values, link),
     hasCompleteCity: map.links[link].some((city) => countMissingRoads(map, values, city) === 0),
   }));
-  const crossesPath = marks
+  // A mark on a route that a road crosses would seem to belong to that road.
+  const visibleMarks = marks.filter(({ isCrossed }) => !isCrossed);
+  const crossesPath = visibleMarks
     .filter(({ state }) => state === 'closed')
     .map(({ center }) => getCrossPath(center, 9))
     .join('');
-  const limits = marks.filter(
+  const limits = visibleMarks.filter(
     ({ state, hasCompleteCity }) =>
       state === 'atMostOne' || (state === 'exactlyOne' && !hasCompleteCity),
   );

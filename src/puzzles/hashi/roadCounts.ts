@@ -11,6 +11,11 @@ export function countRoads(values: readonly number[], link: number): number {
   return values[first] === PRESENT ? 1 : 0;
 }
 
+/** Whether a built road crosses `link`. */
+export function isRouteCrossed(map: CityMap, values: readonly number[], link: number): boolean {
+  return map.crossingLinks[link].some((other) => countRoads(values, other) > 0);
+}
+
 /** Returns the most roads that `link` can have. */
 export function getRoadLimit({ candidates }: SolverState, link: number): number {
   const [first, second] = getRoadCells(link);
