@@ -74,10 +74,10 @@ function findLinePairDeduction(
         ({ wetCells }) => wetCells.includes(cell) === (value === DRY),
       );
       if (opposed.length === 0) continue;
-      const gain = Math.min(...opposed.map(({ minimumGain }) => minimumGain));
-      const isExcess = gain > otherMissingCount;
-      const isShortfall = opposed.every(({ maximumGain }) => maximumGain < otherMissingCount);
-      if (!isExcess && !isShortfall) continue;
+      const minimumGain = Math.min(...opposed.map((outcome) => outcome.minimumGain));
+      const maximumGain = Math.max(...opposed.map((outcome) => outcome.maximumGain));
+      const isExcess = minimumGain > otherMissingCount;
+      if (!isExcess && maximumGain >= otherMissingCount) continue;
       const levelCells = line.cells.filter(
         (other) => isFloodedBy(map, other, cell) && isFloodedBy(map, cell, other),
       );
@@ -92,7 +92,7 @@ function findLinePairDeduction(
             missingCount: countMissingWater(state, line),
             otherLine: adjacentLine.params.line,
             otherMissingCount,
-            gain,
+            gain: isExcess ? minimumGain : maximumGain,
           },
         },
       };
