@@ -39,6 +39,10 @@ export function Board(board: BoardProps<NurikabeGivens>): ReactElement {
     clueFrames: cellFrames,
   };
 
+  // A hint's blue tint disappears on water, so its region gets a pale edge too.
+  const { evidenceCells = [], regionCells = [] } = board.highlights;
+  const haloHighlights = { ...board.highlights, evidenceCells: [...evidenceCells, ...regionCells] };
+
   function getCellLabel(cell: number): Message {
     const clueContext = completedClues.has(cell) ? 'completed' : 'numeral';
     const context = numerals[cell] > 0 ? clueContext : LABEL_CONTEXTS[board.values[cell]];
@@ -60,7 +64,7 @@ export function Board(board: BoardProps<NurikabeGivens>): ReactElement {
           cells={rockCells}
           bareCells={rockCells.filter((cell) => numerals[cell] === 0)}
         />
-        <HighlightHalo highlights={board.highlights} layout={layout} />
+        <HighlightHalo highlights={haloHighlights} layout={layout} />
         {clues.map((clue) => (
           <Numeral
             key={clue}

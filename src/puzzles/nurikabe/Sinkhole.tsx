@@ -1,7 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
-import { BOARD_WIDTH, getFramePath, insetFrame, type Point } from '../../boards/geometry';
+import {
+  BOARD_WIDTH,
+  createGridFrames,
+  getFramePath,
+  insetFrame,
+  type Point,
+} from '../../boards/geometry';
 import {
   getGridFrame,
   getInnerLinesPath,
@@ -85,6 +91,30 @@ function getVinePaths(): { stems: string; leaves: string } {
   };
 }
 
+/** Returns the cracks and pebbles of the dry floor, each inside one cell and clear of its edges. */
+function getFloorPaths({ size, origin, pitch }: GridGeometry): { cracks: string; pebbles: string } {
+  const random = createRandom(size.columnCount);
+  const unit = pitch / 12;
+  const points = createGridFrames(size, origin, pitch).map(({ x, y }) => ({
+    x: x + random.getInteger(2, 6) * unit,
+    y: y + random.getInteger(3, 8) * unit,
+    isCrack: random.getInteger(0, 2) === 0,
+  }));
+  return {
+    cracks: points
+      .filter(({ isCrack }) => isCrack)
+      .map(
+        ({ x, y }) =>
+          `M${x} ${y}l${1.5 * unit} ${unit}l${unit} ${-1.4 * unit}l${1.8 * unit} ${0.8 * unit}m${-2.8 * unit} ${0.6 * unit}l${0.3 * unit} ${1.5 * unit}`,
+      )
+      .join(''),
+    pebbles: points
+      .filter(({ isCrack }) => !isCrack)
+      .map(({ x, y }) => `M${x} ${y}h${0.8 * unit}m${2.2 * unit} ${1.6 * unit}h0.1`)
+      .join(''),
+  };
+}
+
 const STRATA_PATH = createRange(3)
   .map((index) => `M${SIDE_MARGIN} ${CLIFF_BOTTOM - 17 + index * 6}H${BOARD_WIDTH - SIDE_MARGIN}`)
   .join('');
@@ -100,6 +130,7 @@ export const Sinkhole = memo(function Sinkhole({
   const floor = { ...getGridFrame(grid), radius: 9 };
   const cliff = insetFrame({ ...floor, y: floor.y - 20, height: floor.height + 20 }, -2.5);
   const { stems, leaves } = getVinePaths();
+  const { cracks, pebbles } = getFloorPaths(grid);
   return (
     <>
       <Path d={getFramePath({ ...forest, y: TABLET_BASE_HEIGHT })} fill="#1F3F30" />
@@ -114,6 +145,9 @@ export const Sinkhole = memo(function Sinkhole({
       <Path d={getFramePath(cliff)} fill={boardColors.edge} />
       <Path d={STRATA_PATH} stroke="#73633F" strokeWidth={1.6} strokeDasharray="38 7 12 5 61 9" />
       <Path d={getFramePath(floor)} fill="#D3C39C" />
+      <Path d={cracks} fill="none" stroke="#B9A77B" strokeLinejoin="round" />
+      <Path d={pebbles} stroke="#C3B186" strokeWidth={grid.pitch / 11} strokeLinecap="round" />
+      <Path d={getFramePath({ ...floor, height: 7, radius: 3 })} fill="#73633F" fillOpacity={0.2} />
       <Path d={getInnerLinesPath(grid)} stroke={boardColors.edge} strokeOpacity={0.6} />
       <Path d={stems} fill="none" stroke="#244C39" strokeWidth={1.3} strokeLinecap="round" />
       <Path d={leaves} stroke="#8FC487" strokeWidth={3} strokeLinecap="round" />

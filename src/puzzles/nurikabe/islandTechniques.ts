@@ -93,10 +93,12 @@ export function findIslandBottleneck(position: Position): Deduction | undefined 
   for (const island of position.unfinishedIslands) {
     const bottleneck = findBottleneck(position.cenote.floodFill, island);
     if (!bottleneck) continue;
+    // Any other open cell beside the room is closed because it touches another island.
+    const isEnclosed = listOpenBorder(position, bottleneck.room).length === 1;
     return {
       ...createIslandDeduction(island, [bottleneck.cell], ROCK, {
         key: 'hints.bottleneck',
-        params: { roomSize: bottleneck.room.length },
+        params: { roomSize: bottleneck.room.length, context: isEnclosed ? 'enclosed' : 'islands' },
       }),
       regionCells: bottleneck.room,
     };

@@ -1,3 +1,4 @@
+import { findDeductions } from '../../../test/findDeductions';
 import { createCandidates } from '../../engine/boardChecks';
 import { EMPTY, type PuzzleModel } from '../../engine/model';
 import { ROCK, WATER } from './givens';
@@ -45,6 +46,15 @@ it.each([
   const brokenRules = model.rules.filter((rule) => !rule.isSatisfiable(candidates));
 
   expect(brokenRules.map((rule) => rule.key)).toEqual([key]);
+});
+
+it.each([
+  ['enclosed', ['.3..']],
+  ['islands', ['..3..1']],
+])('gives the bottleneck reason %s for %j', (context, rows) => {
+  const [{ explanation }] = findDeductions(parsePosition(rows).model, 'bottleneck');
+
+  expect(explanation.params).toMatchObject({ context });
 });
 
 it('names the cell of an oversized numeral', () => {
