@@ -1,42 +1,24 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
-import { ArtShape } from '../../art/ArtShape';
-import { boardPieces } from '../../art/boardPieces';
 import type { BoardProps } from '../../boards/boardProps';
-import { BOARD_WIDTH, getCenter, type Frame } from '../../boards/geometry';
+import { getCenter, type Frame } from '../../boards/geometry';
 import { ValueBoard } from '../../boards/input/ValueBoard';
 import { CandidateList } from '../../boards/shapes/CandidateList';
 import { CellFace, getCellKind, type CellKind } from '../../boards/shapes/CellFace';
+import { LargeDigitNumeral } from '../../boards/shapes/LargeDigitNumeral';
 import {
   COMPLETED_CLUE_OPACITY,
   getArrowheadPath,
   getCheckPath,
 } from '../../boards/shapes/markPaths';
-import { Numeral } from '../../boards/shapes/Numeral';
-import { Tablet } from '../../boards/shapes/Tablet';
 import { getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
 import { boardColors } from '../../theme';
 import { listCluedSightLines, listSightLines, type Side, type SkyscrapersGivens } from './givens';
-import { CLUE_MARGIN, createLayout, VIEW_DIRECTIONS } from './layout';
+import { Grounds } from './Grounds';
+import { createLayout, VIEW_DIRECTIONS } from './layout';
 import { Temple } from './Temple';
-
-const CORNER_POSITIONS = [CLUE_MARGIN / 2 + 2, BOARD_WIDTH - CLUE_MARGIN / 2 - 2];
-
-const CornerGroves = memo(function CornerGroves(): ReactElement {
-  const { tree } = boardPieces;
-  return (
-    <>
-      {CORNER_POSITIONS.flatMap((x) =>
-        CORNER_POSITIONS.flatMap((y) => [
-          <ArtShape key={`${x},${y}`} art={tree} x={x + 7} y={y + 3} size={22} color="#8FAE8B" />,
-          <ArtShape key={`${x};${y}`} art={tree} x={x - 3} y={y} size={30} color="#5F8D6B" />,
-        ]),
-      )}
-    </>
-  );
-});
 
 interface PlotProps {
   readonly frame: Frame;
@@ -83,13 +65,15 @@ const SideClue = memo(function SideClue({
 }: SideClueProps): ReactElement {
   const { x, y } = getCenter(frame);
   const direction = VIEW_DIRECTIONS[side];
-  const markCenter = { x: x + direction.x * 15, y: y + direction.y * 15 };
+  const markCenter = { x: x + direction.x * 14, y: y + direction.y * 14 };
   return (
     <>
-      <Numeral
+      <LargeDigitNumeral
         x={x - direction.x * 4}
         y={y - direction.y * 4}
-        size={38}
+        strokesWidth={22}
+        maxHeight={28}
+        digitSize={18}
         value={visibleCount}
         opacity={isCompleted ? COMPLETED_CLUE_OPACITY : 1}
       />
@@ -132,8 +116,7 @@ export function Board(board: BoardProps<SkyscrapersGivens>): ReactElement {
 
   return (
     <ValueBoard {...{ board, layout, getCellLabel, getClueLabel }}>
-      <Tablet width={layout.width} height={layout.height} />
-      <CornerGroves />
+      <Grounds layout={layout} />
       {cluedLines.map(({ clue, side, visibleCount }) => {
         const frame = layout.clueFrames[clue];
         const isCompleted = completedClues.has(clue);

@@ -32,7 +32,7 @@ export function Temple({ height, x, y, size, color, isEntry }: TempleProps): Rea
       <BoardText
         x={x - size * 0.3}
         y={y - size * 0.27}
-        size={Math.max(16, size * 0.34)}
+        size={Math.max(18, size * 0.34)}
         color={color}
         font={isEntry ? 'sansBoldItalic' : 'sansBold'}
       >

@@ -6,6 +6,7 @@ import {
   listAssignments,
   listUnsupportedCandidates,
 } from '../../engine/techniques/assignments';
+import { getKeptCandidateParams } from '../../engine/techniques/keptCandidates';
 import { getSideName, type CluedSightLine } from './givens';
 import { countVisible } from './visibility';
 
@@ -134,6 +135,7 @@ export function createLineOrders(near: CluedSightLine, far?: CluedSightLine): Te
         explanation: {
           key: far ? 'hints.ordersForBothClues' : 'hints.ordersForOneClue',
           params: {
+            ...getKeptCandidateParams(state, eliminations),
             side: getSideName(near.side),
             nearCount: near.visibleCount,
             farCount: far?.visibleCount ?? 0,

@@ -25,6 +25,8 @@ export const VIEW_DIRECTIONS: Record<Side, Point> = {
 
 export interface SkyscrapersLayout extends BoardLayout {
   readonly cellFrames: readonly Frame[];
+  /** The viewpoints in the margin that have no clue. */
+  readonly spareFrames: readonly Frame[];
 }
 
 export function createLayout(givens: SkyscrapersGivens): SkyscrapersLayout {
@@ -37,13 +39,20 @@ export function createLayout(givens: SkyscrapersGivens): SkyscrapersLayout {
     pitch,
     CELL_GAP,
   );
-  const clueDistance = (pitch + CLUE_MARGIN) / 2 - 1;
-  const clueFrames = listSightLines(size).map(({ side, line, cells }) => {
-    if (givens[side][line - 1] === 0) return undefined;
+  const clueDistance = (pitch + CLUE_MARGIN) / 2;
+  const sightLines = listSightLines(size);
+  const viewpointFrames = sightLines.map(({ side, cells }) => {
     const { x, y } = getCenter(cellFrames[cells[0]]);
     const direction = VIEW_DIRECTIONS[side];
     const center = { x: x - direction.x * clueDistance, y: y - direction.y * clueDistance };
     return createCenteredFrame(center, CLUE_FRAME_SIZE);
   });
-  return { width: BOARD_WIDTH, height: BOARD_WIDTH + TABLET_BASE_HEIGHT, cellFrames, clueFrames };
+  const hasClue = sightLines.map(({ side, line }) => givens[side][line - 1] > 0);
+  return {
+    width: BOARD_WIDTH,
+    height: BOARD_WIDTH + TABLET_BASE_HEIGHT,
+    cellFrames,
+    clueFrames: viewpointFrames.map((frame, clue) => (hasClue[clue] ? frame : undefined)),
+    spareFrames: viewpointFrames.filter((_, clue) => !hasClue[clue]),
+  };
 }
