@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import type { BoardProps } from '../../boards/boardProps';
 import { ValueBoard } from '../../boards/input/ValueBoard';
 import { getCellKind } from '../../boards/shapes/CellFace';
-import { NumeralCell } from '../../boards/shapes/NumeralCell';
+import { LargeDigitCell } from '../../boards/shapes/LargeDigitCell';
 import { getGridSize, getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
 import { selectShowsArabicDigits } from '../../settings/settingsSlice';
@@ -16,7 +16,7 @@ import { Stall } from './Stall';
 export function Board(board: BoardProps<CalcudokuGivens>): ReactElement {
   const { givens, values, pencilMarks, completedClues } = board;
   const hasDigit = useAppSelector(selectShowsArabicDigits);
-  const layout = useMemo(() => createLayout(givens), [givens]);
+  const layout = useMemo(() => createLayout(givens, hasDigit), [givens, hasDigit]);
   const cages = useMemo(() => listCages(givens), [givens]);
 
   const getCellLabel = (cell: number): Message => {
@@ -43,7 +43,7 @@ export function Board(board: BoardProps<CalcudokuGivens>): ReactElement {
     <ValueBoard {...{ board, layout, getCellLabel, getClueLabel }}>
       <Stall layout={layout} />
       {layout.cellFrames.map((frame, cell) => (
-        <NumeralCell
+        <LargeDigitCell
           key={cell}
           frame={frame}
           kind={getCellKind(board, cell)}

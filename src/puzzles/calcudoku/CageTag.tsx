@@ -28,7 +28,7 @@ export const CageTag = memo(function CageTag({
   const { x, width, height } = frame;
   const { y } = getCenter(frame);
   const color = isCompleted ? boardColors.pencil : boardColors.tile;
-  const strokesWidth = hasDigit ? 0.9 * height : width - 0.7 * height;
+  const strokesWidth = hasDigit ? 0.9 * height : width - 0.5 * height;
   return (
     <>
       <Path
@@ -39,12 +39,18 @@ export const CageTag = memo(function CageTag({
       <Numeral
         x={x + strokesWidth / 2 + 1}
         y={y}
-        size={(hasDigit ? 1.08 : 1.15) * height}
+        size={1.08 * height}
         value={total}
         color={color}
         hasDigit={false}
       />
-      <BoardText x={x + width - 2.5} y={y} size={0.86 * height} color={color} anchor="end">
+      <BoardText
+        x={x + width - 2.5}
+        y={y}
+        size={(hasDigit ? 0.86 : 0.72) * height}
+        color={color}
+        anchor="end"
+      >
         {`${hasDigit ? total : ''}${OPERATOR_SIGNS[operation]}`}
       </BoardText>
     </>

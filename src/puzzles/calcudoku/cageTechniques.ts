@@ -2,6 +2,7 @@ import { getSortedUnique } from '../../engine/arrays';
 import type { Deduction, SolverState, Technique } from '../../engine/model';
 import { listEliminations } from '../../engine/solverState';
 import { listUnsupportedCandidates } from '../../engine/techniques/assignments';
+import { getKeptCandidateParams } from '../../engine/techniques/keptCandidates';
 import type { ValueGroup } from '../../engine/techniques/valueGroups';
 import {
   formatFilling,
@@ -136,11 +137,17 @@ export function createFillingTechniques(cage: AnalyzedCage): Technique[] {
       };
       const evidence = { ...getCageEvidence(state, cage), candidateCells: openCells };
       if (placements.length === 0) {
-        return { ...evidence, eliminations, explanation: { key: 'hints.fewFillings', params } };
+        const keptParams = { ...params, ...getKeptCandidateParams(state, eliminations) };
+        return {
+          ...evidence,
+          eliminations,
+          explanation: { key: 'hints.fewFillings', params: keptParams },
+        };
       }
       const key = fillings.length === 1 ? 'hints.onlyFilling' : 'hints.agreeingFillings';
       const values = placements.map(({ value }) => value);
-      return { ...evidence, placements, explanation: { key, params: { ...params, values } } };
+      const placedParams = { ...params, values, count: values.length };
+      return { ...evidence, placements, explanation: { key, params: placedParams } };
     },
   }));
 }
@@ -153,7 +160,7 @@ export function createClaimedValue(cage: AnalyzedCage, line: ValueGroup): Techni
     difficulty: 3,
     scope: [...cage.cells, ...outerCells],
     findDeduction(state) {
-      const { openCells, fillings } = cage.getAnalysis(state);
+      const { openCells, fillings, remainder } = cage.getAnalysis(state);
       const innerCells = openCells.filter((cell) => line.cells.includes(cell));
       if (innerCells.length < 2 || fillings.length === 0) return undefined;
       const isClaimed = (value: number): boolean =>
@@ -175,7 +182,7 @@ export function createClaimedValue(cage: AnalyzedCage, line: ValueGroup): Techni
         candidateCells: openCells,
         explanation: {
           key: 'hints.claimedValue',
-          params: { ...line.params, combinations, values },
+          params: { ...line.params, remainder, combinations, values },
         },
       };
     },

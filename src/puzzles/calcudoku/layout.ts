@@ -12,8 +12,8 @@ const MAX_ROW_PITCH = 88;
 const BUNDLE_INSET = 2.6;
 const CORNER_RADIUS = 11;
 const CELL_INSET = 6.5;
-/** The share of a row's pitch that a tag takes above its cell. */
-const TAG_HEIGHT_RATIO = 0.26;
+/** The share of a row's pitch that a tag takes. Without digits, two levels of strokes must be legible. */
+const TAG_HEIGHT_RATIOS = { withDigits: 0.27, strokesOnly: 0.4 };
 const TAG_GAP = 2.5;
 
 export interface CalcudokuLayout extends BoardLayout {
@@ -62,11 +62,11 @@ function getBundlePath(corners: readonly Point[]): string {
   return `${segments.join('')}Z`;
 }
 
-export function createLayout(givens: CalcudokuGivens): CalcudokuLayout {
+export function createLayout(givens: CalcudokuGivens, hasDigit: boolean): CalcudokuLayout {
   const size = givens.grid.length;
   const columnPitch = (BOARD_WIDTH - 2 * PADDING) / size;
   const rowPitch = Math.min(MAX_ROW_PITCH, MAX_GRID_HEIGHT / size);
-  const tagHeight = TAG_HEIGHT_RATIO * rowPitch;
+  const tagHeight = TAG_HEIGHT_RATIOS[hasDigit ? 'withDigits' : 'strokesOnly'] * rowPitch;
   const toBoardPoint = ({ x, y }: Point): Point => ({
     x: PADDING + x * columnPitch,
     y: GRID_TOP + y * rowPitch,
@@ -87,7 +87,7 @@ export function createLayout(givens: CalcudokuGivens): CalcudokuLayout {
     cellFrames,
     clueFrames: cages.map(({ cells, total }) => {
       const { x, y } = cellFrames[cells[0]];
-      const width = (1.8 + 0.42 * String(total).length) * tagHeight;
+      const width = (hasDigit ? 1.8 + 0.42 * String(total).length : 1.55) * tagHeight;
       return { x: x - 3, y: y - tagHeight - TAG_GAP + 0.5, width, height: tagHeight, radius: 4 };
     }),
     bundlePaths: cages.map(({ cells }) =>

@@ -36,7 +36,7 @@ export function createLineTotal(line: ValueGroup, allCages: readonly AnalyzedCag
       const knownSum = getSum(terms);
       const value = lineTotal - knownSum;
       if (value < 1) return undefined;
-      const expression = terms.join(' + ').replaceAll('+ -', '− ');
+      const expression = terms.join('+').replaceAll('+-', '−');
       return {
         placements: [{ cell: openCells[0], value }],
         regionCells: line.cells,
@@ -48,7 +48,7 @@ export function createLineTotal(line: ValueGroup, allCages: readonly AnalyzedCag
             ...line.params,
             size: line.cells.length,
             lineTotal,
-            knownSum: terms.length === 1 ? knownSum : `${expression} = ${knownSum}`,
+            knownSum: terms.length === 1 ? knownSum : `${expression}\u00a0=\u00a0${knownSum}`,
             value,
           },
         },
