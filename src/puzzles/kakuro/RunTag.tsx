@@ -2,13 +2,14 @@ import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { getCenter, type Frame } from '../../boards/geometry';
-import { BoardText } from '../../boards/shapes/BoardText';
-import { Numeral } from '../../boards/shapes/Numeral';
+import { LargeDigitNumeral } from '../../boards/shapes/LargeDigitNumeral';
 import { boardColors } from '../../theme';
 import type { Direction } from './givens';
 import { TAG_TIP_LENGTH } from './layout';
 
 export type TagState = 'open' | 'selected' | 'completed';
+
+const MIN_DIGIT_SIZE = 17;
 
 const TAG_COLORS: Record<TagState, { fill: string; text: string }> = {
   open: { fill: '#54301C', text: boardColors.tile },
@@ -30,7 +31,6 @@ interface RunTagProps {
   readonly direction: Direction;
   readonly total: number;
   readonly state: TagState;
-  readonly hasDigit: boolean;
 }
 
 /** The total of a run, on a tag that points along it. */
@@ -39,12 +39,8 @@ export const RunTag = memo(function RunTag({
   direction,
   total,
   state,
-  hasDigit,
 }: RunTagProps): ReactElement {
   const { fill, text } = TAG_COLORS[state];
-  const { x } = getCenter(frame);
-  const digitSize = Math.max(15, 0.33 * frame.height);
-  const strokesHeight = frame.height - (hasDigit ? digitSize : 0);
   return (
     <>
       <Path
@@ -54,24 +50,14 @@ export const RunTag = memo(function RunTag({
         strokeWidth={1}
         strokeLinejoin="round"
       />
-      <Numeral
-        x={x}
-        y={frame.y + strokesHeight / 2 + (hasDigit ? 1.5 : 0)}
-        size={Math.min(1.35 * frame.width, 1.08 * strokesHeight)}
+      <LargeDigitNumeral
+        {...getCenter(frame)}
+        strokesWidth={0.8 * frame.width}
+        maxHeight={0.84 * frame.height}
+        digitSize={Math.max(MIN_DIGIT_SIZE, 0.33 * frame.height)}
         value={total}
         color={text}
-        hasDigit={false}
       />
-      {hasDigit && (
-        <BoardText
-          x={x}
-          y={frame.y + strokesHeight + 0.42 * digitSize}
-          size={digitSize}
-          color={text}
-        >
-          {total}
-        </BoardText>
-      )}
     </>
   );
 });

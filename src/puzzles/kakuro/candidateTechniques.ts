@@ -3,6 +3,8 @@ import type { Technique } from '../../engine/model';
 import { listEliminations } from '../../engine/solverState';
 import { listAssignments, listUnsupportedCandidates } from '../../engine/techniques/assignments';
 import { narrowCell } from '../../engine/techniques/cellNarrowing';
+import { getKeptCandidateParams } from '../../engine/techniques/keptCandidates';
+import { DIGITS } from './combinations';
 import { formatSum, getRemainderParams, type AnalyzedRun } from './runAnalysis';
 
 const ORDER_LIMIT = 5;
@@ -21,17 +23,23 @@ export function createPartner(run: AnalyzedRun, cell: number): Technique {
       const [partner] = openCells.filter((other) => other !== cell);
       const partnerDigits = state.candidates[partner];
       if (partnerDigits.length > MAX_PARTNER_CANDIDATE_COUNT) return undefined;
-      const digits = partnerDigits.map((digit) => sum - digit);
+      const digits = partnerDigits
+        .map((digit) => sum - digit)
+        .filter((digit) => DIGITS.includes(digit));
       const narrowing = narrowCell(state, cell, (digit) => digits.includes(digit));
       if (!narrowing) return undefined;
       const keptDigits = state.candidates[cell].filter((digit) => digits.includes(digit));
+      const context = keptDigits.length === digits.length ? 'all' : 'some';
       return {
         ...narrowing.changes,
         regionCells: run.cells,
         evidenceCells: [partner],
         evidenceClues: [run.clue],
         candidateCells: openCells,
-        explanation: { key: 'hints.partner', params: { sum, partnerDigits, keptDigits } },
+        explanation: {
+          key: 'hints.partner',
+          params: { context, sum, partnerDigits, digits, keptDigits },
+        },
       };
     },
   };
@@ -63,7 +71,14 @@ export function createRangeLimit(run: AnalyzedRun, cell: number): Technique {
           candidateCells: otherCells,
           explanation: {
             key: 'hints.range',
-            params: { context, sum, limit, extremes: formatSum(extremes) },
+            params: {
+              context,
+              sum,
+              limit,
+              count: extremes.length,
+              extremes: formatSum(extremes),
+              extremeSum: getSum(extremes),
+            },
           },
         };
       }
@@ -96,7 +111,11 @@ export function createFewOrders(run: AnalyzedRun): Technique {
         candidateCells: openCells,
         explanation: {
           key: 'hints.fewOrders',
-          params: { ...getRemainderParams(remainder), orders: orders.map(formatSum) },
+          params: {
+            ...getRemainderParams(remainder),
+            ...getKeptCandidateParams(state, eliminations),
+            orders: orders.map(formatSum),
+          },
         },
       };
     },
