@@ -50,15 +50,15 @@ const CounterCell = memo(function CounterCell({
       <ArtShape
         art={COUNTER_ART[counter]}
         x={x}
-        y={hasDigit ? y - 0.14 * side : y}
+        y={hasDigit ? y - 0.16 * side : y}
         size={0.76 * side}
         color={color}
       />
       {hasDigit && (
         <BoardText
           x={x}
-          y={y + 0.3 * side}
-          size={Math.max(13, 0.21 * side)}
+          y={y + 0.26 * side}
+          size={Math.max(15, 0.21 * side)}
           color={color}
           font={kind === 'entry' ? 'sansBoldItalic' : 'sansBold'}
         >

@@ -9,6 +9,7 @@ import {
   getCenter,
   getFramesPath,
   type Frame,
+  type Point,
 } from '../../boards/geometry';
 import { BoardText } from '../../boards/shapes/BoardText';
 import { COMPLETED_CLUE_OPACITY, getCheckPath } from '../../boards/shapes/markPaths';
@@ -24,6 +25,43 @@ const DOT_RADIUS = 0.072;
 const DOT_PITCH = 0.185;
 const ROW_PITCH = 0.168;
 const DIGIT_SIZE = 0.33;
+
+const MIN_DIGIT_SIZE = 17;
+
+interface NumeralArrangement {
+  /** The horizontal centre and the top of the strokes. */
+  readonly x: number;
+  readonly top: number;
+  readonly digitCenter: Point;
+  readonly checkCenter: Point;
+}
+
+/** Puts the digit below the strokes, or beside them where `frame` is too low to stack both. */
+function arrangeNumeral(
+  frame: Frame,
+  strokesHeight: number,
+  digitSize: number,
+): NumeralArrangement {
+  const { x, y } = getCenter(frame);
+  if (frame.width > 1.2 * frame.height) {
+    const digitX = x + 0.28 * frame.width;
+    return {
+      x: x - 0.19 * frame.width,
+      top: y - strokesHeight / 2,
+      digitCenter: { x: digitX, y },
+      checkCenter: { x: digitX, y: y + 0.7 * digitSize },
+    };
+  }
+  const captionHeight = 0.85 * digitSize;
+  const top = y - (strokesHeight + captionHeight) / 2;
+  const digitY = top + strokesHeight + captionHeight / 2 + 1;
+  return {
+    x,
+    top,
+    digitCenter: { x, y: digitY },
+    checkCenter: { x: x + 0.9 * digitSize, y: digitY },
+  };
+}
 
 interface LineNumeralProps {
   readonly frame: Frame;
@@ -43,16 +81,16 @@ export const LineNumeral = memo(function LineNumeral({
   isCompleted,
   hasDigit,
 }: LineNumeralProps): ReactElement {
-  const { x, y } = getCenter(frame);
   const side = Math.min(frame.width, frame.height);
   const dotCount = getDotCount(total);
   const dotRowCount = Math.min(1, dotCount);
   const rowCount = total === 0 ? 2 : dotRowCount + getBarCount(total);
-  const digitSize = Math.max(14, DIGIT_SIZE * side);
-  const captionHeight = 0.85 * digitSize;
-  const strokesHeight = rowCount * ROW_PITCH * side;
-  const top = y - (strokesHeight + captionHeight) / 2;
-  const captionY = top + strokesHeight + captionHeight / 2 + 1;
+  const digitSize = Math.max(MIN_DIGIT_SIZE, DIGIT_SIZE * side);
+  const { x, top, digitCenter, checkCenter } = arrangeNumeral(
+    frame,
+    rowCount * ROW_PITCH * side,
+    digitSize,
+  );
   const getRowY = (row: number): number => top + (row + 0.5) * ROW_PITCH * side;
 
   const dots = createRange(dotCount).map((index) => {
@@ -91,14 +129,14 @@ export const LineNumeral = memo(function LineNumeral({
           />
         )}
         {hasDigit && (
-          <BoardText x={x} y={captionY} size={digitSize}>
+          <BoardText {...digitCenter} size={digitSize}>
             {total}
           </BoardText>
         )}
       </G>
       {isCompleted && (
         <Path
-          d={getCheckPath({ x: hasDigit ? x + 0.95 * digitSize : x, y: captionY }, 8)}
+          d={getCheckPath(hasDigit ? checkCenter : digitCenter, 8)}
           fill="none"
           stroke={boardColors.entry}
           strokeWidth={1.8}

@@ -73,7 +73,7 @@ function findTightSupply(
     lines: lines.map(({ number }) => number),
     demand,
     counters: getCounterName(counter, 0),
-    supplies: offers.map(({ supply }) => supply).join(' + '),
+    supplies: offers.map(({ supply }) => supply).join('+'),
   };
   const evidence = {
     regionCells: lines.flatMap(({ cells }) => cells),
@@ -87,7 +87,11 @@ function findTightSupply(
     placements: listPlacements(state, fullOffer.cells, counter),
     explanation: {
       key: 'hints.supplyFills',
-      params: { ...params, crossingLine: fullOffer.line.number },
+      params: {
+        ...params,
+        crossingLine: fullOffer.line.number,
+        count: fullOffer.supply,
+      },
     },
   };
 }
