@@ -7,7 +7,7 @@ import { TileBoard } from '../../boards/input/TileBoard';
 import { BoardText } from '../../boards/shapes/BoardText';
 import { getCellKind } from '../../boards/shapes/CellFace';
 import { getArrowheadPath, getCheckPath } from '../../boards/shapes/markPaths';
-import { NumeralCell } from '../../boards/shapes/NumeralCell';
+import { LargeDigitCell } from '../../boards/shapes/LargeDigitCell';
 import type { Message } from '../../engine/message';
 import { boardColors } from '../../theme';
 import { appendForcedCarries, getCarryIn, isColumnComplete } from './carries';
@@ -81,7 +81,7 @@ export function Board(board: BoardProps<VigesimalAdditionGivens>): ReactElement 
     >
       <Codex pages={layout.pages} />
       {values.map((value, cell) => (
-        <NumeralCell
+        <LargeDigitCell
           key={cell}
           frame={cellFrames[cell]}
           kind={getCellKind(board, cell)}

@@ -1,7 +1,8 @@
+import { getSum } from '../../engine/arrays';
 import { EMPTY, type Deduction, type SolverState, type Technique } from '../../engine/model';
 import { getOpenCells, getPlacedCells } from '../../engine/solverState';
 import { narrowCell } from '../../engine/techniques/cellNarrowing';
-import { getCarryIn } from './carries';
+import { getCarryIn, type ColumnCase } from './carries';
 import { BASE, getCarryCells, getColumnCells, getDigitCells, type Column } from './givens';
 
 type Evidence = Pick<Deduction, 'regionCells' | 'evidenceCells' | 'candidateCells'>;
@@ -31,6 +32,17 @@ export function formatKnownTerms(state: SolverState, column: Column, carry: numb
     (cell) => state.values[cell],
   );
   return [...addends, ...(carry === 1 ? [carry] : [])].join(' + ');
+}
+
+/** Writes a column as an equation that shows the bottom digit, such as "12+9+1 = 20+2". */
+export function formatEquation({
+  upper,
+  lower,
+  carryIn,
+}: Pick<ColumnCase, 'upper' | 'lower' | 'carryIn'>): string {
+  const terms = carryIn === 1 ? [upper, lower, carryIn] : [upper, lower];
+  const sum = getSum(terms);
+  return `${terms.join('+')}\u00a0=\u00a0${sum < BASE ? sum : `${BASE}+${sum - BASE}`}`;
 }
 
 /** Returns the digit that completes `column` in its only open `cell`, given the carry into it. */
@@ -93,7 +105,18 @@ export function createEitherCarry(column: Column): Technique {
       const narrowing = narrowCell(state, cell, (value) => options.includes(value));
       if (!narrowing) return undefined;
       const [placement] = narrowing.changes.placements ?? [];
-      const params = { plainDigit: options[0], carriedDigit: options[1] };
+      const [plainEquation, carriedEquation] = options.map((option, carryIn) => {
+        const [upper, lower] = [column.upper, column.lower].map((addend) =>
+          addend === cell ? option : state.values[addend],
+        );
+        return formatEquation({ upper, lower, carryIn });
+      });
+      const params = {
+        plainDigit: options[0],
+        carriedDigit: options[1],
+        plainEquation,
+        carriedEquation,
+      };
       return {
         ...getColumnEvidence(state, column, []),
         ...narrowing.changes,
@@ -124,7 +147,7 @@ export function createCarryFromTotal(column: Column, carryOut: number): Techniqu
         evidenceCells: [addendCell, column.total],
         explanation: {
           key: digit < addend ? 'hints.lowerTotal' : 'hints.higherTotal',
-          params: { digit, addend },
+          params: { digit, addend, maxSum: addend + BASE, carriedSum: digit + BASE },
         },
       };
     },

@@ -4,8 +4,8 @@ import { getOpenCells, memoizeByScope } from '../../engine/solverState';
 import { listUnsupportedCandidates } from '../../engine/techniques/assignments';
 import { getRemainingValues, type ValueGroup } from '../../engine/techniques/valueGroups';
 import { getCarryCandidates, listColumnCases, type ColumnCase } from './carries';
-import { formatKnownTerms, getColumnEvidence } from './digitTechniques';
-import { BASE, getColumnCells, getDigitCells, type Column } from './givens';
+import { formatEquation, formatKnownTerms, getColumnEvidence } from './digitTechniques';
+import { getColumnCells, getDigitCells, type Column } from './givens';
 
 const PAIR_LIMIT = 6;
 const SHARED_CARRY_PAIR_LIMIT = 4;
@@ -42,11 +42,6 @@ function analyzePairs(
   };
 }
 
-function formatEquation({ upper, lower, carryIn }: ColumnCase): string {
-  const terms = carryIn === 1 ? [upper, lower, carryIn] : [upper, lower];
-  return `${terms.join('\u00a0+\u00a0')}\u00a0=\u00a0${upper + lower + carryIn}`;
-}
-
 function getPairParams(state: SolverState, column: Column): MessageParams {
   const carriesOut = getCarryCandidates(state.candidates, column.carryOut);
   const knownContext = carriesOut[0] === 1 ? 'carries' : 'fits';
@@ -65,7 +60,6 @@ function findOnlyPair(
 ): Pick<Deduction, 'placements' | 'explanation'> | undefined {
   if (pairs.length !== 1) return undefined;
   const [addend, digit] = pairs[0];
-  const equation = formatEquation(cases[0]);
   return {
     placements: cells.map((cell, index) => ({ cell, value: pairs[0][index] })),
     explanation: {
@@ -74,10 +68,7 @@ function findOnlyPair(
         ...getPairParams(state, column),
         addend,
         digit,
-        equation:
-          cases[0].carryOut === 1 && digit > 0
-            ? `${equation} = ${BASE}\u00a0+\u00a0${digit}`
-            : equation,
+        equation: formatEquation(cases[0]),
       },
     },
   };
