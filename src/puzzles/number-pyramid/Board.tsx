@@ -5,7 +5,7 @@ import type { BoardProps } from '../../boards/boardProps';
 import { getCenter, getFramePath, getFramesPath, type Frame } from '../../boards/geometry';
 import { ValueBoard } from '../../boards/input/ValueBoard';
 import { getCellKind } from '../../boards/shapes/CellFace';
-import { NumeralCell } from '../../boards/shapes/NumeralCell';
+import { LargeDigitCell } from '../../boards/shapes/LargeDigitCell';
 import { getSortedUnique } from '../../engine/arrays';
 import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
@@ -82,7 +82,7 @@ export function Board(board: BoardProps<NumberPyramidGivens>): ReactElement {
     <ValueBoard {...{ board, layout, getCellLabel, getRelatedCells }}>
       <Facade terraces={layout.terraceFrames} paintedRows={givens.paintedRows} />
       {layout.cellFrames.map((frame, cell) => (
-        <NumeralCell
+        <LargeDigitCell
           key={cell}
           frame={frame}
           kind={getCellKind(board, cell)}

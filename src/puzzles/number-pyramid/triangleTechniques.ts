@@ -199,7 +199,10 @@ export function createOptionTechniques(
         regionCells: triangle,
         evidenceCells: otherCells,
         candidateCells: context === 'all' ? openCells : [...openCells, cell],
-        explanation: { key: 'hints.options', params: { context, first, second, options, kept } },
+        explanation: {
+          key: 'hints.options',
+          params: { context, first, second, options, kept, maxValue },
+        },
       };
     },
   }));
