@@ -24,7 +24,12 @@ export function CodeStep({ form }: { form: SignInForm }): ReactElement {
     <View>
       <View style={fieldStyles.box}>
         <Icon icon="mail-outline" size={22} color={colors.textMuted} />
-        <AppText numberOfLines={1} ellipsizeMode="middle" style={styles.fill}>
+        <AppText
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          ellipsizeMode="middle"
+          style={styles.fill}
+        >
           {form.codeRecipient}
         </AppText>
         <TextButton

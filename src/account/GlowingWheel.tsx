@@ -8,6 +8,8 @@ import { createThemedStyles, useTheme } from '../theme';
 import { WheelGraphic } from '../wheel/WheelGraphic';
 
 const BADGE_SIZE = 46;
+/** Puts the badge's centre on the rim, as a fraction of the wheel's size from its corner. */
+const BADGE_INSET_RATIO = 0.13;
 
 interface GlowingWheelProps {
   size: number;
@@ -22,6 +24,7 @@ export function GlowingWheel({ size, hasCloudBadge = false }: GlowingWheelProps)
   const glowColor = scheme === 'dark' ? `${colors.primary}33` : colors.surface;
   // A wide glow would be cut off where the badged wheel meets the top bar.
   const glowShadow = `0 0 ${hasCloudBadge ? '14px 2px' : '44px 14px'} ${glowColor}`;
+  const badgeInset = size * BADGE_INSET_RATIO - BADGE_SIZE / 2;
   return (
     <View style={[styles.wheel, { width: size, height: size }]} aria-hidden>
       <View style={[styles.glow, { borderRadius: size / 2, boxShadow: glowShadow }]} />
@@ -29,7 +32,7 @@ export function GlowingWheel({ size, hasCloudBadge = false }: GlowingWheelProps)
         <WheelGraphic size={size} solvedDayIndexes={solvedDayIndexes} />
       </View>
       {hasCloudBadge && (
-        <View style={styles.badge}>
+        <View style={[styles.badge, { right: badgeInset, bottom: Math.max(0, badgeInset) }]}>
           <Icon icon="cloud-outline" size={24} color={colors.onPrimary} />
         </View>
       )}
@@ -42,8 +45,6 @@ const useStyles = createThemedStyles((colors) => ({
   glow: { position: 'absolute', inset: '4%' },
   badge: {
     position: 'absolute',
-    right: -8,
-    bottom: 0,
     width: BADGE_SIZE,
     height: BADGE_SIZE,
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, Backdrop, Screen, TextButton } from '../components';
@@ -15,7 +15,10 @@ import { PlatformSignInSection } from './PlatformSignInSection';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useSignInForm } from './useSignInForm';
 
-const WHEEL_SIZE = 164;
+const MIN_WHEEL_SIZE = 164;
+const MAX_WHEEL_SIZE = 420;
+/** The height that the form and the bars need. The wheel takes the rest. */
+const FORM_HEIGHT = 680;
 const COMPACT_WHEEL_SIZE = 112;
 /** From the top inset to the skyline's foot, without the wheel: the top bar and the gaps. */
 const HORIZON_OFFSET = 96;
@@ -32,7 +35,10 @@ export function SignedOutView({ header, onDeleteData }: SignedOutViewProps): Rea
   const signOutReason = useAppSelector(selectSignOutReason);
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompact();
-  const wheelSize = isCompact ? COMPACT_WHEEL_SIZE : WHEEL_SIZE;
+  const freeHeight = useWindowDimensions().height - FORM_HEIGHT;
+  const wheelSize = isCompact
+    ? COMPACT_WHEEL_SIZE
+    : Math.min(MAX_WHEEL_SIZE, Math.max(MIN_WHEEL_SIZE, freeHeight));
   const horizonY = insets.top + wheelSize + (isCompact ? COMPACT_HORIZON_OFFSET : HORIZON_OFFSET);
   // The introduction gives way, so that the field, its error and its button fit above the keyboard.
   const hasIntroduction = !useIsKeyboardVisible();

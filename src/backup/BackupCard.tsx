@@ -59,6 +59,7 @@ export function BackupCard({ title }: { title: string }): ReactElement {
           <AppText
             variant={isNarrow ? 'bodyBold' : 'heading'}
             numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
             ellipsizeMode="middle"
           >
             {title}

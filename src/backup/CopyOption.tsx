@@ -6,6 +6,9 @@ import { AppText, Icon, RichText, stripMarkup, textStyles, type IconSource } fro
 import { createThemedStyles, radii, spacing, useIsCompact, useTheme } from '../theme';
 import { WheelGraphic } from '../wheel/WheelGraphic';
 
+/** Two cards share the width, so their text grows less than body text. */
+const MAX_FONT_SCALE = 1.3;
+
 interface CopyOptionProps {
   title: string;
   icon: IconSource;
@@ -43,7 +46,11 @@ export function CopyOption({
     >
       <View style={styles.header}>
         <Icon icon={icon} size={18} color={colors.text} />
-        <AppText variant={isCompact ? 'captionBold' : 'bodyBold'} style={styles.title}>
+        <AppText
+          variant={isCompact ? 'captionBold' : 'bodyBold'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <Icon
@@ -57,11 +64,17 @@ export function CopyOption({
         align="center"
         boldColor="goldText"
         boldStyle={textStyles.title}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.dayCount}
       >
         {dayCountText}
       </RichText>
-      <AppText variant={isCompact ? 'small' : 'caption'} color="textMuted" align="center">
+      <AppText
+        variant={isCompact ? 'small' : 'caption'}
+        color="textMuted"
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {caption}
       </AppText>
     </Pressable>

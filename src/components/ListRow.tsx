@@ -52,7 +52,7 @@ export function ListRow({
       <View style={styles.texts}>
         <RichText color={color}>{title}</RichText>
         {subtitle !== undefined && (
-          <RichText variant="caption" color="textMuted">
+          <RichText variant="caption" color="textMuted" maxFontSizeMultiplier={1.7}>
             {subtitle}
           </RichText>
         )}

@@ -13,6 +13,7 @@ import {
   MIN_TOUCH_TARGET,
   radii,
   spacing,
+  useIsTextLarge,
   useScreenMargin,
 } from '../theme';
 import { AppText } from './AppText';
@@ -33,7 +34,7 @@ export interface SheetProps {
   onHidden?: () => void;
   title?: string;
   children: ReactNode;
-  /** Fixed below the scrolling content. */
+  /** Fixed below the scrolling content. With large text it scrolls with the content. */
   footer?: ReactNode;
   /** Drawn above the scrim, in window coordinates. */
   overlay?: ReactNode;
@@ -59,6 +60,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const margin = useScreenMargin();
   const { width, height } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const isMotionReduced = useReducedMotion();
   const duration = isMotionReduced ? durations.crossFade : durations.sheet;
   const { isPresented, finishPresentation } = usePresentationQueue(isVisible, onHidden);
@@ -116,8 +118,9 @@ export function Sheet({
               </AppText>
             )}
             {children}
+            {footer && isTextLarge ? <View style={styles.footer}>{footer}</View> : null}
           </ScrollView>
-          {footer ? (
+          {footer && !isTextLarge ? (
             <View style={[styles.footer, { paddingHorizontal: margin }]}>{footer}</View>
           ) : null}
         </View>

@@ -87,8 +87,10 @@ export function ShopNoticeCard({ notice }: { notice: ShopNotice }): ReactElement
           <Icon icon={icon} size={28} color={colors[color]} />
         )}
         <View style={styles.texts}>
-          <AppText variant="heading">{title}</AppText>
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="heading" maxFontSizeMultiplier={1.3}>
+            {title}
+          </AppText>
+          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
             {message}
           </AppText>
         </View>
