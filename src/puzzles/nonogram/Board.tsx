@@ -6,8 +6,8 @@ import { getStraightRun } from '../../boards/input/dragPaths';
 import { PaintBoard } from '../../boards/input/PaintBoard';
 import { CrossMarks } from '../../boards/shapes/CrossMarks';
 import { HighlightHalo } from '../../boards/shapes/HighlightHalo';
+import { LargeDigitNumeral } from '../../boards/shapes/LargeDigitNumeral';
 import { COMPLETED_CLUE_OPACITY } from '../../boards/shapes/markPaths';
-import { Numeral } from '../../boards/shapes/Numeral';
 import { getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
@@ -15,6 +15,8 @@ import { Cartouche } from './Cartouche';
 import { BLANK, FILLED, type NonogramGivens } from './givens';
 import { JadeInlay } from './JadeInlay';
 import { createLayout } from './layout';
+
+const MIN_DIGIT_SIZE = 17;
 
 const CELL_STATES: Record<number, string> = {
   [EMPTY]: 'empty',
@@ -51,10 +53,12 @@ export function Board(board: BoardProps<NonogramGivens>): ReactElement {
         <>
           <Cartouche layout={layout} />
           {clueParams.map(({ run }, clue) => (
-            <Numeral
+            <LargeDigitNumeral
               key={clue}
               {...getCenter(clueFrames[clue])}
-              size={numeralSize}
+              strokesWidth={0.57 * numeralSize}
+              maxHeight={0.78 * numeralSize}
+              digitSize={Math.max(MIN_DIGIT_SIZE, 0.48 * numeralSize)}
               value={run}
               opacity={completedClues.has(clue) ? COMPLETED_CLUE_OPACITY : 1}
             />

@@ -43,6 +43,15 @@ function getGridLinesPath({ gridFrame, pitch, size }: NonogramLayout, interval: 
   ].join('');
 }
 
+/** Returns a short line between neighbouring clues of a row, whose dots would otherwise read as one numeral. */
+function getClueDividersPath({ lines, size, clueFrames }: NonogramLayout): string {
+  return lines
+    .slice(0, size.rowCount)
+    .flatMap(({ clues }) => clues.slice(1).map((clue) => clueFrames[clue]))
+    .map(({ x, y, height }) => `M${x} ${y + 0.15 * height}v${0.7 * height}`)
+    .join('');
+}
+
 /** The tablet, the clue bands, and the eroded frame of a glyph on three scrolled feet. */
 export const Cartouche = memo(function Cartouche({
   layout,
@@ -66,6 +75,7 @@ export const Cartouche = memo(function Cartouche({
       <Tablet width={layout.width} height={layout.height} />
       <Path d={getFramesPath(bandFrames)} fill={boardColors.recess} fillOpacity={0.25} />
       <Path d={getFramesPath(shadedBands)} fill={boardColors.recess} fillOpacity={0.6} />
+      <Path d={getClueDividersPath(layout)} stroke={boardColors.edge} strokeWidth={0.9} />
       <Path d={feet.map(getFootPath).join('')} fill="#F6EEDB" {...carving} />
       <Path
         d={feet.map(getScrollPath).join('')}

@@ -7,7 +7,7 @@ import { listBlockLengths } from './lineAnalysis';
 import pictures from './pictures.json';
 
 const TIER_DEFINITIONS: PuzzleGenerator['tiers'] = {
-  1: { size: [5, 5], difficulty: [1, 2] },
+  1: { size: [5, 6], difficulty: [1, 2] },
   2: { size: [7, 7], difficulty: [1, 3] },
   3: { size: [8, 8], difficulty: [2, 4] },
   4: { size: [10, 10], difficulty: [3, 4] },
