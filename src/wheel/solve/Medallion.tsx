@@ -62,6 +62,7 @@ export function Medallion({ size, date, boards, timeline }: MedallionProps): Rea
   const glyph = { date, scale };
   const glyphHeight = GLYPH_HEIGHT * scale;
   const shrink = { timeline, startMs: 0, durationMs: durations.gildShrink };
+  const dissolve = { timeline, startMs: shrink.durationMs / 2, durationMs: shrink.durationMs / 2 };
   const rise = { timeline, startMs: RISE_START_MS, durationMs: durations.gildRise };
   const reveal = { timeline, startMs: REVEAL_START_MS, durationMs: durations.enter };
 
@@ -94,8 +95,10 @@ export function Medallion({ size, date, boards, timeline }: MedallionProps): Rea
         </TimelineView>
       </TimelineView>
       {boards && !timeline.isFinished && (
-        <TimelineView {...shrink} to={{ opacity: 0, scale: BOARD_END_SCALE }} style={styles.layer}>
-          <SealedBoard boards={boards} size={size * BOARD_SIZE_RATIO} />
+        <TimelineView {...shrink} to={{ scale: BOARD_END_SCALE }} style={styles.layer}>
+          <TimelineView {...dissolve} to={TRANSPARENT}>
+            <SealedBoard boards={boards} size={size * BOARD_SIZE_RATIO} />
+          </TimelineView>
         </TimelineView>
       )}
     </View>

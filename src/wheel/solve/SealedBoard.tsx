@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useBoardState } from '../../boards/useBoardState';
 import { getLayers, getPlayableLayer, type PieceBoards } from '../../puzzle-session/playableLayer';
 import { getPuzzleType } from '../../puzzles/registry';
-import { goldRamp, radii } from '../../theme';
-
-const GOLD_OPACITY = 0.3;
 
 interface SealedBoardProps {
   boards: PieceBoards;
@@ -14,7 +11,7 @@ interface SealedBoardProps {
   size: number;
 }
 
-/** The solved board under a film of gold. Of a keystone it shows the last layer. */
+/** The solved board, read-only. Of a keystone it shows the last layer. */
 export function SealedBoard({ boards, size }: SealedBoardProps): ReactElement {
   const layer = getPlayableLayer(boards, getLayers(boards).length - 1);
   const { Board } = getPuzzleType(layer.typeId).loadView();
@@ -22,11 +19,6 @@ export function SealedBoard({ boards, size }: SealedBoardProps): ReactElement {
   return (
     <View testID="sealed-board">
       <Board {...state} highlights={{}} maxWidth={size} maxHeight={size} />
-      <View style={[StyleSheet.absoluteFill, styles.gold]} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  gold: { borderRadius: radii.lg, backgroundColor: goldRamp.main, opacity: GOLD_OPACITY },
-});
