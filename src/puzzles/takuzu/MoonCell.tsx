@@ -38,7 +38,7 @@ export const MoonCell = memo(function MoonCell({
   value,
 }: MoonCellProps): ReactElement {
   const { x, y } = getCenter(frame);
-  const radius = 0.37 * frame.width;
+  const radius = 0.39 * frame.width;
   if (kind === 'empty') {
     return (
       <>
@@ -85,9 +85,9 @@ export const MoonCell = memo(function MoonCell({
         <Path d={getCrescentPath(center, radius - 1)} fill={MOONLIGHT_COLOR} />
       )}
       <BoardText
-        x={isFull ? x : x + 0.12 * radius}
+        x={isFull ? x : x + 0.14 * radius}
         y={center.y}
-        size={Math.max(14, 0.95 * radius)}
+        size={Math.max(16.5, 0.95 * radius)}
         color={isFull ? digitColors.onLight : digitColors.onDark}
         font={isEntry ? 'sansBoldItalic' : 'sansBold'}
       >
