@@ -1,9 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
-import { G } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import type { BoardProps } from '../../boards/boardProps';
 import { BoardCanvas } from '../../boards/canvas/BoardCanvas';
 import type { BoardTarget } from '../../boards/canvas/boardInteraction';
+import { getFramePath, insetFrame } from '../../boards/geometry';
 import { BlockBadge } from '../../boards/glyphs/BlockBadge';
 import { GlyphSlot } from '../../boards/glyphs/GlyphSlot';
 import { createValueMove } from '../../boards/input/valueMoves';
@@ -11,6 +12,7 @@ import { getCellKind } from '../../boards/shapes/CellFace';
 import { COMPLETED_CLUE_OPACITY } from '../../boards/shapes/markPaths';
 import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
+import { boardColors } from '../../theme';
 import { getBlockName } from '../wordGivens';
 import { CopyShard } from './CopyShard';
 import {
@@ -26,6 +28,9 @@ import { MarkedPart } from './MarkedPart';
 import { Monument } from './Monument';
 import { PartCandidates } from './PartCandidates';
 import { createPartMarkMove, getPartMark } from './partMarks';
+
+/** How far a shard's rough edge and shadow can extend beyond its frame. */
+const SHARD_OVERHANG = 3;
 
 export function Board(board: BoardProps<EmblemGivens>): ReactElement {
   const { givens, values, pencilMarks, completedClues, highlights, input } = board;
@@ -102,11 +107,18 @@ export function Board(board: BoardProps<EmblemGivens>): ReactElement {
         const frame = layout.clueFrames[clue];
         const slotFrames = layout.copySlotFrames[clue];
         return (
-          <G key={clue} opacity={completedClues.has(clue) ? COMPLETED_CLUE_OPACITY : 1}>
+          <G key={clue}>
             <CopyShard {...{ copy, clue, frame, slotFrames }} />
             {copy.parts.map((part, slot) => (
               <MarkedPart key={part} frame={slotFrames[slot]} part={part} mark={marks[part]} />
             ))}
+            {completedClues.has(clue) && (
+              <Path
+                d={getFramePath(insetFrame(frame, -SHARD_OVERHANG))}
+                fill={boardColors.recess}
+                fillOpacity={1 - COMPLETED_CLUE_OPACITY}
+              />
+            )}
             <BlockBadge
               x={frame.x + 13}
               y={frame.y + frame.height - 12}

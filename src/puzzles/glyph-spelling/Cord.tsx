@@ -2,11 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import { getPolylinePath, type Point } from '../../boards/geometry';
-import { COMPLETED_CLUE_OPACITY } from '../../boards/shapes/markPaths';
 import { boardColors } from '../../theme';
 
 const KNOT_COLOR = '#7E3A24';
 const TWIST_COLOR = '#E8B48F';
+/** Lower than for other clues, because the strokes overlap and their opacities accumulate. */
+const COMPLETED_STROKE_OPACITY = 0.28;
 
 interface CordProps {
   readonly ends: readonly Point[];
@@ -17,7 +18,7 @@ export const Cord = memo(function Cord({ ends, isCompleted }: CordProps): ReactE
   const line = getPolylinePath(ends);
   const knots = ends.map(({ x, y }) => `M${x} ${y}h0.01`).join('');
   return (
-    <G opacity={isCompleted ? COMPLETED_CLUE_OPACITY : 1}>
+    <G strokeOpacity={isCompleted ? COMPLETED_STROKE_OPACITY : 1}>
       <Path d={line} stroke={boardColors.clay} strokeWidth={7} />
       <Path d={line} stroke={TWIST_COLOR} strokeWidth={5} strokeDasharray="1.2 3" />
       <Path d={knots} stroke={KNOT_COLOR} strokeWidth={10.5} strokeLinecap="round" />

@@ -28,9 +28,10 @@ export const Trace = memo(function Trace({
   const { x, y } = getCenter(frame);
   if (isCovered) {
     const width = text.length * TAG_CHARACTER_WIDTH + 6;
+    const opacity = isCompleted ? COMPLETED_CLUE_OPACITY : 1;
     const left = frame.x + frame.width - width + 2;
     return (
-      <G opacity={isCompleted ? COMPLETED_CLUE_OPACITY : 1}>
+      <G fillOpacity={opacity} strokeOpacity={opacity}>
         <Rect
           x={left}
           y={frame.y - 4}

@@ -54,6 +54,7 @@ export const DayStone = memo(function DayStone({
   isCompleted,
   ...face
 }: DayStoneProps): ReactElement {
+  const opacity = isCompleted ? COMPLETED_CLUE_OPACITY : 1;
   return (
     <>
       <Path
@@ -62,7 +63,7 @@ export const DayStone = memo(function DayStone({
         stroke={isLinked ? boardColors.entry : boardColors.edge}
         strokeWidth={isLinked ? 2.5 : 1.1}
       />
-      <G opacity={isCompleted ? COMPLETED_CLUE_OPACITY : 1}>
+      <G fillOpacity={opacity} strokeOpacity={opacity}>
         <DayFace {...face} />
       </G>
     </>

@@ -36,6 +36,11 @@ export const Ground = memo(function Ground({
         x: x + (random.getInteger(-20, 12) * pitch) / 100,
         y: y + (random.getInteger(-12, 24) * pitch) / 100,
       }));
+  // The parity hint refers to these two colours.
+  const size = Math.sqrt(squareFrames.length);
+  const tintedFrames = squareFrames.filter(
+    (_, square) => (Math.floor(square / size) + (square % size)) % 2 === 0,
+  );
   const friezesPath = [FRIEZE_HEIGHT / 2 + 2, height - TABLET_BASE_HEIGHT - FRIEZE_HEIGHT / 2 - 2]
     .map((y) =>
       getSteppedFretPath({
@@ -63,6 +68,7 @@ export const Ground = memo(function Ground({
         )}
         fill={boardColors.recess}
       />
+      <Path d={getFramesPath(tintedFrames)} fill={GRASS_COLOR} fillOpacity={0.2} />
       <Path
         d={scatterPoints(0.45).map(getPebblesPath).join('')}
         stroke={boardColors.line}
