@@ -103,10 +103,11 @@ export const LineNumeral = memo(function LineNumeral({
   }));
   const placedStrokes = [...dots.slice(0, placedDotCount), ...bars.slice(0, placedBarCount)];
   const missingStrokes = [...dots.slice(placedDotCount), ...bars.slice(placedBarCount)];
+  const opacity = isCompleted ? COMPLETED_CLUE_OPACITY : 1;
 
   return (
     <>
-      <G opacity={isCompleted ? COMPLETED_CLUE_OPACITY : 1}>
+      <G fillOpacity={opacity} strokeOpacity={opacity}>
         {total === 0 && (
           <ArtShape
             art={boardPieces.shell}
@@ -123,7 +124,7 @@ export const LineNumeral = memo(function LineNumeral({
           <Path
             d={getFramesPath(placedStrokes)}
             fill={boardColors.selection}
-            fillOpacity={0.35}
+            fillOpacity={0.35 * opacity}
             stroke={boardColors.entry}
             strokeWidth={1.2}
           />

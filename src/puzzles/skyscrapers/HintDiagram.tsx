@@ -37,7 +37,11 @@ export function HintDiagram({ diagram }: { readonly diagram: unknown }): ReactEl
         const color = index === position ? colors.ink : colors.text;
         const isVisible = heights.slice(0, index).every((other) => other < height);
         return (
-          <G key={index} opacity={isVisible ? 1 : HIDDEN_OPACITY}>
+          <G
+            key={index}
+            fillOpacity={isVisible ? 1 : HIDDEN_OPACITY}
+            strokeOpacity={isVisible ? 1 : HIDDEN_OPACITY}
+          >
             <ArtShape
               art={TEMPLE_ART[height - 1]}
               x={x}
