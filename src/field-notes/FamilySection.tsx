@@ -105,7 +105,7 @@ const useStyles = createThemedStyles((colors) => ({
   rowPressed: { backgroundColor: colors.surfaceRaised },
   name: { flex: 1 },
   types: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, paddingBottom: spacing.md },
-  type: { width: '33.3%', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs },
+  type: { width: '33.3%', alignItems: 'center', gap: spacing.xs, paddingHorizontal: 1 },
   wideType: { width: '50%' },
   typePressed: { opacity: 0.6 },
 }));

@@ -7,17 +7,30 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectPieceState, selectSolvedDayIndexes } from '../../progress/selectors';
 import { getPiece } from '../../puzzles/content';
 import { useAppSelector } from '../../state/hooks';
-import { createThemedStyles, MAX_CONTENT_WIDTH, radii, spacing, useIsTextLarge } from '../../theme';
+import {
+  createThemedStyles,
+  fontSizes,
+  MAX_CONTENT_WIDTH,
+  radii,
+  spacing,
+  useIsNarrow,
+  useIsTextLarge,
+} from '../../theme';
 import { getDayName } from '../dayNames';
 import { usePieceName } from '../usePieceName';
 import { PiecePlate } from './PiecePlate';
+
+/** In two columns below this window width, the longest names need a smaller font. */
+const REGULAR_NAME_MIN_WIDTH = 390;
 
 /** One piece of a trecena. A keystone also shows its source pieces and, while locked, explains itself. */
 export function PieceTile({ dayIndex }: { dayIndex: number }): ReactElement {
   const { t } = useTranslation('wheel');
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const isTablet = useWindowDimensions().width > MAX_CONTENT_WIDTH;
+  const { width } = useWindowDimensions();
+  const isTablet = width > MAX_CONTENT_WIDTH;
+  const isNameSmall = !useIsNarrow() && width < REGULAR_NAME_MIN_WIDTH;
   const isTextLarge = useIsTextLarge();
   const piece = getPiece(dayIndex);
   const name = usePieceName(piece);
@@ -67,7 +80,10 @@ export function PieceTile({ dayIndex }: { dayIndex: number }): ReactElement {
     >
       <PiecePlate dayIndex={dayIndex} size={isTablet ? 58 : 40} hasBadge />
       <View style={styles.texts}>
-        <AppText variant={isTablet ? 'heading' : 'bodyBold'} style={!isTablet && styles.name}>
+        <AppText
+          variant={isTablet ? 'heading' : 'bodyBold'}
+          style={[!isTablet && styles.name, isNameSmall && styles.smallName]}
+        >
           {name}
         </AppText>
         <View style={styles.details}>
@@ -108,6 +124,7 @@ const useStyles = createThemedStyles((colors) => ({
   pressed: { backgroundColor: colors.surfaceRaised, transform: [{ scale: 0.98 }] },
   texts: { flex: 1 },
   name: { lineHeight: 19 },
+  smallName: { fontSize: fontSizes.sm, lineHeight: 17 },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
