@@ -16,8 +16,6 @@ interface EdgeBoardProps extends CanvasProps {
   readonly createMove: (nodePath: readonly number[]) => Move;
   /** Reduces the nodes that a drag entered to the ones it links. Default: `getConnectedPath`. */
   readonly getLinkedNodes?: (path: readonly number[]) => readonly number[];
-  /** Keeps the second node of a tapped pair selected, so that taps can trace a line. */
-  readonly isChained?: boolean;
   readonly previewColor?: string;
   readonly children: ReactNode;
 }
@@ -28,7 +26,6 @@ export function EdgeBoard({
   canConnect,
   createMove,
   getLinkedNodes = (path) => getConnectedPath(path, canConnect),
-  isChained = false,
   previewColor = boardColors.entry,
   children,
   ...canvasProps
@@ -43,7 +40,7 @@ export function EdgeBoard({
       return;
     }
     input?.makeMove(createMove([selectedNode, node]));
-    input?.updateSelection({ target: isChained ? node : undefined });
+    input?.updateSelection({ target: undefined });
   }
 
   function finishDrag(path: readonly number[]): void {

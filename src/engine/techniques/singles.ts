@@ -25,7 +25,7 @@ export function createNakedSingle(
     key,
     difficulty,
     // The groups only affect the wording, but a cached explanation must not go stale.
-    scope: [cell, ...groups.flatMap((group) => group.cells)],
+    scope: [cell].concat(...groups.map(({ cells }) => cells)),
     findDeduction(state) {
       if (state.values[cell] !== EMPTY || state.candidates[cell].length !== 1) return undefined;
       const [value] = state.candidates[cell];
@@ -68,7 +68,7 @@ export function createHiddenSingle(
   return {
     key,
     difficulty,
-    scope: [...group.cells, ...crossingGroups.flatMap(({ cells }) => cells)],
+    scope: group.cells.concat(...crossingGroups.map(({ cells }) => cells)),
     findDeduction(state) {
       const remainingValues = getRemainingValues(group, state.values);
       for (const value of remainingValues) {
