@@ -15,9 +15,11 @@ import { BoardText } from '../shapes/BoardText';
 import { COMPLETED_CLUE_OPACITY } from '../shapes/markPaths';
 import { Numeral } from '../shapes/Numeral';
 import { Erosion } from './ErodedDigit';
+import { isFlatFrame } from './RowNumeral';
 
 /** A narrower frame cannot hold the longest name of a day sign. */
 const MIN_NAMED_SIGN_WIDTH = 44;
+const FLAT_GLYPH_SIZE = 24;
 
 /** The raised panels in which digits are carved. */
 export const GlyphBlocks = memo(function GlyphBlocks({
@@ -79,25 +81,29 @@ const ClueGlyph = memo(function ClueGlyph({
   isCompleted,
 }: ClueGlyphProps): ReactElement {
   const { x, y } = getCenter(frame);
-  const size = Math.min(frame.width - 2, frame.height - 15);
+  const isFlat = isFlatFrame(frame);
+  const size = Math.min(frame.width - 2, isFlat ? FLAT_GLYPH_SIZE : frame.height - 15);
   if (value === null) {
     return (
       <G opacity={0.55}>
-        <Erosion frame={createCenteredFrame({ x, y: y - 4 }, size - 2)} />
+        <Erosion frame={createCenteredFrame({ x, y: isFlat ? y : y - 4 }, size - 2)} />
       </G>
     );
   }
   const isSign = kind === 'sign';
+  const hasCaption = !isSign || (!isFlat && frame.width >= MIN_NAMED_SIGN_WIDTH);
+  const artCenter = isFlat ? { x: hasCaption ? x - 10 : x, y } : { x, y: y - 6.5 };
+  const captionCenter = isFlat ? { x: x + size / 2 + 1, y } : { x, y: y + size / 2 + 1 };
   return (
     <G opacity={isCompleted ? COMPLETED_CLUE_OPACITY : 1}>
       <ArtShape
         art={isSign ? daySigns[value] : lords[value - 1]}
-        {...{ x, size }}
-        y={y - 6.5}
+        {...artCenter}
+        size={size}
         color={boardColors.given}
       />
-      {(!isSign || frame.width >= MIN_NAMED_SIGN_WIDTH) && (
-        <BoardText x={x} y={y + size / 2 + 1} size={13}>
+      {hasCaption && (
+        <BoardText {...captionCenter} size={13}>
           {isSign ? getDaySignName(value) : formatLord(value)}
         </BoardText>
       )}

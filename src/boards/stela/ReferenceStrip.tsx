@@ -11,7 +11,7 @@ import { getDigitCells, KIN_PERIOD, PERIOD_COUNT } from '../../puzzles/stela/dig
 import { usePuzzleText } from '../../puzzles/usePuzzleText';
 import { createThemedStyles, radii, spacing, useIsCompact, useTheme } from '../../theme';
 import type { ReferenceProps } from '../boardProps';
-import { listReferenceTables, type ReferenceColumn } from './referenceTables';
+import { DIGIT_SEPARATOR, listReferenceTables, type ReferenceColumn } from './referenceTables';
 
 /** Nine columns have no room to grow; the label of the strip carries the whole table. */
 const MAX_FONT_SCALE = 1.1;
@@ -38,7 +38,18 @@ function findFocus({ givens, values, highlights, input }: StelaReferenceProps): 
   return { dateIndex, showsLord: lord !== null && !needsSign };
 }
 
-function Column({ column }: { readonly column: ReferenceColumn }): ReactElement {
+/** Whether a playable board shows an explanation that uses no sign and no Lord. */
+function hasUnrelatedExplanation({ highlights, input }: StelaReferenceProps): boolean {
+  const { targetCells = [], evidenceClues = [] } = highlights;
+  return input !== undefined && targetCells.length > 0 && evidenceClues.length === 0;
+}
+
+interface ColumnProps {
+  readonly column: ReferenceColumn;
+  readonly isShaded: boolean;
+}
+
+function Column({ column, isShaded }: ColumnProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const isCompact = useIsCompact();
@@ -46,7 +57,7 @@ function Column({ column }: { readonly column: ReferenceColumn }): ReactElement 
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
   const headingColor = isActive ? 'text' : 'textMuted';
   return (
-    <View style={[styles.column, isActive && styles.activeColumn]}>
+    <View style={[styles.column, isShaded && styles.shadedColumn, isActive && styles.activeColumn]}>
       <View style={[styles.heading, { height: isCompact ? 16 : 22 }]}>
         <AppText variant="smallBold" color={headingColor} {...textProps}>
           {heading}
@@ -58,13 +69,16 @@ function Column({ column }: { readonly column: ReferenceColumn }): ReactElement 
         color={isActive ? 'primary' : 'text'}
         {...textProps}
       >
-        {digits.join()}
+        {digits.join(DIGIT_SEPARATOR)}
       </AppText>
     </View>
   );
 }
 
-/** Converts signs to k'ins and Lords to winals. It follows the selection; a tap switches tables. */
+/**
+ * Converts signs to k'ins and Lords to winals. It follows the selection, and a tap switches tables.
+ * It is hidden during an explanation that does not use it, which enlarges the board.
+ */
 export function ReferenceStrip(props: StelaReferenceProps): ReactElement | null {
   const { typeId, givens, values } = props;
   const styles = useStyles();
@@ -82,7 +96,7 @@ export function ReferenceStrip(props: StelaReferenceProps): ReactElement | null 
     // Placing a tile clears the selection, and the table stays.
     setView({ focusKey, tableIndex: focus ? focusIndex : view.tableIndex });
   }
-  if (tables.length === 0) return null;
+  if (tables.length === 0 || hasUnrelatedExplanation(props)) return null;
 
   const tableIndex = view.tableIndex % tables.length;
   const { title, columns } = tables[tableIndex];
@@ -124,8 +138,8 @@ export function ReferenceStrip(props: StelaReferenceProps): ReactElement | null 
         )}
       </View>
       <View style={styles.columns}>
-        {columns.map((column) => (
-          <Column key={column.heading} column={column} />
+        {columns.map((column, index) => (
+          <Column key={column.heading} column={column} isShaded={index % 2 === 0} />
         ))}
       </View>
     </Pressable>
@@ -153,6 +167,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  shadedColumn: { backgroundColor: `${colors.text}12` },
   activeColumn: { borderColor: colors.primary, backgroundColor: `${colors.primary}1F` },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 }));

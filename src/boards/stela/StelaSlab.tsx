@@ -18,8 +18,13 @@ const CENTER_X = BOARD_WIDTH / 2;
 /** The crown is shown unless it would shrink the board below this share of the available width. */
 const MIN_WIDTH_SHARE = 0.86;
 
+/** Nor may it shrink the board below this scale, at which a digit is about 10 points high. */
+const MIN_LEGIBLE_SCALE = 0.78;
+
 export function hasRoomForCrown(maxWidth: number, maxHeight: number, fullHeight: number): boolean {
-  return maxHeight / fullHeight >= (MIN_WIDTH_SHARE * maxWidth) / BOARD_WIDTH;
+  const widthScale = maxWidth / BOARD_WIDTH;
+  const minScale = Math.max(MIN_WIDTH_SHARE * widthScale, Math.min(MIN_LEGIBLE_SCALE, widthScale));
+  return maxHeight / fullHeight >= minScale;
 }
 
 function getOutline(bottom: number, rise: number): string {

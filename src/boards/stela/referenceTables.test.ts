@@ -18,5 +18,5 @@ it("marks the winals of the date's Lord once its k'in is known", () => {
 it("pairs winals with k'ins while the k'in is unknown", () => {
   const [, lordTable] = listReferenceTables(DATES, [1, 2, EMPTY, EMPTY], 0);
 
-  expect(lordTable.columns[7]).toMatchObject({ heading: '7,16', digits: [7, 16] });
+  expect(lordTable.columns[7]).toMatchObject({ heading: '7·16', digits: [7, 16] });
 });

@@ -15,6 +15,9 @@ import {
 } from '../../puzzles/stela/dates';
 import { getDigitCells, WINAL_PERIOD } from '../../puzzles/stela/digits';
 
+/** A comma would read as a decimal separator in most of the languages. */
+export const DIGIT_SEPARATOR = '·';
+
 export interface ReferenceColumn {
   readonly art?: Art;
   readonly heading: string;
@@ -69,7 +72,8 @@ function createLordTable(
     dateIndex,
     title: { key: 'reference.pairs', params: { lord: formatLord(lord) } },
     columns: createRange(LORD_COUNT).map((lowWinal) => ({
-      heading: [lowWinal, lowWinal + LORD_COUNT].join(),
+      heading: [lowWinal, lowWinal + LORD_COUNT].join(DIGIT_SEPARATOR),
+      spokenHeading: [lowWinal, lowWinal + LORD_COUNT].join(', '),
       digits: listKins(lord, lowWinal),
       isActive: winal !== EMPTY && winal % LORD_COUNT === lowWinal,
     })),

@@ -9,28 +9,35 @@ import { placeTile } from '../../boards/input/tileMoves';
 import { createEraseMove } from '../../boards/input/valueMoves';
 import { BoardText } from '../../boards/shapes/BoardText';
 import { getArrowheadPath } from '../../boards/shapes/markPaths';
-import { Numeral } from '../../boards/shapes/Numeral';
-import {
-  BaktunNumeral,
-  DateClueGlyphs,
-  GlyphBlocks,
-  PeriodLabel,
-} from '../../boards/stela/Carvings';
+import { DateClueGlyphs, GlyphBlocks, PeriodLabel } from '../../boards/stela/Carvings';
+import { RowNumeral } from '../../boards/stela/RowNumeral';
 import { CROWN_HEIGHT, hasRoomForCrown, StelaSlab } from '../../boards/stela/StelaSlab';
 import { getCrackPath } from '../../boards/stela/stonePaths';
 import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
 import { boardColors } from '../../theme';
-import { PERIOD_COUNT, PERIODS } from '../stela/digits';
+import { BAKTUN_DIGIT, PERIOD_COUNT, PERIODS } from '../stela/digits';
 import { getDateClueLabel, getDigitLabelParams } from '../stela/labels';
 import { usePuzzleText } from '../usePuzzleText';
-import { getFragment, getFragmentTray, toFragmentBoard, toFragmentInput } from './fragmentInput';
+import {
+  getFragment,
+  getFragmentTray,
+  toFragmentBoard,
+  toFragmentInput,
+  withGapTargets,
+} from './fragmentInput';
 import { formatCandidate, Gap } from './Gap';
 import { listDigits, type FragmentsGivens } from './givens';
-import { createLayout, type FragmentsLayout } from './layout';
+import {
+  createLayout,
+  FULL_ROW_PITCH,
+  getBoardHeight,
+  selectRowPitch,
+  type FragmentsLayout,
+} from './layout';
 
 const NAMES_HEIGHT = 26;
-const SIGNS_HEIGHT = 44;
+const CROWNED_HEADER_HEIGHT = CROWN_HEIGHT + 44;
 const TIMELINE_X = 16;
 
 interface InscriptionProps {
@@ -98,7 +105,7 @@ const Inscription = memo(function Inscription({
         </BoardText>
       ))}
       {baktunFrames.map((frame) => (
-        <BaktunNumeral key={frame.y} frame={frame} />
+        <RowNumeral key={frame.y} frame={frame} value={BAKTUN_DIGIT} />
       ))}
     </>
   );
@@ -106,11 +113,13 @@ const Inscription = memo(function Inscription({
 
 export function Board(board: BoardProps<FragmentsGivens>): ReactElement {
   const { typeId, givens, values, pencilMarks, completedClues, maxWidth, maxHeight } = board;
-  const crownedHeight = createLayout(givens, CROWN_HEIGHT + SIGNS_HEIGHT).height;
+  const rowCount = givens.dates.length;
+  const crownedHeight = getBoardHeight(rowCount, CROWNED_HEADER_HEIGHT, FULL_ROW_PITCH);
   const hasCrown = hasRoomForCrown(maxWidth, maxHeight, crownedHeight);
+  const rowPitch = selectRowPitch(rowCount, NAMES_HEIGHT, board);
   const layout = useMemo(
-    () => createLayout(givens, hasCrown ? CROWN_HEIGHT + SIGNS_HEIGHT : NAMES_HEIGHT),
-    [givens, hasCrown],
+    () => createLayout(givens, hasCrown ? CROWNED_HEADER_HEIGHT : NAMES_HEIGHT, rowPitch),
+    [givens, hasCrown, rowPitch],
   );
   const digits = listDigits(givens.dates);
   const tray = getFragmentTray(givens);
@@ -145,7 +154,8 @@ export function Board(board: BoardProps<FragmentsGivens>): ReactElement {
 
   return (
     <BoardCanvas
-      {...{ board, layout }}
+      board={withGapTargets(board, tray)}
+      layout={layout}
       targets={listCellTargets(board, layout, getCellLabel)}
       interaction={{ onTap: tapCell, onDrop: placeFragment }}
       selectedFrame={
@@ -157,11 +167,10 @@ export function Board(board: BoardProps<FragmentsGivens>): ReactElement {
       formatNote={(value, cell) => (cell < digits.length ? value : formatCandidate(value))}
     >
       <Inscription typeId={typeId} layout={layout} hasCrown={hasCrown} />
-      {digits.map((digit, cell) => {
-        const frame = layout.cellFrames[cell];
-        if (digit === null) return null;
-        return <Numeral key={cell} {...getCenter(frame)} size={frame.height} value={digit} />;
-      })}
+      {digits.map(
+        (digit, cell) =>
+          digit !== null && <RowNumeral key={cell} frame={layout.cellFrames[cell]} value={digit} />,
+      )}
       {tray.cells.map((cell, index) => (
         <Gap
           key={cell}

@@ -3,8 +3,8 @@ import { Path } from 'react-native-svg';
 
 import { getCenter, type Frame } from '../../boards/geometry';
 import { CandidateList } from '../../boards/shapes/CandidateList';
-import { Numeral } from '../../boards/shapes/Numeral';
 import { Erosion } from '../../boards/stela/ErodedDigit';
+import { RowNumeral } from '../../boards/stela/RowNumeral';
 import { getRoughFramePath } from '../../boards/stela/stonePaths';
 import { EMPTY } from '../../engine/model';
 import { boardColors } from '../../theme';
@@ -38,13 +38,11 @@ export const Gap = memo(function Gap({ frame, fragment, pencilMarks }: GapProps)
     <>
       <Path d={outline} fill={boardColors.edge} transform="translate(0 2)" />
       <Path d={outline} fill={boardColors.tile} stroke={boardColors.line} strokeWidth={0.8} />
-      <Path d={`M${x} ${y - 12}v24`} stroke={boardColors.line} strokeDasharray="1.5 3" />
+      <Path d={`M${x} ${y - 10}v20`} stroke={boardColors.line} strokeDasharray="1.5 3" />
       {splitDigitPair(fragment).map((digit, side) => (
-        <Numeral
+        <RowNumeral
           key={side}
-          x={x + ((2 * side - 1) * frame.width) / 4}
-          y={y}
-          size={frame.height}
+          frame={{ ...frame, x: side === 0 ? frame.x : x, width: frame.width / 2 }}
           value={digit}
           isEntry
         />

@@ -1,4 +1,5 @@
-import type { BoardInput, BoardState } from '../../boards/boardProps';
+import type { BoardInput, BoardProps, BoardState } from '../../boards/boardProps';
+import { getSortedUnique } from '../../engine/arrays';
 import { EMPTY, type Placement } from '../../engine/model';
 import { createGroupRule, type ValueGroup } from '../../engine/techniques/valueGroups';
 import { joinDigitPair, splitDigitPair } from '../stela/dateParts';
@@ -24,6 +25,20 @@ export function toFragmentBoard<Board extends BoardState>(board: Board, tray: Va
     values: board.values.map((value, cell) =>
       tray.cells.includes(cell) ? getFragment(board.values, cell) : value,
     ),
+  };
+}
+
+/** Appends the derived gap cells to `values`, so that a hint marks a gap and not its two digits. */
+export function withGapTargets(board: BoardProps, tray: ValueGroup): BoardProps {
+  const { values, highlights } = board;
+  const targetCells = (highlights.targetCells ?? []).map((cell) => {
+    const gapIndex = tray.cells.findIndex((start) => cell === start || cell === start + 1);
+    return gapIndex < 0 ? cell : values.length + gapIndex;
+  });
+  return {
+    ...board,
+    values: [...values, ...tray.cells.map((start) => getFragment(values, start))],
+    highlights: { ...highlights, targetCells: getSortedUnique(targetCells) },
   };
 }
 

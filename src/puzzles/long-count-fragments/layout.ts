@@ -1,3 +1,4 @@
+import type { BoardProps } from '../../boards/boardProps';
 import { BOARD_WIDTH, getBoundingFrame, type BoardLayout, type Frame } from '../../boards/geometry';
 import { createRange } from '../../engine/arrays';
 import { getDigitCells, PERIOD_COUNT } from '../stela/digits';
@@ -7,11 +8,19 @@ const BAKTUN_LEFT = 24;
 const BAKTUN_WIDTH = 40;
 const DIGITS_LEFT = BAKTUN_LEFT + BAKTUN_WIDTH;
 const DIGIT_WIDTH = 50;
+const CLUES_WIDTH = 88;
 const SIGN_WIDTH = 52;
-const LORD_WIDTH = 36;
-const ROW_PITCH = 48;
-const ROW_HEIGHT = 42;
+const FLAT_SIGN_WIDTH = 38;
+const ROW_GAP = 6;
+const FLAT_ROW_GAP = 4;
 const FOOT_HEIGHT = 10;
+
+export const FULL_ROW_PITCH = 48;
+const FLAT_ROW_PITCHES = [40, 36, 33];
+const MIN_ROW_PITCH = 30;
+
+/** A row pitch is used only if the board keeps this share of the available width. */
+const MIN_WIDTH_SHARE = 0.92;
 
 export interface FragmentsLayout extends BoardLayout {
   /** The digits' frames, then the gaps' frames. */
@@ -24,12 +33,34 @@ export interface FragmentsLayout extends BoardLayout {
 }
 
 /** `headerHeight` is the room above the first date. */
-export function createLayout({ dates }: FragmentsGivens, headerHeight: number): FragmentsLayout {
+export function getBoardHeight(rowCount: number, headerHeight: number, rowPitch: number): number {
+  return headerHeight + rowCount * rowPitch + FOOT_HEIGHT;
+}
+
+/** Returns the largest row pitch at which the board still fills the width of its area. */
+export function selectRowPitch(
+  rowCount: number,
+  headerHeight: number,
+  { maxWidth, maxHeight }: Pick<BoardProps, 'maxWidth' | 'maxHeight'>,
+): number {
+  const heightLimit = (maxHeight * BOARD_WIDTH) / (MIN_WIDTH_SHARE * maxWidth);
+  const fitsHeight = (rowPitch: number): boolean =>
+    getBoardHeight(rowCount, headerHeight, rowPitch) <= heightLimit;
+  return [FULL_ROW_PITCH, ...FLAT_ROW_PITCHES].find(fitsHeight) ?? MIN_ROW_PITCH;
+}
+
+export function createLayout(
+  { dates }: FragmentsGivens,
+  headerHeight: number,
+  rowPitch: number,
+): FragmentsLayout {
+  const isFlat = rowPitch < FULL_ROW_PITCH;
+  const signWidth = isFlat ? FLAT_SIGN_WIDTH : SIGN_WIDTH;
   const createFrame = (row: number, x: number, width: number): Frame => ({
     x,
-    y: headerHeight + row * ROW_PITCH,
+    y: headerHeight + row * rowPitch,
     width,
-    height: ROW_HEIGHT,
+    height: rowPitch - (isFlat ? FLAT_ROW_GAP : ROW_GAP),
     radius: 8,
   });
   const rows = createRange(dates.length);
@@ -44,11 +75,11 @@ export function createLayout({ dates }: FragmentsGivens, headerHeight: number): 
   const digitsRight = DIGITS_LEFT + PERIOD_COUNT * DIGIT_WIDTH;
   return {
     width: BOARD_WIDTH,
-    height: headerHeight + dates.length * ROW_PITCH + FOOT_HEIGHT,
+    height: getBoardHeight(dates.length, headerHeight, rowPitch),
     cellFrames: [...digitFrames, ...gapFrames],
     clueFrames: rows.flatMap((row) => [
-      createFrame(row, digitsRight + 3, SIGN_WIDTH),
-      createFrame(row, digitsRight + 3 + SIGN_WIDTH, LORD_WIDTH),
+      createFrame(row, digitsRight + 3, signWidth),
+      createFrame(row, digitsRight + 3 + signWidth, CLUES_WIDTH - signWidth),
     ]),
     gapFrames,
     baktunFrames: rows.map((row) => createFrame(row, BAKTUN_LEFT, BAKTUN_WIDTH)),

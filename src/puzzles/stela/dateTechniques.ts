@@ -24,6 +24,9 @@ import {
 } from './dates';
 import { DIGIT_COUNT, formatDigits, KIN_PERIOD, WINAL_PERIOD, WINAL_RADIX } from './digits';
 
+/** The most candidates of the narrowed part that an order hint shows on the board. */
+const MAX_SHOWN_CANDIDATE_COUNT = 4;
+
 interface PartTest {
   readonly date: PartedDate;
   readonly part: DatePart;
@@ -118,6 +121,11 @@ function createLordTechnique(date: PartedDate, lord: number): Technique {
   };
 }
 
+/** Returns the cell of `part` if it has few enough candidates to show them. */
+function listShownCells(state: SolverState, { cell }: DatePart): number[] {
+  return state.candidates[cell].length <= MAX_SHOWN_CANDIDATE_COUNT ? [cell] : [];
+}
+
 /** Whether the open digits can still put `digits` on its side of `otherDigits`. */
 function canBeOrdered(
   digits: readonly number[],
@@ -147,7 +155,10 @@ function createOrderTechnique(date: PartedDate, other: PartedDate): Technique {
           key: isLater ? 'hints.orderAfter' : 'hints.orderBefore',
           params: { date: formatDigits(otherDigits) },
         },
-        evidence: { evidenceCells: getPartCells(other) },
+        evidence: {
+          evidenceCells: getPartCells(other),
+          candidateCells: listShownCells(state, part),
+        },
       });
     },
   };
@@ -169,16 +180,26 @@ function createOrderBounds(date: PartedDate, other: PartedDate): Technique {
         digits: readDigits(state, other, { cell, value }),
       }));
       const bound = cases[isLater ? 0 : cases.length - 1];
+      const isKept = (digits: readonly number[], value: number): boolean =>
+        cases.some((item) => item.value !== value && canBeOrdered(digits, item.digits, isLater));
+      // The tile of the bound can pass the comparison and still fail, since it exists only once.
+      const boundDigits = readDigits(state, date, { cell: part.cell, value: bound.value });
+      const needsDistinctTiles =
+        state.candidates[part.cell].includes(bound.value) &&
+        canBeOrdered(boundDigits, bound.digits, isLater) &&
+        !isKept(boundDigits, bound.value);
       return narrowPart(state, {
         date,
         part,
-        isKept: (digits, value) =>
-          cases.some((item) => item.value !== value && canBeOrdered(digits, item.digits, isLater)),
+        isKept,
         reason: {
-          key: isLater ? 'hints.boundAfter' : 'hints.boundBefore',
+          key: `hints.bound${isLater ? 'After' : 'Before'}${needsDistinctTiles ? 'Distinct' : ''}`,
           params: { date: formatDigits(bound.digits) },
         },
-        evidence: { evidenceCells: getPartCells(other), candidateCells: [cell] },
+        evidence: {
+          evidenceCells: getPartCells(other),
+          candidateCells: [cell, ...listShownCells(state, part)],
+        },
       });
     },
   };
