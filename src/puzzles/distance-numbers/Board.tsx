@@ -13,7 +13,8 @@ import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
 import { PERIOD_COUNT } from '../stela/digits';
 import { getDigitLabelParams } from '../stela/labels';
-import { CarryBadge, DistanceBand } from './DistanceBand';
+import { CarryBadges } from './CarryBadges';
+import { DistanceBand } from './DistanceBand';
 import { DIRECTIONS, FORWARD, listDigits, listRowSums, type DistanceGivens } from './givens';
 import { createLayout, type DistanceLayout } from './layout';
 import { getTermCells, listVisibleCarries } from './rowSums';
@@ -53,7 +54,7 @@ const Inscription = memo(function Inscription({
 });
 
 export function Board(board: BoardProps<DistanceGivens>): ReactElement {
-  const { givens, model, values, pencilMarks, input, maxWidth, maxHeight } = board;
+  const { givens, model, values, pencilMarks, highlights, input, maxWidth, maxHeight } = board;
   const dateCount = givens.dates.length;
   const hasCrown = hasRoomForCrown(
     maxWidth,
@@ -107,13 +108,25 @@ export function Board(board: BoardProps<DistanceGivens>): ReactElement {
     .map((sum) => getTermCells(sum, FORWARD))
     .filter((cells) => target !== undefined && cells.includes(target))
     .flat();
-  const carryCells = sumsByDistance.flatMap((sums) => listVisibleCarries(sums, values));
+  // The carries are the only derived cells. A hint lists one as evidence only if it holds 1.
+  const selectCarryCells = (cells: readonly number[] = []): number[] =>
+    cells.filter((cell) => cell >= values.length);
+  const carriedCells = [
+    ...sumsByDistance.flatMap((sums) => listVisibleCarries(sums, values)),
+    ...selectCarryCells(highlights.evidenceCells),
+  ];
   return (
     <BoardCanvas
       {...{ board, layout }}
       targets={listCellTargets(board, layout, getCellLabel)}
       interaction={{ onTap: tapCell }}
       hidesQuestionMarks
+      renderOverlay={(scale) => (
+        <CarryBadges
+          {...{ layout, scale, carriedCells }}
+          targetCells={selectCarryCells(highlights.targetCells)}
+        />
+      )}
       selectedFrame={target === undefined ? undefined : layout.cellFrames[target]}
       relatedFrames={selectFrames(layout.cellFrames, [...new Set(relatedCells)])}
     >
@@ -135,9 +148,6 @@ export function Board(board: BoardProps<DistanceGivens>): ReactElement {
           value={values[cell]}
           pencilMarks={pencilMarks[cell]}
         />
-      ))}
-      {carryCells.map((cell) => (
-        <CarryBadge key={cell} frame={layout.cellFrames[cell]} />
       ))}
     </BoardCanvas>
   );

@@ -64,15 +64,3 @@ export const DistanceBand = memo(function DistanceBand({
     </>
   );
 });
-
-/** The 1 that a row receives from the row below. */
-export function CarryBadge({ frame }: { readonly frame: Frame }): ReactElement {
-  return (
-    <>
-      <Path d={getFramePath(frame)} fill={boardColors.clay} stroke={boardColors.tile} />
-      <BoardText {...getCenter(frame)} size={13} color={boardColors.tile}>
-        +1
-      </BoardText>
-    </>
-  );
-}

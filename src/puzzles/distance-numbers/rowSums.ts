@@ -80,6 +80,10 @@ export function formatTerms([first, second]: readonly number[], carryIn: number)
   return [first, second, ...(carryIn === 1 ? [carryIn] : [])].join('\u00a0+\u00a0');
 }
 
-export function formatSumCase({ digits, carryIn }: SumCase): string {
-  return `${formatTerms(digits, carryIn)}\u00a0→\u00a0${digits[2]}`;
+/** Returns "3 + 11 = 14", or "16 + 16 = 18 + 14" if the sum carries. */
+export function formatSumCase({ digits, carryIn }: Omit<SumCase, 'carryOut'>): string {
+  const [earlier, distance, later] = digits;
+  const carriedAmount = earlier + distance + carryIn - later;
+  const result = carriedAmount === 0 ? later : formatTerms([carriedAmount, later], 0);
+  return `${formatTerms(digits, carryIn)}\u00a0=\u00a0${result}`;
 }

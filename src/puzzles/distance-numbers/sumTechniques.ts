@@ -50,10 +50,11 @@ function createRowTechnique(
       const conclusion = reasoning(state, sum, cells);
       if (!conclusion) return undefined;
       const { key: textKey, params } = conclusion.explanation;
+      const carryCells = [sum.carryInCell ?? []].flat().filter((cell) => state.values[cell] === 1);
       return {
         ...conclusion,
         regionCells: cells,
-        evidenceCells: getPlacedCells(state, cells),
+        evidenceCells: [...getPlacedCells(state, cells), ...carryCells],
         explanation: {
           key: `hints.${textKey}`,
           params: { ...params, period: PERIODS[sum.period].name, radix: sum.radix },
@@ -216,11 +217,11 @@ const addDots: RowReasoning = (state, sum, cells) => {
   const dots = solveTerm(dotCounts, index, carryIn, DOTS_PER_BAR);
   dotCounts[index] = dots;
   const narrowing = narrowCell(state, cells[index], (value) => getDotCount(value) === dots);
-  const dotSum = formatSumCase({ digits: dotCounts, carryIn, carryOut: 0 });
+  const dotSum = formatSumCase({ digits: dotCounts, carryIn });
   return (
     narrowing && {
       ...narrowing.changes,
-      explanation: { key: 'addDots', params: { ...narrowing.params, dotSum } },
+      explanation: { key: 'addDots', params: { ...narrowing.params, dotSum, dots } },
     }
   );
 };
