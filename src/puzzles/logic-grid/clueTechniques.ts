@@ -7,7 +7,15 @@ import {
   type Technique,
 } from '../../engine/model';
 import { getCellsWithValue } from '../../engine/solverState';
-import { getClueParams, getItemCells, getItemName, isClueMet, type Clue } from './givens';
+import {
+  formatDate,
+  formatDistance,
+  getClueParams,
+  getItemCells,
+  getItemName,
+  isClueMet,
+  type Clue,
+} from './givens';
 
 interface TechniqueName {
   readonly key: string;
@@ -52,34 +60,64 @@ function listDatePairs(
     .filter((pair) => isClueMet(clue, dates, side === 0 ? pair : getReversed(pair)));
 }
 
-/** Names the other item's dates only if the conclusion depends on them. */
+function listKeptDates(
+  clueSide: ClueSide,
+  itemDates: readonly number[],
+  otherDates: readonly number[],
+): number[] {
+  return getSortedUnique(listDatePairs(clueSide, itemDates, otherDates).map(([date]) => date));
+}
+
+/**
+ * Selects how a conclusion is worded. `kept` lists the remaining dates, which is a full reason only
+ * if the clue allows no others. `last` lists the excluded dates and then the one that remains.
+ */
+function selectContext(keptCount: number, excludedCount: number, allowedCount: number): string {
+  if (keptCount === allowedCount && keptCount <= excludedCount) return 'kept';
+  return keptCount === 1 ? 'last' : 'excluded';
+}
+
+function toDateNumbers(dateIndexes: readonly number[]): number[] {
+  return dateIndexes.map((index) => index + 1);
+}
+
+/** Names the other item's dates if it has only one, or if the conclusion depends on them. */
 function explainClue(
   clueSide: ClueSide,
   itemDates: readonly number[],
   otherDates: readonly number[],
 ): Message {
   const { dates, clue, side } = clueSide;
-  const listKeptDates = (pairs: number[][]): number[] =>
-    getSortedUnique(pairs.map(([date]) => date));
-  const toNumbers = (indexes: readonly number[]): number[] => indexes.map((index) => index + 1);
-  const pairs = listDatePairs(clueSide, itemDates, otherDates);
-  const keptDates = listKeptDates(pairs);
+  const allDates = createRange(dates.length);
+  const pairs = listDatePairs(clueSide, itemDates, otherDates).map((pair) => getSortedUnique(pair));
+  const keptDates = listKeptDates(clueSide, itemDates, otherDates);
+  const params = {
+    ...getClueParams(clue),
+    item: getItemName(clue.items[side]),
+    lastDate: keptDates[0] + 1,
+  };
+  if (clue.kind === 'apart' && pairs.length === 1) {
+    const [earlier, later] = pairs[0].map((index) => formatDate(dates[index]));
+    const sum = `${earlier} + ${formatDistance(clue.tuns)} = ${later}`;
+    return { key: 'hints.apartSum', params: { ...params, sum } };
+  }
+
   const excludedDates = itemDates.filter((date) => !keptDates.includes(date));
-  const unrestrictedDates = listKeptDates(
-    listDatePairs(clueSide, itemDates, createRange(dates.length)),
-  );
-  const needsOther = unrestrictedDates.length > keptDates.length;
-  const isKeptShorter = keptDates.length <= excludedDates.length;
+  const needsOther =
+    clue.items.length > 1 &&
+    (otherDates.length === 1 ||
+      listKeptDates(clueSide, itemDates, allDates).length > keptDates.length);
+  const allowedDates = listKeptDates(clueSide, allDates, needsOther ? otherDates : allDates);
+  const context = selectContext(keptDates.length, excludedDates.length, allowedDates.length);
   return {
     key: `hints.${clue.kind}${needsOther ? 'WithOther' : ''}`,
     params: {
-      ...getClueParams(clue),
-      context: isKeptShorter ? 'kept' : 'excluded',
-      item: getItemName(clue.items[side]),
+      ...params,
+      context,
       other: getItemName(clue.items[clue.items.length - 1 - side]),
-      dates: toNumbers(isKeptShorter ? keptDates : excludedDates),
-      otherDates: toNumbers(otherDates),
-      pairs: pairs.map((pair) => toNumbers(getSortedUnique(pair)).join('→')),
+      dates: toDateNumbers(context === 'kept' ? keptDates : excludedDates),
+      otherDates: toDateNumbers(otherDates),
+      pairs: pairs.map((pair) => toDateNumbers(pair).join('→')),
     },
   };
 }
@@ -108,8 +146,7 @@ function createClueTechnique(
 
       const itemDates = listItemDates(state.candidates, dates.length, item);
       const otherDates = listItemDates(state.candidates, dates.length, otherItem ?? item);
-      const pairs = listDatePairs(clueSide, itemDates, otherDates);
-      const keptDates = getSortedUnique(pairs.map(([date]) => date));
+      const keptDates = listKeptDates(clueSide, itemDates, otherDates);
       if (keptDates.length === itemDates.length) return undefined;
       const eliminations = itemDates
         .filter((date) => !keptDates.includes(date))

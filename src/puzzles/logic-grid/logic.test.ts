@@ -1,5 +1,6 @@
 import { checkSeal } from '../../engine/boardChecks';
 import { findHintStep, type HintStep } from '../../engine/hints';
+import { EMPTY } from '../../engine/model';
 import { solveByDeduction } from '../../engine/solver';
 import type { LogicGridGivens } from './givens';
 import { logic } from './logic';
@@ -70,4 +71,22 @@ it('names the clues when one refers to an absent city', () => {
   );
 
   expect(error?.issues).toMatchObject([{ path: ['clues'] }]);
+});
+
+it('explains a distance clue with the sum of its only pair of dates', () => {
+  const step = findFirstStep(createGivens([{ kind: 'apart', items: [DEER, BAT], tuns: 15 }]));
+
+  expect(step?.pages[0].explanation.params?.sum).toBe('9.1.15.0.0 + 15.0.0 = 9.2.10.0.0');
+});
+
+it('names the excluded date when the clue alone allows more than the remaining one', () => {
+  const model = logic.createModel(createGivens([{ kind: 'before', items: [BAT, DEER] }]));
+
+  const step = findHintStep(model, [JAGUAR, EMPTY, EMPTY]);
+
+  expect(step?.pages[0].explanation.params).toMatchObject({
+    context: 'last',
+    dates: [3],
+    lastDate: 2,
+  });
 });
