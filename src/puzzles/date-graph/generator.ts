@@ -27,7 +27,9 @@ const TIER_DEFINITIONS: PuzzleGenerator['tiers'] = {
 };
 
 const GIVEN_COUNTS: Record<Tier, number> = { 1: 1, 2: 0, 3: 0, 4: 1 };
-const LONG_HINT_COUNTS: Record<Tier, number> = { 1: 0, 2: 0, 3: 0, 4: 1 };
+
+/** The probability that a board may have one long hint, which `tilePair` needs. */
+const LONG_HINT_PROBABILITIES: Record<Tier, number> = { 1: 0, 2: 0, 3: 0, 4: 0.12 };
 
 /** The share of the links that a tier tries to simplify. */
 const SIMPLIFIED_SHARES: Record<Tier, number> = { 1: 0.6, 2: 0.8, 3: 1, 4: 1 };
@@ -73,12 +75,19 @@ function createGivens(random: Random, tier: Tier): DateGraphGivens | undefined {
     tuns: solution.map((tun, cell) => (givenCells.includes(cell) ? tun : null)),
     tray: getSortedUnique(solution.filter((_, cell) => !givenCells.includes(cell))),
   };
-  const isSolvable = (links: Link[]): boolean =>
-    isConnected(monumentCount, links) &&
-    solveByDeduction(logic.createModel({ ...board, links }), difficulty[1]).isSolved;
+  const maxLongHintCount = random.getBoolean(LONG_HINT_PROBABILITIES[tier]) ? 1 : 0;
+
+  function hasShortSolution(links: Link[]): boolean {
+    if (!isConnected(monumentCount, links)) return false;
+    const model = logic.createModel({ ...board, links });
+    return (
+      solveByDeduction(model, difficulty[1]).isSolved &&
+      hasShortHints(model, tier, maxLongHintCount)
+    );
+  }
 
   const fullLinks = createFullLinks(random, positions, solution);
-  if (!spansMap || !isSolvable(fullLinks)) return undefined;
+  if (!spansMap || !hasShortSolution(fullLinks)) return undefined;
   let links = fullLinks;
   for (const link of fullLinks.slice(0, Math.round(fullLinks.length * SIMPLIFIED_SHARES[tier]))) {
     const otherLinks = links.filter((other) => other !== link);
@@ -87,12 +96,9 @@ function createGivens(random: Random, tier: Tier): DateGraphGivens | undefined {
     // A link beyond one per monument can go altogether; the rest keep a loop on the map.
     if (links.length > monumentCount + 1 && random.getBoolean(0.7))
       alternatives.unshift(otherLinks);
-    links = alternatives.find(isSolvable) ?? links;
+    links = alternatives.find(hasShortSolution) ?? links;
   }
-  const givens = { ...board, links };
-  return hasShortHints(logic.createModel(givens), tier, LONG_HINT_COUNTS[tier])
-    ? givens
-    : undefined;
+  return { ...board, links };
 }
 
 export const generator: PuzzleGenerator<DateGraphGivens> = {

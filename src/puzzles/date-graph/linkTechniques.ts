@@ -1,4 +1,4 @@
-import { listCombinations } from '../../engine/arrays';
+import { getSortedUnique, listCombinations } from '../../engine/arrays';
 import type { MessageParams } from '../../engine/message';
 import { EMPTY, type Difficulty, type SolverState, type Technique } from '../../engine/model';
 import { narrowCell } from '../../engine/techniques/cellNarrowing';
@@ -31,11 +31,17 @@ function getRelation({ link, cell }: LinkEnd): 'apart' | 'earlier' | 'later' {
 }
 
 function getReasonParams(state: SolverState, end: LinkEnd): MessageParams {
-  const { link, neighbor } = end;
-  const partners = state.candidates[neighbor];
+  const { link, cell, neighbor } = end;
   const isEarlier = getRelation(end) === 'earlier';
-  const other = isEarlier ? Math.max(...partners) : Math.min(...partners);
-  return link.tuns === null ? { other } : { other, tuns: link.tuns };
+  const other = (isEarlier ? Math.max : Math.min)(...state.candidates[neighbor]);
+  if (link.tuns === null) return { other };
+  const partners = state.candidates[cell].flatMap((value) => listPartners(state, end, value));
+  return {
+    other,
+    tuns: link.tuns,
+    value: isEarlier ? other - link.tuns : other + link.tuns,
+    partners: getSortedUnique(partners),
+  };
 }
 
 function createLinkTechnique(
