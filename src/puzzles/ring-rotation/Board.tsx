@@ -89,7 +89,7 @@ export function Board(board: BoardProps<RingGivens>): ReactElement {
   return (
     <BoardCanvas
       {...{ layout, getClueLabel }}
-      // A lesson's rectangular veil would hide part of the ring that the step is about.
+      // The lesson veil's opening bounds the plate and the tag, so it would dim most of the ring.
       board={{ ...board, highlights: { ...highlights, isLesson: false } }}
       hidesQuestionMarks
       targets={listCellTargets(board, layout, getCellLabel)}

@@ -5,6 +5,7 @@ import { createCircleFrame, getFramePath, getFramesPath } from '../../boards/geo
 import { BoardText } from '../../boards/shapes/BoardText';
 import { boardColors } from '../../theme';
 import { countMarks, getStopName, STOPS } from './givens';
+import { INSPECTION_COLORS } from './StopPlate';
 import type { SpokeDiagram } from './techniques';
 
 const HEIGHT = 72;
@@ -13,7 +14,7 @@ const LABEL_WIDTH = 14;
 const TABLE_WIDTH = 53;
 const COLUMN_WIDTH = 11.5;
 
-/** One table per spoke. A row is a ring; each remaining stop is solid if it marks the spoke. */
+/** One table per spoke, in its colour. A row is a ring; a remaining stop is solid if it marks it. */
 export function HintDiagram({ diagram }: { readonly diagram: unknown }): ReactElement {
   const { rings, spokes, candidates, targetRing } = diagram as SpokeDiagram;
   const width = LABEL_WIDTH + spokes.length * TABLE_WIDTH;
@@ -21,14 +22,12 @@ export function HintDiagram({ diagram }: { readonly diagram: unknown }): ReactEl
   const getY = (ring: number): number => HEADER_HEIGHT + (ring + 0.5) * rowHeight;
   const getX = (table: number, stop: number): number =>
     LABEL_WIDTH + table * TABLE_WIDTH + (stop + 0.7) * COLUMN_WIDTH;
-  const getDotsPath = (markCount: number, radius: number): string =>
+  const getDotsPath = (table: number, markCount: number, radius: number): string =>
     getFramesPath(
-      spokes.flatMap(({ slot }, table) =>
-        rings.flatMap((pattern, ring) =>
-          candidates[ring]
-            .filter((stop) => countMarks(pattern, stop, slot) === markCount)
-            .map((stop) => createCircleFrame({ x: getX(table, stop), y: getY(ring) }, radius)),
-        ),
+      rings.flatMap((pattern, ring) =>
+        candidates[ring]
+          .filter((stop) => countMarks(pattern, stop, spokes[table].slot) === markCount)
+          .map((stop) => createCircleFrame({ x: getX(table, stop), y: getY(ring) }, radius)),
       ),
     );
   return (
@@ -45,6 +44,7 @@ export function HintDiagram({ diagram }: { readonly diagram: unknown }): ReactEl
           height: rowHeight,
         })}
         fill={boardColors.hint}
+        fillOpacity={0.55}
       />
       {rings.map((_, ring) => (
         <BoardText key={ring} x={8} y={getY(ring)} size={12}>
@@ -59,10 +59,10 @@ export function HintDiagram({ diagram }: { readonly diagram: unknown }): ReactEl
               {getStopName(stop)}
             </BoardText>
           ))}
+          <Path d={getDotsPath(table, 1, 4)} fill={INSPECTION_COLORS[table]} />
+          <Path d={getDotsPath(table, 0, 2.6)} fill="none" stroke={boardColors.pencil} />
         </G>
       ))}
-      <Path d={getDotsPath(1, 4)} fill={boardColors.given} />
-      <Path d={getDotsPath(0, 2.6)} fill="none" stroke={boardColors.pencil} />
     </Svg>
   );
 }

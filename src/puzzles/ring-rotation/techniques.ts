@@ -1,4 +1,4 @@
-import { getSum, listCombinations } from '../../engine/arrays';
+import { createRange } from '../../engine/arrays';
 import type { MessageParams } from '../../engine/message';
 import {
   EMPTY,
@@ -20,32 +20,41 @@ export interface SpokeDiagram {
   readonly targetRing: number;
 }
 
+/** What each ring adds to a total at each stop. */
+type Contributions = readonly (readonly number[])[];
+
 /** A total that the rings must reach together: one spoke's, or a sum or difference of two. */
 interface Equation {
   readonly spokes: readonly Spoke[];
   readonly total: number;
-  /** What each ring adds to the total at each stop. */
-  readonly contributions: readonly (readonly number[])[];
+  getContributions(): Contributions;
 }
 
 function createEquation(rings: readonly string[], spoke: Spoke): Equation {
-  return {
-    spokes: [spoke],
-    total: spoke.total,
-    contributions: rings.map((pattern) =>
-      STOPS.map((stop) => countMarks(pattern, stop, spoke.slot)),
-    ),
-  };
+  const contributions = rings.map((pattern) =>
+    STOPS.map((stop) => countMarks(pattern, stop, spoke.slot)),
+  );
+  return { spokes: [spoke], total: spoke.total, getContributions: () => contributions };
 }
 
-/** Adds `second` to `first`, or subtracts it if `sign` is -1. */
-function combineEquations([first, second]: readonly Equation[], sign: 1 | -1): Equation {
+/**
+ * Adds `second` to `first`, or subtracts it if `sign` is -1. The contributions are computed on
+ * first use, because most hints need no combined equation.
+ */
+function combineEquations(first: Equation, second: Equation, sign: 1 | -1): Equation {
+  let contributions: Contributions | undefined;
+  function computeContributions(): Contributions {
+    const secondContributions = second.getContributions();
+    return first
+      .getContributions()
+      .map((amounts, ring) =>
+        amounts.map((amount, stop) => amount + sign * secondContributions[ring][stop]),
+      );
+  }
   return {
-    spokes: [...first.spokes, ...second.spokes],
+    spokes: first.spokes.concat(second.spokes),
     total: first.total + sign * second.total,
-    contributions: first.contributions.map((amounts, ring) =>
-      amounts.map((amount, stop) => amount + sign * second.contributions[ring][stop]),
-    ),
+    getContributions: () => (contributions ??= computeContributions()),
   };
 }
 
@@ -58,73 +67,90 @@ interface BoundOptions {
   readonly countsSetRingsOnly?: boolean;
 }
 
-/** Returns the least or the most that each ring can add to the total. */
-function listExtremes(
-  { candidates, values }: SolverState,
-  { contributions }: Equation,
-  { bound, countsSetRingsOnly }: BoundOptions,
-): number[] {
-  const isUpper = bound === 'upper';
-  return contributions.map((amounts, ring) => {
-    if (countsSetRingsOnly && values[ring] === EMPTY) return isUpper ? 0 : 1;
-    let extreme = amounts[candidates[ring][0]];
-    for (const stop of candidates[ring]) {
-      if (isUpper ? amounts[stop] < extreme : amounts[stop] > extreme) extreme = amounts[stop];
-    }
-    return extreme;
-  });
+interface SpokeBound {
+  readonly rings: readonly string[];
+  readonly equation: Equation;
+  readonly options: BoundOptions;
 }
 
-/** Returns one technique per ring: it keeps the stops at which the others can make up the total. */
-function createRingBounds(
-  rings: readonly string[],
-  equation: Equation,
-  options: BoundOptions,
-): Technique[] {
-  const { spokes, total, contributions } = equation;
-  const { key, difficulty, bound } = options;
-  const scope = [...rings.keys()];
-  const getExtremes = memoizeByScope(scope, (state) => {
-    const extremes = listExtremes(state, equation, options);
-    return { extremes, sum: getSum(extremes) };
-  });
-
-  function narrowRing(state: SolverState, ring: number): Deduction | undefined {
-    if (state.values[ring] !== EMPTY) return undefined;
-    const { extremes, sum } = getExtremes(state);
-    // No ring's contribution varies by more than the number of spokes.
-    if (Math.abs(total - sum) >= spokes.length) return undefined;
-    const othersAmount = sum - extremes[ring];
-    const limit = total - othersAmount;
-    const isKept = (stop: number): boolean =>
-      bound === 'upper' ? contributions[ring][stop] <= limit : contributions[ring][stop] >= limit;
-    const narrowing = narrowCell(state, ring, isKept);
-    if (!narrowing) return undefined;
-    const params: MessageParams = {
-      context: getContext(total, limit),
-      ring: ring + 1,
-      total,
-      firstTotal: spokes[0].total,
-      secondTotal: spokes[spokes.length - 1].total,
-      othersAmount: formatAmount(othersAmount),
-      limit: formatAmount(limit),
-      stops: state.candidates[ring].filter(isKept).map(getStopName),
-    };
-    const diagram: SpokeDiagram = { rings, spokes, candidates: state.candidates, targetRing: ring };
-    return {
-      ...narrowing.changes,
-      regionCells: [ring],
-      evidenceClues: spokes.map(({ slot }) => slot),
-      explanation: { key: `hints.${key}.${bound}`, params },
-      diagram,
-    };
+/** Returns the least or the most that `ring` can add to a total. */
+function getExtreme(
+  { candidates, values }: SolverState,
+  contributions: Contributions,
+  ring: number,
+  { bound, countsSetRingsOnly }: BoundOptions,
+): number {
+  const isUpper = bound === 'upper';
+  if (countsSetRingsOnly && values[ring] === EMPTY) return isUpper ? 0 : 1;
+  const amounts = contributions[ring];
+  const stops = candidates[ring];
+  let extreme = amounts[stops[0]];
+  for (let index = 1; index < stops.length; index++) {
+    const amount = amounts[stops[index]];
+    if (isUpper ? amount < extreme : amount > extreme) extreme = amount;
   }
+  return extreme;
+}
 
+function getExtremeSum(state: SolverState, equation: Equation, options: BoundOptions): number {
+  const contributions = equation.getContributions();
+  let sum = 0;
+  for (let ring = 0; ring < contributions.length; ring++) {
+    sum += getExtreme(state, contributions, ring, options);
+  }
+  return sum;
+}
+
+/** Keeps the stops of `ring` at which the other rings can make up the total. */
+function narrowRing(
+  state: SolverState,
+  { rings, equation, options }: SpokeBound,
+  ring: number,
+  extremeSum: number,
+): Deduction | undefined {
+  const { spokes, total } = equation;
+  const { key, bound } = options;
+  const contributions = equation.getContributions();
+  const othersAmount = extremeSum - getExtreme(state, contributions, ring, options);
+  const limit = total - othersAmount;
+  const isKept = (stop: number): boolean =>
+    bound === 'upper' ? contributions[ring][stop] <= limit : contributions[ring][stop] >= limit;
+  if (state.candidates[ring].every(isKept)) return undefined;
+  const params: MessageParams = {
+    context: getContext(total, limit),
+    ring: ring + 1,
+    total,
+    firstTotal: spokes[0].total,
+    secondTotal: spokes[spokes.length - 1].total,
+    othersAmount: formatAmount(othersAmount),
+    limit: formatAmount(limit),
+    stops: state.candidates[ring].filter(isKept).map(getStopName),
+  };
+  const diagram: SpokeDiagram = { rings, spokes, candidates: state.candidates, targetRing: ring };
+  return {
+    ...narrowCell(state, ring, isKept)?.changes,
+    regionCells: [ring],
+    evidenceClues: spokes.map(({ slot }) => slot),
+    explanation: { key: `hints.${key}.${bound}`, params },
+    diagram,
+  };
+}
+
+/** Returns one technique per ring of `scope`. They share the sum of the rings' extremes. */
+function createRingTechniques(scope: readonly number[], spokeBound: SpokeBound): Technique[] {
+  const { equation, options } = spokeBound;
+  const getSharedSum = memoizeByScope(scope, (state) => getExtremeSum(state, equation, options));
   return scope.map((ring) => ({
-    key,
-    difficulty,
+    key: options.key,
+    difficulty: options.difficulty,
     scope,
-    findDeduction: (state) => narrowRing(state, ring),
+    findDeduction(state) {
+      if (state.values[ring] !== EMPTY) return undefined;
+      const extremeSum = getSharedSum(state);
+      // No ring's contribution varies by more than the number of spokes.
+      if (Math.abs(equation.total - extremeSum) >= equation.spokes.length) return undefined;
+      return narrowRing(state, spokeBound, ring, extremeSum);
+    },
   }));
 }
 
@@ -158,19 +184,24 @@ export function createSpokeTechniques(
   rings: readonly string[],
   spokes: readonly Spoke[],
 ): Technique[] {
-  const createBounds = (equation: Equation, optionsList: readonly BoundOptions[]): Technique[] =>
-    optionsList.flatMap((options) => createRingBounds(rings, equation, options));
+  const scope = createRange(rings.length);
+  const techniques: Technique[] = [];
+  function addBounds(equation: Equation, optionsList: readonly BoundOptions[]): void {
+    for (const options of optionsList) {
+      techniques.push(...createRingTechniques(scope, { rings, equation, options }));
+    }
+  }
+
   const equations = spokes.map((spoke) => createEquation(rings, spoke));
-  const pairs = listCombinations(
-    [...equations].sort((left, right) => right.total - left.total),
-    2,
-  );
-  return [
-    ...equations.flatMap((equation) => createBounds(equation, SINGLE_SPOKE_BOUNDS)),
-    ...pairs.flatMap((pair) => createBounds(combineEquations(pair, 1), SUM_BOUNDS)),
-    // An explanation tells two spokes apart by their totals.
-    ...pairs
-      .filter(([first, second]) => first.total > second.total)
-      .flatMap((pair) => createBounds(combineEquations(pair, -1), DIFFERENCE_BOUNDS)),
-  ];
+  for (const equation of equations) addBounds(equation, SINGLE_SPOKE_BOUNDS);
+  const sortedEquations = [...equations].sort((left, right) => right.total - left.total);
+  sortedEquations.forEach((first, index) => {
+    for (const second of sortedEquations.slice(index + 1)) {
+      addBounds(combineEquations(first, second, 1), SUM_BOUNDS);
+      // An explanation tells two spokes apart by their totals.
+      if (first.total === second.total) continue;
+      addBounds(combineEquations(first, second, -1), DIFFERENCE_BOUNDS);
+    }
+  });
+  return techniques;
 }

@@ -1,6 +1,5 @@
 import { findNearestFrame, type Point } from '../../boards/geometry';
 import { getModulo } from '../../calendar/modulo';
-import { getSum } from '../../engine/arrays';
 import { EMPTY, type Placement } from '../../engine/model';
 import { MAX_RING_COUNT, SLOT_COUNT, STOPS } from './givens';
 import { getDiscPosition, type RingLayout } from './layout';
@@ -10,6 +9,7 @@ import { getDiscPosition, type RingLayout } from './layout';
 
 const RIM = -1;
 const PLATE_TOLERANCE = 5;
+const HALF_TURN = Math.floor(SLOT_COUNT / 2);
 
 function getDiscTarget(ring: number, slot: number): number {
   return MAX_RING_COUNT + (ring - RIM) * SLOT_COUNT + slot;
@@ -50,12 +50,11 @@ export function getDragPlacement(
   const ring = getTargetRing(path[0]);
   if (ring === undefined || !isDiscTarget(path[0])) return undefined;
   const slots = path.filter(isDiscTarget).map(getSlot);
-  const halfTurn = Math.floor(SLOT_COUNT / 2);
-  const turn = getSum(
-    slots
-      .slice(1)
-      .map((slot, index) => getModulo(slot - slots[index] + halfTurn, SLOT_COUNT) - halfTurn),
-  );
-  const startStop = values[ring] === EMPTY ? STOPS[0] : values[ring];
-  return { cell: ring, value: Math.min(STOPS.length - 1, Math.max(0, startStop + turn)) };
+  let stop = values[ring] === EMPTY ? STOPS[0] : values[ring];
+  // Clamping each step lets a drag that overshoots the first or last stop reverse at once.
+  for (let index = 1; index < slots.length; index++) {
+    const turn = getModulo(slots[index] - slots[index - 1] + HALF_TURN, SLOT_COUNT) - HALF_TURN;
+    stop = Math.min(STOPS.length - 1, Math.max(0, stop + turn));
+  }
+  return { cell: ring, value: stop };
 }
