@@ -1,6 +1,10 @@
 import { EMPTY, type SolverState, type Technique } from '../../engine/model';
 import { getPlacedCells, listEliminations } from '../../engine/solverState';
+import { concatenateArrays } from './concatenateArrays';
 import { addNights, LORD_COUNT, LORDS, type Arrow } from './givens';
+
+/** More runs than these do not fit an explanation, which then lists their first values. */
+const MAX_LISTED_RUN_COUNT = 3;
 
 /** One end of an arrow determines the other. */
 export function createNextNight([from, to]: Arrow, clue: number): Technique {
@@ -35,6 +39,10 @@ function listStartValues(state: SolverState, chain: readonly number[]): number[]
   );
 }
 
+function formatRun(chain: readonly number[], start: number): string {
+  return chain.map((_, offset) => addNights(start, offset)).join('–');
+}
+
 /** The cells of an empty chain restrict each other. */
 export function createArrowChain(chain: readonly number[]): Technique {
   return {
@@ -46,11 +54,13 @@ export function createArrowChain(chain: readonly number[]): Technique {
       const starts = listStartValues(state, chain);
       const highlights = { regionCells: chain, candidateCells: chain };
       if (starts.length === 1) {
-        const values = chain.map((_, offset) => addNights(starts[0], offset));
         return {
           ...highlights,
-          placements: chain.map((cell, offset) => ({ cell, value: values[offset] })),
-          explanation: { key: 'hints.onlyRun', params: { length: chain.length, values } },
+          placements: chain.map((cell, offset) => ({ cell, value: addNights(starts[0], offset) })),
+          explanation: {
+            key: 'hints.onlyRun',
+            params: { length: chain.length, run: formatRun(chain, starts[0]) },
+          },
         };
       }
       const eliminations = listEliminations(
@@ -62,7 +72,14 @@ export function createArrowChain(chain: readonly number[]): Technique {
       return {
         ...highlights,
         eliminations,
-        explanation: { key: 'hints.arrowChain', params: { length: chain.length, starts } },
+        explanation: {
+          key: starts.length > MAX_LISTED_RUN_COUNT ? 'hints.arrowChain' : 'hints.fewRuns',
+          params: {
+            length: chain.length,
+            starts,
+            runs: starts.map((start) => formatRun(chain, start)),
+          },
+        },
       };
     },
   };
@@ -73,7 +90,7 @@ export function createCertainLord(
   chain: readonly number[],
   peerTable: readonly (readonly number[])[],
 ): Technique {
-  const peers = [...new Set(chain.flatMap((cell) => peerTable[cell]))].filter(
+  const peers = [...new Set(concatenateArrays(chain.map((cell) => peerTable[cell])))].filter(
     (cell) => !chain.includes(cell),
   );
   return {
@@ -100,7 +117,10 @@ export function createCertainLord(
           regionCells: chain,
           evidenceCells: holders,
           candidateCells: chain,
-          explanation: { key: 'hints.certainLord', params: { starts, value } },
+          explanation: {
+            key: 'hints.certainLord',
+            params: { runs: starts.map((start) => formatRun(chain, start)), value },
+          },
         };
       }
       return undefined;

@@ -8,16 +8,19 @@ import type { ValueGroup } from '../../engine/techniques/valueGroups';
  */
 export function createLockedCandidates(source: ValueGroup, target: ValueGroup): Technique {
   const isPointing = source.params?.context === 'court';
-  const otherCells = target.cells.filter((cell) => !source.cells.includes(cell));
   return {
     key: 'lockedCandidates',
     difficulty: 3,
-    scope: [...source.cells, ...otherCells],
+    scope: source.cells.concat(target.cells),
     findDeduction(state) {
       for (const value of source.values) {
         const cells = getOpenCellsWithCandidate(state, source.cells, value);
         if (cells.length === 0 || !cells.every((cell) => target.cells.includes(cell))) continue;
-        const eliminations = listEliminations(state, otherCells, (other) => other === value);
+        const eliminations = listEliminations(
+          state,
+          target.cells,
+          (other, cell) => other === value && !cells.includes(cell),
+        );
         if (eliminations.length === 0) continue;
         return {
           eliminations,

@@ -14,6 +14,7 @@ import {
 } from '../../engine/techniques/valueGroups';
 import type { PuzzleLogic } from '../puzzleType';
 import { createArrowChain, createCertainLord, createNextNight } from './arrowTechniques';
+import { concatenateArrays } from './concatenateArrays';
 import {
   addNights,
   givensSchema,
@@ -37,6 +38,20 @@ function createArrowRule([from, to]: Arrow, clue: number): Rule {
   };
 }
 
+/** Returns, for each of `groups`, the other groups that share a cell with it. */
+function createCrossingTable(
+  groups: readonly ValueGroup[],
+  groupsByCell: readonly (readonly ValueGroup[])[],
+): ValueGroup[][] {
+  return groups.map((group) => {
+    const crossingGroups = new Set(
+      concatenateArrays(group.cells.map((cell) => groupsByCell[cell])),
+    );
+    crossingGroups.delete(group);
+    return [...crossingGroups];
+  });
+}
+
 function createTechniques(
   courts: readonly ValueGroup[],
   lines: readonly ValueGroup[],
@@ -46,20 +61,19 @@ function createTechniques(
   const fullGroups = groups.filter(({ cells }) => cells.length === LORD_COUNT);
   const groupsByCell = createRange(courts.length * LORD_COUNT).map((): ValueGroup[] => []);
   for (const group of groups) for (const cell of group.cells) groupsByCell[cell].push(group);
-  const listCrossingGroups = (group: ValueGroup): ValueGroup[] =>
-    [...new Set(group.cells.flatMap((cell) => groupsByCell[cell]))].filter(
-      (other) => other !== group,
-    );
-  const peerTable = groupsByCell.map((cellGroups) => cellGroups.flatMap(({ cells }) => cells));
+  const crossingTable = createCrossingTable(fullGroups, groupsByCell);
+  const peerTable = groupsByCell.map((cellGroups) =>
+    concatenateArrays(cellGroups.map(({ cells }) => cells)),
+  );
   const chains = listChains(arrows);
   return [
     ...arrows.map(createNextNight),
     ...fullGroups.map((group) => createLastCell({ key: 'lastCell', difficulty: 1 }, group)),
-    ...fullGroups.map((group) =>
+    ...fullGroups.map((group, index) =>
       createHiddenSingle(
         { key: 'hiddenSingle', difficulty: courts.includes(group) ? 1 : 2 },
         group,
-        listCrossingGroups(group),
+        crossingTable[index],
       ),
     ),
     ...groupsByCell.map((cellGroups, cell) =>
@@ -67,8 +81,8 @@ function createTechniques(
     ),
     ...chains.map(createArrowChain),
     ...chains.map((chain) => createCertainLord(chain, peerTable)),
-    ...fullGroups.flatMap((source) =>
-      listCrossingGroups(source)
+    ...fullGroups.flatMap((source, index) =>
+      crossingTable[index]
         .filter((target) => courts.includes(target) !== courts.includes(source))
         .map((target) => createLockedCandidates(source, target)),
     ),
