@@ -2,7 +2,7 @@ import type { SolverState } from '../../engine/model';
 import { getPlacedCells } from '../../engine/solverState';
 import { addYears, getYearOfCell, STEPS, type Run, type YearPart } from './givens';
 
-export function formatSigned(value: number): string {
+function formatSigned(value: number): string {
   return `${value > 0 ? '+' : '−'}${Math.abs(value)}`;
 }
 

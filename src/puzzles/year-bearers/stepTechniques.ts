@@ -1,6 +1,7 @@
-import { listCombinations } from '../../engine/arrays';
+import { createRange, listCombinations } from '../../engine/arrays';
 import { EMPTY, type Deduction, type Technique } from '../../engine/model';
 import { getPlacedCells, listEliminations } from '../../engine/solverState';
+import { formatPath } from '../formatPath';
 import {
   addYears,
   BEARER,
@@ -44,13 +45,20 @@ export function createStepFromPair(run: Run, part: YearPart): Technique {
           (index) => !fittingSteps.includes(index),
         );
         if (excluded.length === 0) continue;
+        // All steps that fit two numbers pass through the same numbers.
+        const [step = 0] = fittingSteps.map((index) => STEPS[index]);
+        const path = createRange(distance + 1).map((offset) =>
+          addYears(part, first, step * offset),
+        );
         return {
           ...excludeSteps(run, excluded),
           evidenceCells: pair,
           explanation: {
-            key: `hints.stepFrom.${part.name}`,
+            key: `hints.stepFrom.${part === NUMBER && first === second ? 'equalNumbers' : part.name}`,
             params: {
               count: distance,
+              direction: { key: `directions.${run.direction}` },
+              path: formatPath(path.map(part.formatValue)),
               first: part.formatValue(first),
               second: part.formatValue(second),
               steps: formatSteps(fittingSteps),

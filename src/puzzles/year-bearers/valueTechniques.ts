@@ -1,8 +1,10 @@
+import { getSortedUnique } from '../../engine/arrays';
 import type { Technique } from '../../engine/model';
 import { getOpenCells } from '../../engine/solverState';
 import { narrowCell } from '../../engine/techniques/cellNarrowing';
+import { formatPath } from '../formatPath';
 import { listYearCells, STEPS, type Run, type YearPart } from './givens';
-import { createProjection, formatSigned, formatSteps, listPartCells } from './projection';
+import { createProjection, formatSteps, listPartCells } from './projection';
 
 /** Places the cells of one part on which all remaining steps agree. */
 export function createCountAlong(run: Run, part: YearPart): Technique {
@@ -35,8 +37,10 @@ export function createCountAlong(run: Run, part: YearPart): Technique {
           params: {
             direction: { key: `directions.${run.direction}` },
             steps: formatSteps(steps),
-            shift: formatSigned(STEPS[steps[0]] % part.values.length),
             anchor: part.formatValue(state.values[projection.anchor]),
+            path: formatPath(
+              cells.map((cell) => part.formatValue(projection.getValue(cell, steps[0]))),
+            ),
             values: placements.map(({ value }) => part.formatValue(value)),
           },
         },
@@ -56,7 +60,7 @@ export function createCrossingReach(run: Run, part: YearPart, crossingYear: numb
       const projection = createProjection(state, run, part);
       if (!projection) return undefined;
       const steps = state.candidates[run.stepCell];
-      const reached = [...new Set(steps.map((step) => projection.getValue(cell, step)))];
+      const reached = getSortedUnique(steps.map((step) => projection.getValue(cell, step)));
       const narrowing = narrowCell(state, cell, (value) => reached.includes(value));
       if (!narrowing) return undefined;
       const earlierValues = state.candidates[cell];
