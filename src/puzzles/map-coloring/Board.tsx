@@ -1,8 +1,6 @@
-import { memo, useMemo, type ReactElement } from 'react';
-import { Circle, G, Path } from 'react-native-svg';
+import { useMemo, type ReactElement } from 'react';
+import { Path } from 'react-native-svg';
 
-import { ArtShape } from '../../art/ArtShape';
-import { daySigns } from '../../art/daySigns';
 import type { BoardInput, BoardProps } from '../../boards/boardProps';
 import { BoardCanvas } from '../../boards/canvas/BoardCanvas';
 import { listCellTargets } from '../../boards/canvas/cellTargets';
@@ -15,15 +13,15 @@ import {
 } from '../../boards/geometry';
 import { createEraseMove, createValueMove, isEditable } from '../../boards/input/valueMoves';
 import { BoardText } from '../../boards/shapes/BoardText';
-import { getCellKind, type CellKind } from '../../boards/shapes/CellFace';
+import { getCellKind } from '../../boards/shapes/CellFace';
 import { DIRECTION_COLORS } from '../../boards/shapes/directionColors';
 import { getTreePath } from '../../boards/shapes/foliagePaths';
 import { HighlightHalo } from '../../boards/shapes/HighlightHalo';
 import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
 import { boardColors } from '../../theme';
-import { BEARER_DIRECTIONS, BEARERS, getBearerSignIndex } from '../bearers';
-import { usePuzzleText } from '../usePuzzleText';
+import { BEARERS } from '../bearers';
+import { DistrictSign, PencilMarks } from './DistrictMarks';
 import { isInsidePolygon } from './districtShapes';
 import { createDistrictNeighbors, getDirectionName, type MapGivens } from './givens';
 import { createLayout } from './layout';
@@ -31,9 +29,9 @@ import { Seascape } from './Seascape';
 
 const FOREST_COLOR = '#B7C796';
 const TARGET_COLOR = '#DDF1F8';
+const REGION_COLOR = '#9CD0E0';
 const TREE_COLOR = '#8FAA78';
 const BORDER_COLOR = '#3A2E1F';
-const PENCIL_MARK_OFFSET = 7.5;
 
 export function getActiveTool(input: BoardInput): number {
   return input.selection.tool ?? BEARERS[0];
@@ -43,74 +41,6 @@ function getGrovePath(frame: Frame): string {
   const { x, y } = getCenter(frame);
   return getTreePath({ x: x - 6, y: y - 2 }, 15) + getTreePath({ x: x + 7, y: y + 3 }, 12);
 }
-
-interface DistrictSignProps {
-  readonly frame: Frame;
-  readonly kind: CellKind;
-  readonly direction: number;
-}
-
-/** A given sign is painted on the ground; an entry lies on a raised counter. */
-const DistrictSign = memo(function DistrictSign({
-  frame,
-  kind,
-  direction,
-}: DistrictSignProps): ReactElement {
-  const { x, y } = getCenter(frame);
-  const art = daySigns[getBearerSignIndex(direction)];
-  if (kind === 'given') {
-    return (
-      <ArtShape
-        {...{ art, x, y }}
-        size={frame.width * 0.72}
-        color={DIRECTION_COLORS[direction].sign}
-      />
-    );
-  }
-  const radius = frame.width * 0.4;
-  return (
-    <>
-      <Circle cx={x} cy={y + 2} r={radius} fill={boardColors.entry} />
-      <Circle cx={x} cy={y} r={radius} fill={boardColors.tile} stroke={boardColors.entry} />
-      <ArtShape {...{ art, x, y }} size={frame.width * 0.58} color={boardColors.entry} />
-    </>
-  );
-});
-
-interface PencilMarksProps {
-  readonly frame: Frame;
-  readonly directions: readonly number[];
-}
-
-/** Each direction has a fixed corner, its colour and its initial. */
-const PencilMarks = memo(function PencilMarks({
-  frame,
-  directions,
-}: PencilMarksProps): ReactElement {
-  const { getText } = usePuzzleText('map-coloring');
-  const center = getCenter(frame);
-  return (
-    <>
-      {directions.map((direction) => {
-        const x = center.x + (direction % 2 === 0 ? -1 : 1) * PENCIL_MARK_OFFSET;
-        const y = center.y + (direction < 2 ? -1 : 1) * PENCIL_MARK_OFFSET;
-        return (
-          <G key={direction}>
-            <Circle cx={x} cy={y} r={PENCIL_MARK_OFFSET} fill={DIRECTION_COLORS[direction].fill} />
-            <BoardText
-              {...{ x, y }}
-              size={13}
-              color={DIRECTION_COLORS[direction].sign}
-              font="sansBoldItalic"
-            >
-              {getText(`initials.${BEARER_DIRECTIONS[direction]}`)}
-            </BoardText>
-          </G>
-        );
-      })}
-    </>
-  );
-});
 
 export function Board(board: BoardProps<MapGivens>): ReactElement {
   const { givens, values, pencilMarks, highlights, input } = board;
@@ -146,26 +76,31 @@ export function Board(board: BoardProps<MapGivens>): ReactElement {
     getFramesPath(cellFrames.filter((_, district) => values[district] === value));
   const getMarks = (district: number): readonly number[] | undefined =>
     highlights.notes?.find(({ cell }) => cell === district)?.values ?? pencilMarks[district];
-  const untouchedFrames = cellFrames.filter(
-    (_, district) => values[district] === EMPTY && !getMarks(district)?.length,
+  const { regionCells = [], targetCells = [] } = highlights;
+  const isBlank = (district: number): boolean =>
+    values[district] === EMPTY && !getMarks(district)?.length;
+  const groveFrames = cellFrames.filter(
+    (_, district) => isBlank(district) && ![...regionCells, ...targetCells].includes(district),
   );
 
   return (
     <BoardCanvas
       layout={layout}
-      // The canvas's notes would cover the borders, and its lesson veil would cut across districts.
-      board={{ ...board, highlights: { ...highlights, notes: [], isLesson: false } }}
+      // The canvas's notes and region tint would cover the borders and pencil marks, and the
+      // opening of its lesson veil is a rectangle that cuts across the highlighted districts.
+      board={{
+        ...board,
+        highlights: { ...highlights, notes: [], regionCells: [], isLesson: false },
+      }}
       hidesQuestionMarks
       targets={listCellTargets(board, layout, getCellLabel)}
       interaction={{ onTap: paintDistrict, findTarget: findDistrict }}
     >
       <Seascape layout={layout} />
       <Path d={getDistrictsPath(EMPTY)} fill={FOREST_COLOR} />
-      <Path
-        d={getFramesPath(selectFrames(cellFrames, highlights.targetCells))}
-        fill={TARGET_COLOR}
-      />
-      <Path d={untouchedFrames.map(getGrovePath).join('')} fill={TREE_COLOR} />
+      <Path d={getFramesPath(selectFrames(cellFrames, regionCells))} fill={REGION_COLOR} />
+      <Path d={getFramesPath(selectFrames(cellFrames, targetCells))} fill={TARGET_COLOR} />
+      <Path d={groveFrames.map(getGrovePath).join('')} fill={TREE_COLOR} />
       {BEARERS.map((direction) => (
         <Path
           key={direction}
@@ -187,6 +122,16 @@ export function Board(board: BoardProps<MapGivens>): ReactElement {
           return directions && <PencilMarks key={district} {...{ frame, directions }} />;
         return <DistrictSign key={district} {...{ frame, kind }} direction={values[district]} />;
       })}
+      {targetCells.filter(isBlank).map((district) => (
+        <BoardText
+          key={district}
+          {...getCenter(cellFrames[district])}
+          size={26}
+          color={boardColors.evidence}
+        >
+          ?
+        </BoardText>
+      ))}
       <HighlightHalo highlights={highlights} layout={layout} />
     </BoardCanvas>
   );
