@@ -20,6 +20,7 @@ import { isFlatFrame } from './RowNumeral';
 /** A narrower frame cannot hold the longest name of a day sign. */
 const MIN_NAMED_SIGN_WIDTH = 44;
 const FLAT_GLYPH_SIZE = 24;
+const LOST_GLYPH_OPACITY = 0.4;
 
 /** The raised panels in which digits are carved. */
 export const GlyphBlocks = memo(function GlyphBlocks({
@@ -85,7 +86,7 @@ const ClueGlyph = memo(function ClueGlyph({
   const size = Math.min(frame.width - 2, isFlat ? FLAT_GLYPH_SIZE : frame.height - 15);
   if (value === null) {
     return (
-      <G opacity={0.55}>
+      <G fillOpacity={LOST_GLYPH_OPACITY} strokeOpacity={LOST_GLYPH_OPACITY}>
         <Erosion frame={createCenteredFrame({ x, y: isFlat ? y : y - 4 }, size - 2)} />
       </G>
     );
@@ -94,8 +95,9 @@ const ClueGlyph = memo(function ClueGlyph({
   const hasCaption = !isSign || (!isFlat && frame.width >= MIN_NAMED_SIGN_WIDTH);
   const artCenter = isFlat ? { x: hasCaption ? x - 10 : x, y } : { x, y: y - 6.5 };
   const captionCenter = isFlat ? { x: x + size / 2 + 1, y } : { x, y: y + size / 2 + 1 };
+  const opacity = isCompleted ? COMPLETED_CLUE_OPACITY : 1;
   return (
-    <G opacity={isCompleted ? COMPLETED_CLUE_OPACITY : 1}>
+    <G fillOpacity={opacity} strokeOpacity={opacity}>
       <ArtShape
         art={isSign ? daySigns[value] : lords[value - 1]}
         {...artCenter}

@@ -99,7 +99,7 @@ export function ReferenceStrip(props: StelaReferenceProps): ReactElement | null 
   if (tables.length === 0 || hasUnrelatedExplanation(props)) return null;
 
   const tableIndex = view.tableIndex % tables.length;
-  const { title, columns } = tables[tableIndex];
+  const { title, columns, dateIndex } = tables[tableIndex];
   const titleText = formatMessage(title);
   const spokenColumns = columns.map(
     ({ heading, spokenHeading = heading, digits }) => `${spokenHeading}: ${digits.join(', ')}`,
@@ -139,7 +139,11 @@ export function ReferenceStrip(props: StelaReferenceProps): ReactElement | null 
       </View>
       <View style={styles.columns}>
         {columns.map((column, index) => (
-          <Column key={column.heading} column={column} isShaded={index % 2 === 0} />
+          <Column
+            key={column.heading}
+            column={column}
+            isShaded={dateIndex !== undefined && index % 2 === 0}
+          />
         ))}
       </View>
     </Pressable>

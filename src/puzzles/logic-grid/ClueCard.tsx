@@ -47,6 +47,7 @@ export const ClueCard = memo(function ClueCard({
   const { x, y } = getCenter(frame);
   const getEmblemX = (side: number): number =>
     x + (2 * side - 1) * (frame.width / 2 - EMBLEM_INSET);
+  const opacity = isCompleted ? COMPLETED_CLUE_OPACITY : 1;
   const distance = clue.kind === 'apart' ? formatDistance(clue.tuns) : undefined;
   return (
     <>
@@ -55,7 +56,7 @@ export const ClueCard = memo(function ClueCard({
         fill={isCompleted ? boardColors.recess : boardColors.board}
         stroke={boardColors.line}
       />
-      <G opacity={isCompleted ? COMPLETED_CLUE_OPACITY : 1}>
+      <G fillOpacity={opacity} strokeOpacity={opacity}>
         {clue.items.map((item, side) => (
           <G key={item}>
             <Emblem item={item} x={getEmblemX(side)} y={y} size={EMBLEM_SIZE} />
