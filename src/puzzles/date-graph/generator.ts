@@ -26,7 +26,7 @@ const TIER_DEFINITIONS: PuzzleGenerator['tiers'] = {
   4: { size: [9, 9], difficulty: [3, 4] },
 };
 
-const GIVEN_COUNTS: Record<Tier, number> = { 1: 1, 2: 0, 3: 0, 4: 1 };
+const GIVEN_COUNTS: Record<Tier, number> = { 1: 1, 2: 0, 3: 0, 4: 0 };
 
 /** The probability that a board may have one long hint, which `tilePair` needs. */
 const LONG_HINT_PROBABILITIES: Record<Tier, number> = { 1: 0, 2: 0, 3: 0, 4: 0.12 };
