@@ -1,5 +1,5 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import { G, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import type { BoardProps } from '../../boards/boardProps';
 import { getCenter, getFramePath, type Frame } from '../../boards/geometry';
@@ -86,8 +86,12 @@ const LinkTag = memo(function LinkTag({
     : getArrowheadPath({ x: frame.x + 12, y: y + 4 }, { x: 0, y: 1 }, 9) +
       `M${frame.x + 11} ${y - 9}h2v9h-2Z`;
   return (
-    <G opacity={isCompleted ? COMPLETED_CLUE_OPACITY : 1}>
-      <Path d={getFramePath(frame)} fill={UNIT_COLORS[unit]} />
+    <>
+      <Path
+        d={getFramePath(frame)}
+        fill={UNIT_COLORS[unit]}
+        fillOpacity={isCompleted ? COMPLETED_CLUE_OPACITY : 1}
+      />
       <Path d={arrowPath} fill={color} />
       {isHorizontal ? (
         <>
@@ -103,7 +107,7 @@ const LinkTag = memo(function LinkTag({
           {`${lengthText} ${unitName}`}
         </BoardText>
       )}
-    </G>
+    </>
   );
 });
 
@@ -148,7 +152,7 @@ export function Board(board: BoardProps<CalendarRoundGivens>): ReactElement {
           isCompleted={completedClues.has(date)}
         />
       ))}
-      {layout.cellFrames.map((frame, cell) => (
+      {layout.slotFrames.map((frame, cell) => (
         <Slot
           key={cell}
           frame={frame}

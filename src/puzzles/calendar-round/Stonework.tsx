@@ -122,7 +122,7 @@ export const Stonework = memo(function Stonework({
           key={index}
           x={width - tag.x - tag.width / 2}
           y={tag.y + tag.height / 2}
-          scale={0.95}
+          scale={0.56}
         />
       ))}
       {ornamentCenter && (

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { Circle, Path } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 
 import { ArtShape } from '../../art/ArtShape';
 import { daySigns } from '../../art/daySigns';
@@ -7,6 +7,7 @@ import { getCenter, type Frame } from '../../boards/geometry';
 import { BoardText } from '../../boards/shapes/BoardText';
 import { Numeral } from '../../boards/shapes/Numeral';
 import { getHaabDate, getHaabMonthName } from '../../calendar/haab';
+import { getSum } from '../../engine/arrays';
 import { boardColors } from '../../theme';
 import { formatValue, getCycleOfValue, getOrdinal, getResidueClass, NUMBER, SIGN } from './cycles';
 
@@ -19,7 +20,18 @@ const SYMBOL_STYLES = [
   { d: 'M-1.7-5h3.4v3.3H5v3.4H1.7V5h-3.4V1.7H-5v-3.4h3.3Z', fill: '#A66400' },
 ];
 
-const CHARACTER_WIDTH_RATIO = 0.47;
+const TEXT_SIZE = 13.5;
+const BADGE_RADIUS = 8;
+const LETTER_WIDTH_RATIO = 0.48;
+const APOSTROPHE_WIDTH_RATIO = 0.2;
+
+/** A name that is wider than its tile is condensed, so that its letters keep their height. */
+function estimateNameWidth(name: string): number {
+  const ratios = [...name].map((character) =>
+    character === '’' ? APOSTROPHE_WIDTH_RATIO : LETTER_WIDTH_RATIO,
+  );
+  return TEXT_SIZE * getSum(ratios);
+}
 
 interface TileFaceProps {
   readonly frame: Frame;
@@ -43,28 +55,32 @@ export const TileFace = memo(function TileFace({
   const index = value - cycle.firstValue;
   const { day, monthIndex } = getHaabDate(index);
   const name = cycle === SIGN ? formatValue(value) : getHaabMonthName(monthIndex);
-  const nameSize = Math.min(13.5, width / (CHARACTER_WIDTH_RATIO * name.length));
-  const figureCenter = { x: center.x + 1, y: y + height * 0.47 };
-  const badgeCenter = { x: x + 7.5, y: y + 7.5 };
+  const nameScale = Math.min(1, (width - 1) / estimateNameWidth(name));
+  // The symbol and the badge share a column on the left, clear of the figure.
+  const columnX = x + BADGE_RADIUS + width * 0.03;
+  const badgeCenter = { x: columnX, y: y + height * 0.48 };
+  const figureCenter = { x: (columnX + BADGE_RADIUS + x + width) / 2, y: y + height * 0.37 };
   return (
     <>
       {cycle === SIGN ? (
-        <ArtShape {...figureCenter} art={daySigns[index]} size={height * 0.5} color={color} />
+        <ArtShape {...figureCenter} art={daySigns[index]} size={width * 0.56} color={color} />
       ) : (
-        <BoardText {...figureCenter} {...{ color, font }} size={height * 0.46}>
+        <BoardText {...figureCenter} {...{ color, font }} size={height * 0.5}>
           {day}
         </BoardText>
       )}
-      <BoardText x={center.x} y={y + height * 0.83} size={nameSize} {...{ color, font }}>
-        {name}
-      </BoardText>
-      <Circle cx={badgeCenter.x} cy={badgeCenter.y} r={7.5} fill={boardColors.pencil} />
-      <BoardText {...badgeCenter} size={12.5} color={boardColors.tile}>
+      <G transform={`translate(${center.x} ${y + height * 0.83}) scale(${nameScale} 1)`}>
+        <BoardText x={0} y={0} size={TEXT_SIZE} {...{ color, font }}>
+          {name}
+        </BoardText>
+      </G>
+      <Circle cx={badgeCenter.x} cy={badgeCenter.y} r={BADGE_RADIUS} fill={boardColors.pencil} />
+      <BoardText {...badgeCenter} size={TEXT_SIZE} color={boardColors.tile}>
         {getOrdinal(value)}
       </BoardText>
       <Path
         {...SYMBOL_STYLES[getResidueClass(value)]}
-        transform={`translate(${x + width - 7} ${y + 8})`}
+        transform={`translate(${columnX} ${y + height * 0.15})`}
       />
     </>
   );

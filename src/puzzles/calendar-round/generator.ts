@@ -1,7 +1,8 @@
 import { getHaabIndex, HAAB_MONTH_LENGTH } from '../../calendar/haab';
 import { getDayIndex, getTzolkinDate } from '../../calendar/tzolkin';
 import { createRange } from '../../engine/arrays';
-import { EMPTY } from '../../engine/model';
+import { gradeHintPath } from '../../engine/grading';
+import { getHintPath } from '../../engine/hints';
 import type { Random } from '../../engine/random';
 import { solveByDeduction } from '../../engine/solver';
 import { findZeroCostState } from '../localSearch';
@@ -22,7 +23,7 @@ import { LINK_LENGTHS, type CalendarRoundGivens } from './givens';
 import { logic } from './logic';
 
 const CALENDAR_ROUND_LENGTH = 18_980;
-const SEARCH_ITERATION_LIMIT = 200;
+const SEARCH_ITERATION_LIMIT = 150;
 const MIN_TILES_PER_CYCLE = 2;
 const MAX_TILES_PER_CYCLE = 5;
 
@@ -37,20 +38,35 @@ const TIER_DEFINITIONS: PuzzleGenerator['tiers'] = {
   4: { size: [6, 6], difficulty: [3, 3] },
 };
 
-/** `minimumStalledCount` is how many slots the techniques below the tier must leave empty. */
-const TIER_SETTINGS: Record<Tier, { tileCount: number; minimumStalledCount: number }> = {
-  1: { tileCount: 6, minimumStalledCount: 0 },
-  2: { tileCount: 9, minimumStalledCount: 7 },
-  3: { tileCount: 11, minimumStalledCount: 7 },
-  4: { tileCount: 13, minimumStalledCount: 11 },
+const SHORT_HINT_LENGTH = 3;
+
+interface TierSettings {
+  readonly tileCount: number;
+  /** The inclusive bounds of the hint path's effort. The tiers' ranges do not overlap. */
+  readonly effortRange: readonly [number, number];
+}
+
+const TIER_SETTINGS: Record<Tier, TierSettings> = {
+  1: { tileCount: 6, effortRange: [6, 7] },
+  2: { tileCount: 9, effortRange: [11, 14] },
+  3: { tileCount: 11, effortRange: [17, 21] },
+  4: { tileCount: 13, effortRange: [26, Infinity] },
 };
 
 type FullDate = Record<Cycle['name'], number>;
 
-function createDates(random: Random, units: readonly Unit[]): FullDate[] {
-  const dayNumbers = [random.getInteger(0, CALENDAR_ROUND_LENGTH - 1)];
+/** The first `tileCount` of `cells` are lost, and the others are given. */
+interface Draft {
+  readonly firstDayNumber: number;
+  readonly units: Unit[];
+  readonly lengths: readonly number[];
+  readonly cells: readonly number[];
+}
+
+function listDates({ firstDayNumber, units, lengths }: Draft): FullDate[] {
+  const dayNumbers = [firstDayNumber];
   units.forEach((unit, index) => {
-    dayNumbers.push(dayNumbers[index] + random.pickItem(LINK_LENGTHS) * DAYS_PER_UNIT[unit]);
+    dayNumbers.push(dayNumbers[index] + lengths[index] * DAYS_PER_UNIT[unit]);
   });
   return dayNumbers.map((dayNumber) => {
     const { number, signIndex } = getTzolkinDate(getDayIndex(dayNumber));
@@ -63,11 +79,9 @@ function isClearOfWayeb(dates: readonly FullDate[]): boolean {
   return first <= last && last <= MAX_HAAB_INDEX && last - first <= MAX_HAAB_SPAN;
 }
 
-function buildGivens(
-  dates: readonly FullDate[],
-  units: Unit[],
-  givenCells: readonly number[],
-): CalendarRoundGivens {
+function buildGivens(draft: Draft, tileCount: number): CalendarRoundGivens {
+  const dates = listDates(draft);
+  const givenCells = draft.cells.slice(tileCount);
   const getGiven = (date: number, cycle: Cycle): number | null =>
     givenCells.includes(getCell(date, cycle)) ? dates[date][cycle.name] : null;
   const listTiles = (cycle: Cycle): number[] =>
@@ -81,60 +95,66 @@ function buildGivens(
       sign: getGiven(date, SIGN),
       haab: getGiven(date, HAAB),
     })),
-    units,
+    units: draft.units,
     tray: { number: listTiles(NUMBER), sign: listTiles(SIGN), haab: listTiles(HAAB) },
   };
 }
 
-/** The first `tileCount` of `cells` are lost, and the others are given. */
-interface Draft {
-  readonly dates: readonly FullDate[];
-  readonly cells: readonly number[];
-}
-
-/** Returns 0 for a board that the tier's techniques finish and the easier ones stall on. */
+/** Returns the distance of a board's effort from the tier's range, or Infinity if it is unfit. */
 function getCost(givens: CalendarRoundGivens, tier: Tier): number {
   const traySizes = CYCLES.map(({ name }) => givens.tray[name].length);
   if (Math.min(...traySizes) < MIN_TILES_PER_CYCLE) return Infinity;
   if (Math.max(...traySizes) > MAX_TILES_PER_CYCLE) return Infinity;
   const model = logic.createModel(givens);
-  if (!solveByDeduction(model, TIER_DEFINITIONS[tier].difficulty[1]).isSolved) return Infinity;
-  const { values } = solveByDeduction(model, tier === 2 ? 1 : 2);
-  const stalledCount = values.filter((value) => value === EMPTY).length;
-  return Math.max(0, TIER_SETTINGS[tier].minimumStalledCount - stalledCount);
+  const { isSolved, values } = solveByDeduction(model, TIER_DEFINITIONS[tier].difficulty[1]);
+  if (!isSolved) return Infinity;
+  const { effort, longestHintLength } = gradeHintPath(getHintPath(model, values));
+  if (longestHintLength > SHORT_HINT_LENGTH) return Infinity;
+  const [minEffort, maxEffort] = TIER_SETTINGS[tier].effortRange;
+  return Math.max(0, minEffort - effort, effort - maxEffort);
+}
+
+function swapItems<T>(items: readonly T[], first: number, second: number): T[] {
+  const swappedItems = [...items];
+  [swappedItems[first], swappedItems[second]] = [items[second], items[first]];
+  return swappedItems;
+}
+
+/** Changes the length of one link, or exchanges a lost cell with a given one. */
+function mutateDraft(random: Random, draft: Draft, tileCount: number): Draft | undefined {
+  const { lengths, cells } = draft;
+  if (random.getBoolean()) {
+    const lostIndex = random.getInteger(0, tileCount - 1);
+    const givenIndex = random.getInteger(tileCount, cells.length - 1);
+    return { ...draft, cells: swapItems(cells, lostIndex, givenIndex) };
+  }
+  const link = random.getInteger(0, lengths.length - 1);
+  const nextLength = random.pickItem(LINK_LENGTHS.filter((length) => length !== lengths[link]));
+  const nextDraft = {
+    ...draft,
+    lengths: lengths.map((length, index) => (index === link ? nextLength : length)),
+  };
+  return isClearOfWayeb(listDates(nextDraft)) ? nextDraft : undefined;
 }
 
 function createGivens(random: Random, tier: Tier): CalendarRoundGivens | undefined {
   const [dateCount] = TIER_DEFINITIONS[tier].size;
   const { tileCount } = TIER_SETTINGS[tier];
   const units = random.shuffleItems([...UNITS, ...UNITS]).slice(0, dateCount - 1);
-  const initialDates = createDates(random, units);
-  if (new Set(units).size < 2 || !isClearOfWayeb(initialDates)) return undefined;
-  const buildDraft = ({ dates, cells }: Draft): CalendarRoundGivens =>
-    buildGivens(dates, units, cells.slice(tileCount));
-
-  function mutateDraft({ dates, cells }: Draft): Draft | undefined {
-    if (random.getBoolean()) {
-      const nextDates = createDates(random, units);
-      return isClearOfWayeb(nextDates) ? { dates: nextDates, cells } : undefined;
-    }
-    const lost = random.getInteger(0, tileCount - 1);
-    const given = random.getInteger(tileCount, cells.length - 1);
-    const nextCells = [...cells];
-    [nextCells[lost], nextCells[given]] = [cells[given], cells[lost]];
-    return { dates, cells: nextCells };
-  }
-
+  const initialState: Draft = {
+    firstDayNumber: random.getInteger(0, CALENDAR_ROUND_LENGTH - 1),
+    units,
+    lengths: units.map(() => random.pickItem(LINK_LENGTHS)),
+    cells: random.shuffleItems(createRange(dateCount * CYCLES.length)),
+  };
+  if (new Set(units).size < 2 || !isClearOfWayeb(listDates(initialState))) return undefined;
   const draft = findZeroCostState<Draft, { cost: number }>({
-    initialState: {
-      dates: initialDates,
-      cells: random.shuffleItems(createRange(dateCount * CYCLES.length)),
-    },
+    initialState,
     iterationLimit: SEARCH_ITERATION_LIMIT,
-    evaluateState: (state) => ({ cost: getCost(buildDraft(state), tier) }),
-    mutateState: mutateDraft,
+    evaluateState: (state) => ({ cost: getCost(buildGivens(state, tileCount), tier) }),
+    mutateState: (state) => mutateDraft(random, state, tileCount),
   });
-  return draft && buildDraft(draft);
+  return draft && buildGivens(draft, tileCount);
 }
 
 export const generator: PuzzleGenerator<CalendarRoundGivens> = {

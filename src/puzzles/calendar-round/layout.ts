@@ -3,6 +3,7 @@ import {
   createCenteredFrame,
   getBoundingFrame,
   getCenter,
+  getFramePath,
   type BoardLayout,
   type Frame,
   type Point,
@@ -10,8 +11,7 @@ import {
 import { TABLET_BASE_HEIGHT } from '../../boards/shapes/Tablet';
 import { createRange, getSum } from '../../engine/arrays';
 
-export const LEGEND_HEIGHT = 76;
-
+const LEGEND_HEIGHT = 76;
 const MARGIN = 7;
 const HEADER_HEIGHT = 20;
 const SLOT_WIDTHS = [36, 50, 52];
@@ -23,7 +23,9 @@ const DATE_HEIGHT = SLOT_HEIGHT + 2 * DATE_PADDING;
 const ROW_GAP = 38;
 
 export interface CalendarRoundLayout extends BoardLayout {
+  /** Each has an outline, so a hint tints two linked slots and not the band between them. */
   readonly cellFrames: readonly Frame[];
+  readonly slotFrames: readonly Frame[];
   /** The tag of each link. */
   readonly clueFrames: readonly Frame[];
   readonly dateFrames: readonly Frame[];
@@ -57,12 +59,14 @@ function createSlotFrames({ x, y }: Frame): Frame[] {
 
 export function createLayout(dateCount: number): CalendarRoundLayout {
   const dateFrames = createRange(dateCount).map(createDateFrame);
+  const slotFrames = dateFrames.flatMap(createSlotFrames);
   const legendTop = dateFrames[dateCount - 1].y + DATE_HEIGHT + 9;
   return {
     width: BOARD_WIDTH,
     height: legendTop + LEGEND_HEIGHT + MARGIN + TABLET_BASE_HEIGHT,
     dateFrames,
-    cellFrames: dateFrames.flatMap(createSlotFrames),
+    slotFrames,
+    cellFrames: slotFrames.map((frame) => ({ ...frame, outline: getFramePath(frame) })),
     clueFrames: createRange(dateCount - 1).map((date) => {
       const center = getCenter(getBoundingFrame(dateFrames.slice(date, date + 2)));
       const isHorizontal = date % 2 === 0;

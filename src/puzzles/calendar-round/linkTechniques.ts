@@ -1,8 +1,10 @@
+import { createRange } from '../../engine/arrays';
 import type { MessageValue } from '../../engine/message';
 import { EMPTY, type SolverState, type Technique } from '../../engine/model';
 import { getOpenCells, listEliminations } from '../../engine/solverState';
 import { narrowCell } from '../../engine/techniques/cellNarrowing';
 import { getRemainingValues, type ValueGroup } from '../../engine/techniques/valueGroups';
+import { formatPath } from '../formatPath';
 import { formatValue, isUnchangedBy, type Cycle } from './cycles';
 import { addUnits, getLinkEnds, type Link } from './givens';
 
@@ -36,9 +38,9 @@ function createCountAlongLink(
       const lengths = state.candidates[link.lengthCell];
       if (state.values[source] === EMPTY) return undefined;
       if (key === 'knownLength' && lengths.length > 1) return undefined;
-      const reached = lengths.map((length) =>
-        addUnits(state.values[source], link.unit, isForward ? length : -length),
-      );
+      const countFromSource = (length: number): number =>
+        addUnits(state.values[source], link.unit, isForward ? length : -length);
+      const reached = lengths.map(countFromSource);
       const narrowing = narrowCell(state, cell, (value) => reached.includes(value));
       if (!narrowing) return undefined;
       return {
@@ -53,6 +55,11 @@ function createCountAlongLink(
             step: getStepName(link, cycle),
             source: formatValue(state.values[source]),
             lengths,
+            path: formatPath(
+              createRange(lengths[0] + 1)
+                .map(countFromSource)
+                .map(formatValue),
+            ),
             reached: reached.map(formatValue),
             values: state.candidates[cell]
               .filter((value) => reached.includes(value))
@@ -118,11 +125,10 @@ function createPairListing(
           key: needsTwins ? `hints.twinTiles.${cycle.name}` : `hints.${key}`,
           params: {
             step: getStepName(link, cycle),
+            openLengths: state.candidates[link.lengthCell],
             values: [...new Set(pairs.map(({ earlier }) => formatValue(earlier)))],
             lengths: [...new Set(pairs.map(({ length }) => length))].sort(),
-            pairs: pairs.map(
-              ({ earlier, later }) => `${formatValue(earlier)} → ${formatValue(later)}`,
-            ),
+            pairs: pairs.map(({ earlier, later }) => formatPath([earlier, later].map(formatValue))),
           },
         },
       };

@@ -95,7 +95,9 @@ function createSignClass(source: number, cell: number, isSourcePlaced: boolean):
           params: {
             ...narrowing.params,
             sources: sources.map(formatValue),
-            symbol: getClassName(sources[0]),
+            symbols: sources
+              .filter((value, index) => !isClassAmong(value, sources.slice(0, index)))
+              .map(getClassName),
           },
         },
       };
