@@ -25,6 +25,7 @@ import {
   HUB_RADIUS,
   OUTER_RADIUS,
   TAG_ORBIT_RADIUS,
+  TAG_RADIUS,
   type RingLayout,
 } from './layout';
 
@@ -155,15 +156,25 @@ export const SpokeRod = memo(function SpokeRod({
   accentColor,
 }: SpokeRodProps): ReactElement {
   const tag = getSlotPoint(TAG_ORBIT_RADIUS, slot);
+  const opacity = isCompleted ? COMPLETED_CLUE_OPACITY : 1;
   return (
-    <G opacity={isCompleted ? COMPLETED_CLUE_OPACITY : 1}>
+    <G>
       <Path
-        d={getPolylinePath([getSlotPoint(HUB_RADIUS, slot), tag])}
+        d={getPolylinePath([
+          getSlotPoint(HUB_RADIUS, slot),
+          getSlotPoint(TAG_ORBIT_RADIUS - TAG_RADIUS, slot),
+        ])}
         stroke={accentColor ?? boardColors.clay}
         strokeWidth={accentColor ? 5 : 3}
-        strokeLinecap="round"
+        strokeOpacity={opacity}
       />
-      <Circle cx={tag.x} cy={tag.y} r={16.5} fill={accentColor ?? TAG_COLOR} />
+      <Circle
+        cx={tag.x}
+        cy={tag.y}
+        r={TAG_RADIUS}
+        fill={accentColor ?? TAG_COLOR}
+        fillOpacity={opacity}
+      />
       <Numeral {...tag} size={32} value={total} color={boardColors.tile} />
     </G>
   );

@@ -12,11 +12,11 @@ import { SLOT_COUNT, type RingGivens } from './givens';
 export const DISC_RADIUS = 176;
 export const DISC_CENTER = { x: BOARD_WIDTH / 2, y: DISC_RADIUS };
 export const TAG_ORBIT_RADIUS = 156;
+export const TAG_RADIUS = 17;
 export const OUTER_RADIUS = 137;
 export const HUB_RADIUS = 39;
 export const SLOT_DEGREES = 360 / SLOT_COUNT;
 
-const TAG_RADIUS = 17;
 const PLATE_TOP = 2 * DISC_RADIUS + 10;
 const PLATE_HEIGHT = 58;
 const PLATE_GAP = 4;
