@@ -7,10 +7,11 @@ import { expect, test } from './support/test';
 test('plays from a fresh install into trecena 2', async ({ page }) => {
   test.slow();
   await openApp(page);
+  await page.addLocatorHandler(page.getByText('Finish ad'), (button) => button.click());
   await page.getByTestId('continue-card').click();
 
   for (const dayIndex of createRange(14)) {
-    await page.getByTestId('board').waitFor();
+    await expect(page.getByTestId('board')).toBeVisible();
     const session = await readSession(page, getSessionId({ kind: 'wheel', dayIndex }));
     if (session.lesson) await page.getByTestId('lesson-skip').click();
     await solveOpenBoard(page, session);
