@@ -18,6 +18,7 @@ import {
 } from '../src/puzzles/tzolkin-offsets/givens';
 import { createDailySession, getSceneSource } from '../test/boardScenes';
 import { performAction, readSession } from './support/boardInput';
+import { dragOnSvg } from './support/dragOnSvg';
 import { openApp } from './support/openApp';
 import { openBoard } from './support/openBoard';
 import { expect, test } from './support/test';
@@ -61,16 +62,8 @@ function createArcDrag(wheel: WheelGeometry, toothCount: number): Point[] {
   );
 }
 
-async function dragOnWheels(page: Page, [start, ...waypoints]: Point[]): Promise<void> {
-  const box = await page.getByTestId('meshed-wheels').boundingBox();
-  if (!box) throw new Error('No visible element has testID "meshed-wheels"');
-  const scale = box.width / MESHED_WHEELS_WIDTH;
-  const moveMouse = ({ x, y }: Point): Promise<void> =>
-    page.mouse.move(box.x + x * scale, box.y + y * scale, { steps: 4 });
-  await moveMouse(start);
-  await page.mouse.down();
-  for (const waypoint of waypoints) await moveMouse(waypoint);
-  await page.mouse.up();
+function dragOnWheels(page: Page, points: readonly Point[]): Promise<void> {
+  return dragOnSvg(page, { testId: 'meshed-wheels', viewBoxWidth: MESHED_WHEELS_WIDTH }, points);
 }
 
 function selectDate(page: Page, date: number): Promise<void> {

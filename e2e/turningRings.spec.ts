@@ -6,6 +6,7 @@ import { givensSchema } from '../src/puzzles/ring-rotation/givens';
 import { createLayout, getRingRadius, getSlotPoint } from '../src/puzzles/ring-rotation/layout';
 import { createDailySession, getSceneSource } from '../test/boardScenes';
 import { performAction, readSession } from './support/boardInput';
+import { dragOnSvg } from './support/dragOnSvg';
 import { openApp } from './support/openApp';
 import { openBoard } from './support/openBoard';
 import { expect, test } from './support/test';
@@ -18,18 +19,9 @@ const [STOP_A, STOP_B, STOP_C, STOP_D] = [0, 1, 2, 3];
 
 type DiscPosition = readonly [ring: number, slot: number];
 
-async function dragOnDisc(page: Page, [start, ...waypoints]: DiscPosition[]): Promise<void> {
-  const box = await page.getByTestId('board').boundingBox();
-  if (!box) throw new Error('No visible element has testID "board"');
-  const scale = box.width / LAYOUT.width;
-  const moveMouse = ([ring, slot]: DiscPosition): Promise<void> => {
-    const { x, y } = getSlotPoint(getRingRadius(LAYOUT, ring), slot);
-    return page.mouse.move(box.x + x * scale, box.y + y * scale, { steps: 2 });
-  };
-  await moveMouse(start);
-  await page.mouse.down();
-  for (const waypoint of waypoints) await moveMouse(waypoint);
-  await page.mouse.up();
+function dragOnDisc(page: Page, positions: readonly DiscPosition[]): Promise<void> {
+  const points = positions.map(([ring, slot]) => getSlotPoint(getRingRadius(LAYOUT, ring), slot));
+  return dragOnSvg(page, { testId: 'board', viewBoxWidth: LAYOUT.width }, points);
 }
 
 /** Drags along `ring` through `slots`, which count clockwise from the top. */
