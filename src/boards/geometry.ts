@@ -31,6 +31,10 @@ export function getCenter({ x, y, width, height }: Frame): Point {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+export function getDistance(from: Point, to: Point): number {
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}
+
 export function getRadius(frame: Frame): number {
   return frame.radius ?? Math.min(frame.width, frame.height) / 5;
 }

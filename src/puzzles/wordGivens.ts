@@ -25,11 +25,6 @@ export function sortWords(words: readonly GlossedWord[]): GlossedWord[] {
   return [...words].sort(([left], [right]) => (left < right ? -1 : 1));
 }
 
-/** Returns the letter that names the block at `index`. */
-export function getBlockName(index: number): string {
-  return String.fromCharCode('A'.charCodeAt(0) + index);
-}
-
 const spellingSchema = z
   .string()
   .regex(

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { getBlockName } from '../../puzzles/wordGivens';
+import { getIndexLetter } from '../../puzzles/indexLetter';
 import { getFrameStyle } from '../canvas/frameStyle';
 import { createCenteredFrame, type Frame } from '../geometry';
 import { BlockBadge } from './BlockBadge';
@@ -28,7 +28,7 @@ export const BlockBadgeOverlay = memo(function BlockBadgeOverlay({
         return (
           <View key={block} style={getFrameStyle(createCenteredFrame(center, CANVAS_SIZE), scale)}>
             <Svg width={side} height={side} viewBox={`0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}`}>
-              <BlockBadge x={CANVAS_SIZE / 2} y={CANVAS_SIZE / 2} name={getBlockName(block)} />
+              <BlockBadge x={CANVAS_SIZE / 2} y={CANVAS_SIZE / 2} name={getIndexLetter(block)} />
             </Svg>
           </View>
         );

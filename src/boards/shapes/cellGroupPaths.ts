@@ -1,5 +1,5 @@
 import { getColumnIndex, getOffsetCell, getRowIndex, type GridSize } from '../../engine/grid';
-import type { Frame, Point } from '../geometry';
+import { BOARD_WIDTH, type Frame, type Point } from '../geometry';
 
 /** A grid of square cells without gaps. `origin` is its top-left corner. */
 export interface GridGeometry {
@@ -16,6 +16,16 @@ const SIDE_DIRECTIONS: readonly Point[] = [
   { x: 0, y: -1 },
 ];
 const SIDE_COUNT = SIDE_DIRECTIONS.length;
+
+/** Returns a grid that starts at `top` and fills the board's width between the side margins. */
+export function createFullWidthGrid(size: GridSize, sideMargin: number, top: number): GridGeometry {
+  const pitch = (BOARD_WIDTH - 2 * sideMargin) / size.columnCount;
+  return { size, origin: { x: sideMargin, y: top }, pitch };
+}
+
+export function getGridBottom({ size, origin, pitch }: GridGeometry): number {
+  return origin.y + size.rowCount * pitch;
+}
 
 export function getGridFrame({ size, origin, pitch }: GridGeometry): Frame {
   return { ...origin, width: size.columnCount * pitch, height: size.rowCount * pitch };

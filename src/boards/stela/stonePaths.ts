@@ -1,6 +1,6 @@
 import { createRange } from '../../engine/arrays';
 import { createRandom } from '../../engine/random';
-import { getPolylinePath, type Frame, type Point } from '../geometry';
+import { getDistance, getPolylinePath, type Frame, type Point } from '../geometry';
 
 const CORNER_CUT = 5;
 const POINT_SPACING = 12;
@@ -37,7 +37,7 @@ export function getPitsPath({ x, y, width, height }: Frame, count: number): stri
 /** Returns a jagged line from `start` to `end`, to stroke. */
 export function getCrackPath(start: Point, end: Point, amplitude: number): string {
   const random = createRandom(Math.round(13 * start.x + 101 * start.y));
-  const segmentCount = Math.max(3, Math.round(Math.hypot(end.x - start.x, end.y - start.y) / 11));
+  const segmentCount = Math.max(3, Math.round(getDistance(start, end) / 11));
   const getJitter = (): number => (random.getInteger(-10, 10) * amplitude) / 10;
   return getPolylinePath(
     createRange(segmentCount + 1).map((index) => ({

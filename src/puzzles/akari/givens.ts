@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createRange } from '../../engine/arrays';
 import { findComponents } from '../../engine/graph';
 import { createNeighborTable, getRowIndex, type GridSize } from '../../engine/grid';
-import { createTextGridSchema } from '../textGridSchema';
+import { createTextGridSchema, getTextGridSize } from '../textGrid';
 
 const MAX_SIDE = 20;
 
@@ -36,7 +36,7 @@ export interface FloorPlan {
 }
 
 export function createFloorPlan({ rows }: AkariGivens): FloorPlan {
-  const size = { rowCount: rows.length, columnCount: rows[0].length };
+  const size = getTextGridSize(rows);
   const symbols = [...rows.join('')];
   const isFloor = (cell: number): boolean => symbols[cell] === FLOOR;
   const floorCells = createRange(symbols.length).filter(isFloor);

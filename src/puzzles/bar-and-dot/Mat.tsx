@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import {
+  getDistance,
   getFramePath,
   getPolylinePath,
   insetFrame,
@@ -22,7 +23,7 @@ const FRINGE_PITCH = 5;
 
 /** Returns a zigzag between two points on a horizontal or a vertical line. */
 function getZigzagPath(from: Point, to: Point): string {
-  const length = Math.hypot(to.x - from.x, to.y - from.y);
+  const length = getDistance(from, to);
   const direction = { x: (to.x - from.x) / length, y: (to.y - from.y) / length };
   const span = length - 2 * CORNER_CLEARANCE;
   const segmentCount = 2 * Math.round(span / ZIGZAG_PITCH / 2);

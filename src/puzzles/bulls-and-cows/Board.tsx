@@ -13,7 +13,7 @@ import { COMPLETED_CLUE_OPACITY } from '../../boards/shapes/markPaths';
 import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
 import { boardColors } from '../../theme';
-import { getBlockName } from '../wordGivens';
+import { getIndexLetter } from '../indexLetter';
 import { CopyShard } from './CopyShard';
 import {
   getPartCell,
@@ -67,7 +67,7 @@ export function Board(board: BoardProps<EmblemGivens>): ReactElement {
 
   function getClueLabel(clue: number): Message {
     const { parts, exact, misplaced } = givens.copies[clue];
-    const params = { copy: getBlockName(clue), parts: parts.map(getPartName), exact, misplaced };
+    const params = { copy: getIndexLetter(clue), parts: parts.map(getPartName), exact, misplaced };
     return { key: 'labels.copy', params };
   }
 
@@ -122,7 +122,7 @@ export function Board(board: BoardProps<EmblemGivens>): ReactElement {
             <BlockBadge
               x={frame.x + 13}
               y={frame.y + frame.height - 12}
-              name={getBlockName(clue)}
+              name={getIndexLetter(clue)}
             />
           </G>
         );

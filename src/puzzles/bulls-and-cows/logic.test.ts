@@ -1,5 +1,5 @@
+import { findDeductions } from '../../../test/findDeductions';
 import { checkSeal } from '../../engine/boardChecks';
-import { getSolver } from '../../engine/solver';
 import { getPartCell, PART_IN, PART_OUT, scoreCopy } from './givens';
 import { logic } from './logic';
 
@@ -10,12 +10,7 @@ function createModel(...copies: number[][]) {
 }
 
 function findDeduction(techniqueKey: string, ...copies: number[][]) {
-  const model = createModel(...copies);
-  const state = getSolver(model).createState(model.givenValues)!;
-  return model
-    .createTechniques()
-    .filter(({ key }) => key === techniqueKey)
-    .flatMap((technique) => technique.findDeduction(state) ?? [])[0];
+  return findDeductions(createModel(...copies), techniqueKey)[0];
 }
 
 it('scores exact and misplaced parts separately', () => {

@@ -2,7 +2,7 @@ import { createRange, listCombinations } from '../../engine/arrays';
 import type { Message } from '../../engine/message';
 import { EMPTY, type Deduction, type SolverState, type Technique } from '../../engine/model';
 import type { TechniqueOptions } from '../../engine/techniques/valueGroups';
-import { getBlockName } from '../wordGivens';
+import { getIndexLetter } from '../indexLetter';
 import { getPartCell, getPartName, PART_IN, PART_OUT, PARTS, type Copy } from './givens';
 
 // Techniques that decide which parts are in the glyph, whatever their slots.
@@ -113,8 +113,8 @@ function createCopyComparison(copies: readonly Copy[], higher: number, lower: nu
         params: {
           context: knownParts.length > 0 ? `${conclusion}Known` : conclusion,
           known: knownParts.map(getPartName),
-          first: getBlockName(higher),
-          second: getBlockName(lower),
+          first: getIndexLetter(higher),
+          second: getIndexLetter(lower),
           firstTotal: getSharedCount(copies[higher]),
           secondTotal: getSharedCount(copies[lower]),
           firstParts: higherParts.map(getPartName),
@@ -154,7 +154,7 @@ export function createPartTechniques(copies: readonly Copy[]): Technique[] {
     }),
     ...copies.flatMap((copy, clue) => {
       const dotCount = getSharedCount(copy);
-      const params = { copy: getBlockName(clue), dotCount };
+      const params = { copy: getIndexLetter(clue), dotCount };
       return [
         createPartCount({ key: 'partCount', difficulty: 1 }, slotCount, {
           clues: [clue],

@@ -2,7 +2,7 @@ import { createRange } from '../../engine/arrays';
 import type { MessageValue } from '../../engine/message';
 import { EMPTY, type Deduction, type SolverState, type Technique } from '../../engine/model';
 import { getOpenCellsWithCandidate, listEliminations } from '../../engine/solverState';
-import { getBlockName } from '../wordGivens';
+import { getIndexLetter } from '../indexLetter';
 import { getPartCell, getPartName, PART_IN, PART_OUT, PARTS, type Copy } from './givens';
 import { listCopyPairs, listPartCells, selectParts } from './partTechniques';
 
@@ -61,7 +61,7 @@ function findSolidDots(state: SolverState, copy: Copy, clue: number): Deduction 
   if (openSlots.length === 0) return undefined;
   const getNames = (cells: readonly number[]): MessageValue[] =>
     cells.map((slot) => getPartName(copy.parts[slot]));
-  const params = { copy: getBlockName(clue), exact: copy.exact };
+  const params = { copy: getIndexLetter(clue), exact: copy.exact };
   const evidence = { evidenceClues: [clue], evidenceCells: placedSlots };
   if (placedSlots.length === copy.exact) {
     const key = copy.exact === 0 ? 'hints.noSolidDot' : 'hints.solidDotsUsed';
@@ -119,7 +119,7 @@ function findHollowDots(state: SolverState, copy: Copy, clue: number): Deduction
     explanation: {
       key: copy.misplaced === 0 ? 'hints.noHollowDot' : 'hints.hollowDotsUsed',
       params: {
-        copy: getBlockName(clue),
+        copy: getIndexLetter(clue),
         misplaced: copy.misplaced,
         known: misplacedParts.map(getPartName),
         parts: parts.map(getPartName),
@@ -162,8 +162,8 @@ function findSlotComparison(
       key: 'hints.compareSlots',
       params: {
         context: isPlacement ? 'needed' : 'excluded',
-        first: getBlockName(higher),
-        second: getBlockName(lower),
+        first: getIndexLetter(higher),
+        second: getIndexLetter(lower),
         firstExact: higherCopy.exact,
         secondExact: lowerCopy.exact,
         slots: slots.map((other) => other + 1),

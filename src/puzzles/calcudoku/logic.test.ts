@@ -1,6 +1,7 @@
+import { findDeductions } from '../../../test/findDeductions';
 import { createFilledArray } from '../../engine/arrays';
 import { createCandidates } from '../../engine/boardChecks';
-import { getSolver, solveByDeduction } from '../../engine/solver';
+import { solveByDeduction } from '../../engine/solver';
 import { listFillings } from './cageAnalysis';
 import type { CalcudokuGivens } from './givens';
 import { logic } from './logic';
@@ -12,13 +13,7 @@ function createGivens(cages: CalcudokuGivens['cages'], firstRow = [0, 0, 0, 0]):
 }
 
 function findDeduction(techniqueKey: string, givens: CalcudokuGivens) {
-  const model = logic.createModel(givens);
-  const state = getSolver(model).createState(model.givenValues)!;
-  return model
-    .createTechniques()
-    .filter(({ key }) => key === techniqueKey)
-    .map((technique) => technique.findDeduction(state))
-    .find((deduction) => deduction !== undefined);
+  return findDeductions(logic.createModel(givens), techniqueKey).at(0);
 }
 
 it('repeats a value in a cage only across different lines', () => {

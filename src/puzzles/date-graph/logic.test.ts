@@ -1,13 +1,8 @@
+import { findFirstStep } from '../../../test/findFirstStep';
 import { checkSeal } from '../../engine/boardChecks';
-import { findHintStep, type HintStep } from '../../engine/hints';
 import { solveByDeduction } from '../../engine/solver';
 import type { DateGraphGivens } from './givens';
 import { logic } from './logic';
-
-function findFirstStep(givens: DateGraphGivens): HintStep | undefined {
-  const model = logic.createModel(givens);
-  return findHintStep(model, model.givenValues);
-}
 
 function createRowOfThree(
   links: DateGraphGivens['links'],
@@ -24,7 +19,7 @@ it('follows an undirected link to the only tile at its distance', () => {
     [7, null, null],
   );
 
-  expect(findFirstStep(givens)).toMatchObject({
+  expect(findFirstStep(logic, givens)).toMatchObject({
     pages: [{ techniqueKey: 'followLink' }],
     placements: [{ cell: 1, value: 4 }],
   });
@@ -33,7 +28,7 @@ it('follows an undirected link to the only tile at its distance', () => {
 it('places the earlier of the only two tiles at a distance', () => {
   const givens = createRowOfThree([{ from: 0, to: 1, tuns: 5, isDirected: true }], [2, 3, 8]);
 
-  expect(findFirstStep(givens)).toMatchObject({
+  expect(findFirstStep(logic, givens)).toMatchObject({
     pages: [{ techniqueKey: 'distancePair' }],
     placements: [{ cell: 0, value: 3 }],
   });
@@ -42,7 +37,7 @@ it('places the earlier of the only two tiles at a distance', () => {
 it('excludes a tile that sends two neighbours to the same tile', () => {
   const links = [0, 1].map((from) => ({ from, to: from + 1, tuns: 2, isDirected: false }));
 
-  expect(findFirstStep(createRowOfThree(links, [3, 5, 7]))).toMatchObject({
+  expect(findFirstStep(logic, createRowOfThree(links, [3, 5, 7]))).toMatchObject({
     pages: [{ techniqueKey: 'fork' }],
     placements: [{ cell: 1, value: 5 }],
   });

@@ -1,13 +1,8 @@
+import { findFirstStep } from '../../../test/findFirstStep';
 import { checkSeal } from '../../engine/boardChecks';
-import { findHintStep, type HintStep } from '../../engine/hints';
 import { solveByDeduction } from '../../engine/solver';
 import { BACKWARD, type DistanceGivens } from './givens';
 import { logic } from './logic';
-
-function findFirstStep(givens: DistanceGivens): HintStep | undefined {
-  const model = logic.createModel(givens);
-  return findHintStep(model, model.givenValues);
-}
 
 type Digits = DistanceGivens['dates'][number];
 
@@ -29,7 +24,7 @@ it('restores the later date of Piedras Negras Stela 3', () => {
 });
 
 it('carries the winal at 18', () => {
-  const step = findFirstStep(createGivens([5, 2, 15, 1], [0, 1, 4, 1], [5, 4, null, 2]));
+  const step = findFirstStep(logic, createGivens([5, 2, 15, 1], [0, 1, 4, 1], [5, 4, null, 2]));
 
   expect(step).toMatchObject({
     pages: [{ techniqueKey: 'carryAt18' }],
@@ -39,6 +34,7 @@ it('carries the winal at 18', () => {
 
 it('places two digits when their strokes allow one sum', () => {
   const step = findFirstStep(
+    logic,
     createGivens([5, 2, 3, { bars: 1 }], [0, 1, 4, 4], [5, 3, 7, { dots: 2 }]),
   );
 
@@ -52,7 +48,7 @@ it('places two digits when their strokes allow one sum', () => {
 });
 
 it("points a lost arrow at the higher k'atun", () => {
-  const step = findFirstStep(createGivens([7, 3, 7, 2], [2, 1, 4, 1], [5, 2, 3, 1], null));
+  const step = findFirstStep(logic, createGivens([7, 3, 7, 2], [2, 1, 4, 1], [5, 2, 3, 1], null));
 
   expect(step?.placements).toEqual([{ cell: 12, value: BACKWARD }]);
 });

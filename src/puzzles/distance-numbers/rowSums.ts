@@ -1,4 +1,5 @@
 import { EMPTY, type Candidates } from '../../engine/model';
+import { getCarryCandidates } from '../../engine/techniques/carryCells';
 import { FORWARD, type RowSum } from './givens';
 
 /** One way to complete a row. `digits` holds the earlier date's, the distance's and the later's. */
@@ -18,13 +19,6 @@ export function getTermCells(sum: RowSum, direction: number): number[] {
 export function getSumCells(sum: RowSum): number[] {
   const cells = [sum.directionCell, sum.carryInCell, sum.carryOutCell];
   return [...getTermCells(sum, FORWARD), ...cells.filter((cell) => cell !== undefined)];
-}
-
-export function getCarryCandidates(
-  candidates: Candidates,
-  cell: number | undefined,
-): readonly number[] {
-  return cell === undefined ? [0] : candidates[cell];
 }
 
 export function getCarryIn(sum: RowSum, values: readonly number[]): number {

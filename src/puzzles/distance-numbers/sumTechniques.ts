@@ -10,13 +10,13 @@ import {
 } from '../../engine/model';
 import { getOpenCells, getPlacedCells } from '../../engine/solverState';
 import { listUnsupportedCandidates } from '../../engine/techniques/assignments';
+import { getCarryCandidates } from '../../engine/techniques/carryCells';
 import { narrowCell } from '../../engine/techniques/cellNarrowing';
 import { PERIODS, WINAL_PERIOD } from '../stela/digits';
 import type { RowSum } from './givens';
 import {
   formatSumCase,
   formatTerms,
-  getCarryCandidates,
   getCarryIn,
   getSumCells,
   getTermCells,

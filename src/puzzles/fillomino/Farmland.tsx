@@ -5,6 +5,8 @@ import { ArtShape } from '../../art/ArtShape';
 import { boardPieces } from '../../art/boardPieces';
 import { BOARD_WIDTH, createCircleFrame, getFramePath, insetFrame } from '../../boards/geometry';
 import {
+  createFullWidthGrid,
+  getGridBottom,
   getGridFrame,
   getInnerLinesPath,
   type GridGeometry,
@@ -34,12 +36,11 @@ const STRAW_PATH = 'M79 18l-8 17m13-17-3 17m9-17 3 17m2-17 8 17M74 15h26';
 const MAIZE_POSITIONS = [286, 305, 324];
 
 export function createGrid(size: GridSize): GridGeometry {
-  const pitch = (BOARD_WIDTH - 2 * MARGIN) / size.columnCount;
-  return { size, origin: { x: MARGIN, y: FIELD_TOP }, pitch };
+  return createFullWidthGrid(size, MARGIN, FIELD_TOP);
 }
 
-export function getBoardHeight({ size, origin, pitch }: GridGeometry): number {
-  return origin.y + size.rowCount * pitch + MARGIN + TABLET_BASE_HEIGHT;
+export function getBoardHeight(grid: GridGeometry): number {
+  return getGridBottom(grid) + MARGIN + TABLET_BASE_HEIGHT;
 }
 
 function getFurrowsPath(grid: GridGeometry): string {

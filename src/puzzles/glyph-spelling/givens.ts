@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { createRange, getSum } from '../../engine/arrays';
 import { indexSpellings, type WordGrid } from '../../engine/techniques/wordGrid';
 import { createIntegerSchema } from '../givensSchemas';
-import { createGlossedWordsSchema, getBlockName, SIGN_COUNT } from '../wordGivens';
+import { getIndexLetter } from '../indexLetter';
+import { createGlossedWordsSchema, SIGN_COUNT } from '../wordGivens';
 import { listFacingCells } from './layout';
 
 const MAX_BLOCK_COUNT = 6;
@@ -75,7 +76,7 @@ export function createWordGrid({ words, blocks }: SpellingGivens): WordGrid {
     ...index,
     cellCount: getSum(lengths),
     slots: lengths.map((length, block) => ({
-      name: getBlockName(block),
+      name: getIndexLetter(block),
       cells: createRange(length, getSum(lengths.slice(0, block))),
     })),
     partialClues: blocks

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { ClipPath, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { useSvgIdPrefix } from '../../art/useSvgIdPrefix';
-import { getFramePath, type Point } from '../../boards/geometry';
+import { getDistance, getFramePath, type Point } from '../../boards/geometry';
 import { getTreePath } from '../../boards/shapes/foliagePaths';
 import { createRange, getSortedUnique } from '../../engine/arrays';
 import { createRandom } from '../../engine/random';
@@ -23,7 +23,7 @@ function listCanopyPaths({ cityCenters, citySize }: HashiLayout): string[] {
   const { x, y, width, height } = FOREST_FRAME;
   const random = createRandom(cityCenters.length);
   const isOutsideClearings = (point: Point): boolean =>
-    cityCenters.every((city) => Math.hypot(city.x - point.x, city.y - point.y) > 0.7 * citySize);
+    cityCenters.every((city) => getDistance(point, city) > 0.7 * citySize);
   return CANOPY_LAYERS.map(({ treeCount }) =>
     createRange(treeCount)
       .map(() => ({ x: x + random.getInteger(0, width), y: y + random.getInteger(0, height) }))

@@ -3,6 +3,8 @@ import { Path } from 'react-native-svg';
 
 import { BOARD_WIDTH, getFramePath, insetFrame } from '../../boards/geometry';
 import {
+  createFullWidthGrid,
+  getGridBottom,
   getGridFrame,
   getInnerLinesPath,
   type GridGeometry,
@@ -33,12 +35,11 @@ const SHELL_INK_PATH = 'M301 27c5-10 21-14 30-8 7 12-17 23-30 8Z';
 const SHELL_SHINE_PATH = 'M311 23q5-4 11-3';
 
 export function createGrid(size: GridSize): GridGeometry {
-  const pitch = (BOARD_WIDTH - 2 * SIDE_MARGIN) / size.columnCount;
-  return { size, origin: { x: SIDE_MARGIN, y: HEADER_HEIGHT }, pitch };
+  return createFullWidthGrid(size, SIDE_MARGIN, HEADER_HEIGHT);
 }
 
-export function getBoardHeight({ size, origin, pitch }: GridGeometry): number {
-  return origin.y + size.rowCount * pitch + FOOTER_HEIGHT;
+export function getBoardHeight(grid: GridGeometry): number {
+  return getGridBottom(grid) + FOOTER_HEIGHT;
 }
 
 function getFibersPath(height: number): string {

@@ -1,14 +1,10 @@
+import { findFirstStep } from '../../../test/findFirstStep';
 import { checkSeal } from '../../engine/boardChecks';
-import { findHintStep, type HintStep } from '../../engine/hints';
+import { findHintStep } from '../../engine/hints';
 import { EMPTY } from '../../engine/model';
 import { solveByDeduction } from '../../engine/solver';
 import type { LogicGridGivens } from './givens';
 import { logic } from './logic';
-
-function findFirstStep(givens: LogicGridGivens): HintStep | undefined {
-  const model = logic.createModel(givens);
-  return findHintStep(model, model.givenValues);
-}
 
 const [BAT, DEER, JAGUAR] = [0, 1, 2];
 const [CACAO, CEIBA, LILY] = [6, 7, 8];
@@ -18,7 +14,7 @@ function createGivens(clues: LogicGridGivens['clues'], cities: number[] = []): L
 }
 
 it("places a ruler on the only k'atun ending", () => {
-  const step = findFirstStep(createGivens([{ kind: 'ending', items: [JAGUAR] }]));
+  const step = findFirstStep(logic, createGivens([{ kind: 'ending', items: [JAGUAR] }]));
 
   expect(step).toMatchObject({
     pages: [{ techniqueKey: 'directClue' }],
@@ -27,7 +23,10 @@ it("places a ruler on the only k'atun ending", () => {
 });
 
 it('uses the only pair of dates that lie a distance apart', () => {
-  const step = findFirstStep(createGivens([{ kind: 'apart', items: [DEER, BAT], tuns: 15 }]));
+  const step = findFirstStep(
+    logic,
+    createGivens([{ kind: 'apart', items: [DEER, BAT], tuns: 15 }]),
+  );
 
   expect(step).toMatchObject({
     pages: [{ techniqueKey: 'distancePair' }],
@@ -42,7 +41,7 @@ it('combines the bounds of a ruler with those of the linked city', () => {
     { kind: 'same', items: [BAT, CACAO] },
   ];
 
-  const step = findFirstStep(createGivens(clues, [CACAO, CEIBA, LILY]));
+  const step = findFirstStep(logic, createGivens(clues, [CACAO, CEIBA, LILY]));
 
   expect(step?.pages.at(-1)?.techniqueKey).toBe('linkedItems');
 });
@@ -74,7 +73,10 @@ it('names the clues when one refers to an absent city', () => {
 });
 
 it('explains a distance clue with the sum of its only pair of dates', () => {
-  const step = findFirstStep(createGivens([{ kind: 'apart', items: [DEER, BAT], tuns: 15 }]));
+  const step = findFirstStep(
+    logic,
+    createGivens([{ kind: 'apart', items: [DEER, BAT], tuns: 15 }]),
+  );
 
   expect(step?.pages[0].explanation.params?.sum).toBe('9.1.15.0.0 + 15.0.0 = 9.2.10.0.0');
 });

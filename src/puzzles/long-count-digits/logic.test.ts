@@ -1,13 +1,8 @@
+import { findFirstStep } from '../../../test/findFirstStep';
 import { checkSeal } from '../../engine/boardChecks';
-import { findHintStep, type HintStep } from '../../engine/hints';
 import { solveByDeduction } from '../../engine/solver';
 import type { DigitsGivens } from './givens';
 import { logic } from './logic';
-
-function findFirstStep(givens: DigitsGivens): HintStep | undefined {
-  const model = logic.createModel(givens);
-  return findHintStep(model, model.givenValues);
-}
 
 function createGivens(
   firstDate: Partial<DigitsGivens['dates'][number]>,
@@ -23,7 +18,7 @@ function createGivens(
 }
 
 it("places the k'in that a day sign names", () => {
-  const step = findFirstStep(createGivens({ digits: [1, null, 3, null], sign: 6 }, [5, 7]));
+  const step = findFirstStep(logic, createGivens({ digits: [1, null, 3, null], sign: 6 }, [5, 7]));
 
   expect(step).toMatchObject({
     pages: [{ techniqueKey: 'signGivesKin' }],
@@ -32,7 +27,7 @@ it("places the k'in that a day sign names", () => {
 });
 
 it('places the only winal in the tray that gives the Lord', () => {
-  const step = findFirstStep(createGivens({ lord: 3 }, [5, 16]));
+  const step = findFirstStep(logic, createGivens({ lord: 3 }, [5, 16]));
 
   expect(step).toMatchObject({
     pages: [{ techniqueKey: 'lordGivesWinal' }],
@@ -41,7 +36,7 @@ it('places the only winal in the tray that gives the Lord', () => {
 });
 
 it('places the only tile that matches the surviving dots', () => {
-  const step = findFirstStep(createGivens({ digits: [1, { dots: 4 }, null, 7] }, [5, 14]));
+  const step = findFirstStep(logic, createGivens({ digits: [1, { dots: 4 }, null, 7] }, [5, 14]));
 
   expect(step).toMatchObject({
     pages: [{ techniqueKey: 'strokes' }],

@@ -1,13 +1,8 @@
+import { findFirstStep } from '../../../test/findFirstStep';
 import { checkSeal } from '../../engine/boardChecks';
-import { findHintStep, type HintStep } from '../../engine/hints';
 import { solveByDeduction } from '../../engine/solver';
 import type { FragmentsGivens } from './givens';
 import { logic } from './logic';
-
-function findFirstStep(givens: FragmentsGivens): HintStep | undefined {
-  const model = logic.createModel(givens);
-  return findHintStep(model, model.givenValues);
-}
 
 function createGivens(clues: Partial<FragmentsGivens['dates'][number]>): FragmentsGivens {
   return {
@@ -23,7 +18,7 @@ function createGivens(clues: Partial<FragmentsGivens['dates'][number]>): Fragmen
 }
 
 it('places both digits of the fragment that keeps the dates in order', () => {
-  expect(findFirstStep(createGivens({}))).toMatchObject({
+  expect(findFirstStep(logic, createGivens({}))).toMatchObject({
     pages: [{ techniqueKey: 'order' }],
     placements: [
       { cell: 0, value: 5 },
@@ -33,7 +28,7 @@ it('places both digits of the fragment that keeps the dates in order', () => {
 });
 
 it("places the fragment that ends in the sign's k'in", () => {
-  expect(findFirstStep(createGivens({ sign: 1 }))).toMatchObject({
+  expect(findFirstStep(logic, createGivens({ sign: 1 }))).toMatchObject({
     pages: [{ techniqueKey: 'signGivesKin' }],
     placements: [
       { cell: 6, value: 14 },

@@ -1,6 +1,6 @@
+import { findDeductions } from '../../../test/findDeductions';
 import { createRange, getReversed, splitIntoRows } from '../../engine/arrays';
 import { createCandidates } from '../../engine/boardChecks';
-import { getSolver } from '../../engine/solver';
 import { GAP, type LabyrinthGivens } from './givens';
 import { logic } from './logic';
 
@@ -21,12 +21,7 @@ function createGivens(stations: Record<number, number>): LabyrinthGivens {
 }
 
 function findDeduction(stations: Record<number, number>, key: string) {
-  const model = logic.createModel(createGivens(stations));
-  const state = getSolver(model).createState(model.givenValues)!;
-  return model
-    .createTechniques()
-    .filter((technique) => technique.key === key)
-    .flatMap((technique) => technique.findDeduction(state) ?? [])[0];
+  return findDeductions(logic.createModel(createGivens(stations)), key)[0];
 }
 
 it('fills a stretch that has one square per missing station', () => {

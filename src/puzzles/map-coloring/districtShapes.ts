@@ -1,7 +1,8 @@
 import type { Frame, Point } from '../../boards/geometry';
 import { createRange, getSum } from '../../engine/arrays';
 import { createRandom } from '../../engine/random';
-import { getMapSize, listHexDistricts } from './givens';
+import { getTextGridSize } from '../textGrid';
+import { listHexDistricts } from './givens';
 import { getHexCenter, listHexCorners, listHexNeighbors } from './hexGrid';
 
 const MAX_JITTER = 3;
@@ -18,7 +19,7 @@ function getCornerKey({ x, y }: Point): string {
 
 /** Returns the lattice corners around a district, clockwise. */
 function traceBorder(map: readonly string[], hexes: readonly number[]): Point[] {
-  const size = getMapSize(map);
+  const size = getTextGridSize(map);
   const nextCorners = new Map<string, Point>();
   for (const hex of hexes) {
     const corners = listHexCorners(size, hex);
@@ -82,7 +83,7 @@ export function createDistrictShapes(
   districtCount: number,
   frame: Frame,
 ): DistrictShape[] {
-  const size = getMapSize(map);
+  const size = getTextGridSize(map);
   const hexDistricts = listHexDistricts(map);
   const scalePoint = ({ x, y }: Point): Point => ({
     x: frame.x + (x * frame.width) / (2 * size.columnCount + 1),

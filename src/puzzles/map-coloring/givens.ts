@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import { createRange, getSortedUnique } from '../../engine/arrays';
-import type { GridSize } from '../../engine/grid';
 import type { MessageValue } from '../../engine/message';
 import { BEARER_DIRECTIONS } from '../bearers';
 import { createIntegerSchema } from '../givensSchemas';
+import { getTextGridSize } from '../textGrid';
 import { listHexNeighbors } from './hexGrid';
 
 /** The district of a hexagon of water. */
@@ -22,10 +22,6 @@ export function listHexDistricts(map: readonly string[]): number[] {
   return [...map.join('')].map((character) =>
     character === '.' ? WATER : parseInt(character, DISTRICT_RADIX),
   );
-}
-
-export function getMapSize(map: readonly string[]): GridSize {
-  return { rowCount: map.length, columnCount: map[0].length };
 }
 
 /**
@@ -67,7 +63,7 @@ export type NeighborTable = readonly (readonly number[])[];
 
 /** Returns the districts that share a border with each district, in ascending order. */
 export function createDistrictNeighbors({ map, directions }: MapGivens): number[][] {
-  const size = getMapSize(map);
+  const size = getTextGridSize(map);
   const districts = listHexDistricts(map);
   const neighbors = directions.map((): number[] => []);
   districts.forEach((district, hex) => {

@@ -9,6 +9,8 @@ import {
   type Point,
 } from '../../boards/geometry';
 import {
+  createFullWidthGrid,
+  getGridBottom,
   getGridFrame,
   getInnerLinesPath,
   type GridGeometry,
@@ -33,12 +35,11 @@ const CANOPY_LAYERS = [
 ];
 
 export function createGrid(size: GridSize): GridGeometry {
-  const pitch = (BOARD_WIDTH - 2 * SIDE_MARGIN) / size.columnCount;
-  return { size, origin: { x: SIDE_MARGIN, y: CLIFF_BOTTOM }, pitch };
+  return createFullWidthGrid(size, SIDE_MARGIN, CLIFF_BOTTOM);
 }
 
-export function getBoardHeight({ size, origin, pitch }: GridGeometry): number {
-  return origin.y + size.rowCount * pitch + BOTTOM_MARGIN + TABLET_BASE_HEIGHT;
+export function getBoardHeight(grid: GridGeometry): number {
+  return getGridBottom(grid) + BOTTOM_MARGIN + TABLET_BASE_HEIGHT;
 }
 
 /** Returns a ragged outline around the rectangle from the top of the rim to `bottom`. */

@@ -1,5 +1,9 @@
-import { BOARD_WIDTH, insetFrame, type Frame } from '../../boards/geometry';
-import type { GridGeometry } from '../../boards/shapes/cellGroupPaths';
+import { insetFrame, type Frame } from '../../boards/geometry';
+import {
+  createFullWidthGrid,
+  getGridBottom,
+  type GridGeometry,
+} from '../../boards/shapes/cellGroupPaths';
 import { TABLET_BASE_HEIGHT } from '../../boards/shapes/Tablet';
 import type { GridSize } from '../../engine/grid';
 import { getDimensions, type Rectangle } from './rectangles';
@@ -12,15 +16,11 @@ const VERTICAL_MARGIN = 10;
 const STONE_RADIUS = 7;
 
 export function createGrid(size: GridSize): GridGeometry {
-  return {
-    size,
-    origin: { x: SIDE_MARGIN, y: ROOF_HEIGHT + VERTICAL_MARGIN },
-    pitch: (BOARD_WIDTH - 2 * SIDE_MARGIN) / size.columnCount,
-  };
+  return createFullWidthGrid(size, SIDE_MARGIN, ROOF_HEIGHT + VERTICAL_MARGIN);
 }
 
-export function getBoardHeight({ size, origin, pitch }: GridGeometry): number {
-  return origin.y + size.rowCount * pitch + VERTICAL_MARGIN + TABLET_BASE_HEIGHT;
+export function getBoardHeight(grid: GridGeometry): number {
+  return getGridBottom(grid) + VERTICAL_MARGIN + TABLET_BASE_HEIGHT;
 }
 
 export function getStoneFrame({ origin, pitch }: GridGeometry, rectangle: Rectangle): Frame {

@@ -2,7 +2,13 @@ import { useMemo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import type { BoardProps } from '../../boards/boardProps';
-import { getFramesPath, getPolylinePath, insetFrame, type Point } from '../../boards/geometry';
+import {
+  getDistance,
+  getFramesPath,
+  getPolylinePath,
+  insetFrame,
+  type Point,
+} from '../../boards/geometry';
 import { EdgeBoard } from '../../boards/input/EdgeBoard';
 import type { Message, MessageValue } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
@@ -73,7 +79,7 @@ function getStoneLabel(graph: SignpostGraph, position: ChainPosition, stone: num
 
 /** Shortens `link` by `inset` at both ends. */
 function trimLink([from, to]: Link, inset: number): Link {
-  const fraction = inset / Math.hypot(to.x - from.x, to.y - from.y);
+  const fraction = inset / getDistance(from, to);
   const getPoint = (share: number): Point => ({
     x: from.x + (to.x - from.x) * share,
     y: from.y + (to.y - from.y) * share,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
-import { getPolylinePath, type Point } from '../../boards/geometry';
+import { getDistance, getPolylinePath, type Point } from '../../boards/geometry';
 import { createRange } from '../../engine/arrays';
 import { boardColors } from '../../theme';
 
@@ -12,7 +12,7 @@ const TRAIL_WIDTH = 12;
 export type Link = readonly [from: Point, to: Point];
 
 function getPrintPaths([from, to]: Link): { soles: string; toes: string } {
-  const length = Math.hypot(to.x - from.x, to.y - from.y);
+  const length = getDistance(from, to);
   const dx = (to.x - from.x) / length;
   const dy = (to.y - from.y) / length;
   const prints = createRange(Math.floor(length / STRIDE)).map((index) => {

@@ -8,7 +8,7 @@ import { TABLET_BASE_HEIGHT } from '../../boards/shapes/Tablet';
 import { createRange } from '../../engine/arrays';
 import { createRandom } from '../../engine/random';
 import { radii } from '../../theme';
-import { getColumnLetter } from './givens';
+import { getIndexLetter } from '../indexLetter';
 import { LABEL_MARGIN, SKY_HEIGHT, type SignpostLayout } from './layout';
 
 export const NIGHT_COLORS = {
@@ -139,7 +139,7 @@ export const NightCourt = memo(function NightCourt({
           size={14}
           color={NIGHT_COLORS.label}
         >
-          {getColumnLetter(index)}
+          {getIndexLetter(index)}
         </BoardText>,
         <BoardText
           key={`row${index}`}

@@ -1,6 +1,7 @@
 import { createFilledArray } from '../../engine/arrays';
 import { EMPTY } from '../../engine/model';
-import { addToLord, NO_LORD, type SignpostGraph } from './givens';
+import { addToLord } from '../lords';
+import { NO_LORD, type SignpostGraph } from './givens';
 
 /** What the links imply. A chain is a maximal run of linked stones, in the order of the nights. */
 export interface ChainPosition {

@@ -1,18 +1,13 @@
+import { LORD_COUNT } from '../../calendar/longCount';
 import { createRange } from '../../engine/arrays';
 import type { Random } from '../../engine/random';
 import { findSolutions } from '../../engine/solutionCounter';
 import { solveByDeduction } from '../../engine/solver';
 import { createHamiltonianPath } from '../hamiltonianPaths';
+import { addToLord } from '../lords';
 import { removeRedundantClues, type PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
-import {
-  addToLord,
-  ARROW_OFFSETS,
-  listRay,
-  LORD_COUNT,
-  NO_LORD,
-  type SignpostGivens,
-} from './givens';
+import { ARROW_OFFSETS, listRay, NO_LORD, type SignpostGivens } from './givens';
 import { logic } from './logic';
 
 const TIER_DEFINITIONS: PuzzleGenerator['tiers'] = {

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
-import { getModulo } from '../../calendar/modulo';
+import { LORD_COUNT } from '../../calendar/longCount';
 import { createRange } from '../../engine/arrays';
 import { getOffsetCell } from '../../engine/grid';
 import { createIntegerSchema } from '../givensSchemas';
+import { getIndexLetter } from '../indexLetter';
+import { addToLord } from '../lords';
 
 const MAX_SIZE = 6;
 
-export const LORD_COUNT = 9;
 export const NO_LORD = 0;
 
 /** Row and column offsets of the arrows, clockwise from up. */
@@ -52,10 +53,6 @@ export interface SignpostGraph extends SignpostGivens {
   readonly sources: readonly (readonly number[])[];
 }
 
-export function addToLord(lord: number, nightCount: number): number {
-  return getModulo(lord - 1 + nightCount, LORD_COUNT) + 1;
-}
-
 export function listRay(size: number, stone: number, arrow: number): number[] {
   const [rowOffset, columnOffset] = ARROW_OFFSETS[arrow];
   const gridSize = { rowCount: size, columnCount: size };
@@ -78,13 +75,9 @@ export function createGraph(givens: SignpostGivens): SignpostGraph {
   return { ...givens, lords, stones, targets, sources };
 }
 
-export function getColumnLetter(column: number): string {
-  return String.fromCharCode('A'.charCodeAt(0) + column);
-}
-
 /** Names a stone like a glyph block of a stela: "B3" is in the second column and the third row. */
 export function getStoneName({ size }: SignpostGivens, stone: number): string {
-  return `${getColumnLetter(stone % size)}${Math.floor(stone / size) + 1}`;
+  return `${getIndexLetter(stone % size)}${Math.floor(stone / size) + 1}`;
 }
 
 export function getLordName(lord: number): string {

@@ -1,6 +1,7 @@
 import { EMPTY, type SolverState } from '../../engine/model';
+import { addToLord } from '../lords';
 import { createPosition, type ChainPosition } from './chains';
-import { addToLord, NO_LORD, type SignpostGraph } from './givens';
+import { NO_LORD, type SignpostGraph } from './givens';
 
 /** The direction in which a stone lacks a link. It is also the i18next context of a hint. */
 export type Direction = 'forward' | 'backward';

@@ -1,10 +1,10 @@
 import { getSortedUnique, splitIntoRows } from '../../engine/arrays';
 import { EMPTY, type Candidates, type PuzzleModel, type Rule } from '../../engine/model';
 import { createCountRule } from '../../engine/techniques/cellCounts';
+import { addToLord } from '../lords';
 import type { PuzzleLogic } from '../puzzleType';
 import { createPosition, findNight } from './chains';
 import {
-  addToLord,
   createGraph,
   getStoneName,
   givensSchema,

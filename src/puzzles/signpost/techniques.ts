@@ -8,7 +8,8 @@ import type {
   Technique,
 } from '../../engine/model';
 import { memoizeByScope } from '../../engine/solverState';
-import { addToLord, getLordName, getStoneName, NO_LORD, type SignpostGraph } from './givens';
+import { addToLord } from '../lords';
+import { getLordName, getStoneName, NO_LORD, type SignpostGraph } from './givens';
 import {
   analyzeLinks,
   BLOCK_REASONS,

@@ -1,5 +1,5 @@
+import { findDeductions } from '../../../test/findDeductions';
 import { createFilledArray } from '../../engine/arrays';
-import { getSolver } from '../../engine/solver';
 import { givensSchema, type SkyscrapersGivens } from './givens';
 import { logic } from './logic';
 
@@ -17,13 +17,7 @@ function createGivens(leftClue: number, rightClue = 0): SkyscrapersGivens {
 }
 
 function findDeduction(techniqueKey: string, givens: SkyscrapersGivens) {
-  const model = logic.createModel(givens);
-  const state = getSolver(model).createState(model.givenValues)!;
-  return model
-    .createTechniques()
-    .filter(({ key }) => key === techniqueKey)
-    .map((technique) => technique.findDeduction(state))
-    .find((deduction) => deduction !== undefined);
+  return findDeductions(logic.createModel(givens), techniqueKey).at(0);
 }
 
 it('places the maximum height next to a clue of 1', () => {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createRange } from '../../engine/arrays';
 import { getOffsetCell, getRowIndex, type GridSize } from '../../engine/grid';
 import { createGridGraph, listPathLinks, type LinkGraph } from '../../engine/linkGraph';
-import { createTextGridSchema } from '../textGridSchema';
+import { createTextGridSchema, getTextGridSize } from '../textGrid';
 
 const MAX_SIDE = 15;
 
@@ -99,5 +99,5 @@ export function createWallGrid({ rows }: SlitherlinkGivens): WallGrid {
   const totals = [...rows.join('')].map((symbol) =>
     symbol === NO_NUMERAL ? undefined : Number(symbol),
   );
-  return setTotals(createBlankGrid({ rowCount: rows.length, columnCount: rows[0].length }), totals);
+  return setTotals(createBlankGrid(getTextGridSize(rows)), totals);
 }

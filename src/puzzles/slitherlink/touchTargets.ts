@@ -1,4 +1,4 @@
-import { findNearestFrame, getCenter, type Point } from '../../boards/geometry';
+import { findNearestFrame, getCenter, getDistance, type Point } from '../../boards/geometry';
 import { getOtherNode } from '../../engine/linkGraph';
 import type { WallGrid } from './givens';
 import type { SlitherlinkLayout } from './layout';
@@ -9,10 +9,6 @@ import type { SlitherlinkLayout } from './layout';
 
 /** How far outside a post's frame a touch still has a target, in pitches. */
 const HIT_TOLERANCE = 0.3;
-
-function getDistance(from: Point, to: Point): number {
-  return Math.hypot(to.x - from.x, to.y - from.y);
-}
 
 export function findTouchTarget(
   grid: WallGrid,

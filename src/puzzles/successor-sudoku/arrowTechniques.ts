@@ -1,7 +1,9 @@
-import { EMPTY, type SolverState, type Technique } from '../../engine/model';
+import { LORD_COUNT } from '../../calendar/longCount';
+import { EMPTY, type Deduction, type SolverState, type Technique } from '../../engine/model';
 import { getPlacedCells, listEliminations } from '../../engine/solverState';
+import { addToLord } from '../lords';
 import { concatenateArrays } from './concatenateArrays';
-import { addNights, LORD_COUNT, LORDS, type Arrow } from './givens';
+import { LORDS, type Arrow } from './givens';
 
 /** More runs than these do not fit an explanation, which then lists their first values. */
 const MAX_LISTED_RUN_COUNT = 3;
@@ -16,7 +18,7 @@ export function createNextNight([from, to]: Arrow, clue: number): Technique {
       const isForward = values[from] !== EMPTY;
       if (isForward === (values[to] !== EMPTY)) return undefined;
       const [source, cell] = isForward ? [from, to] : [to, from];
-      const value = addNights(values[source], isForward ? 1 : -1);
+      const value = addToLord(values[source], isForward ? 1 : -1);
       const isWrapping = Math.abs(value - values[source]) === LORD_COUNT - 1;
       return {
         placements: [{ cell, value }],
@@ -35,12 +37,12 @@ export function createNextNight([from, to]: Arrow, clue: number): Technique {
 /** Returns the values of the first cell for which every cell of `chain` has its candidate. */
 function listStartValues(state: SolverState, chain: readonly number[]): number[] {
   return LORDS.filter((start) =>
-    chain.every((cell, offset) => state.candidates[cell].includes(addNights(start, offset))),
+    chain.every((cell, offset) => state.candidates[cell].includes(addToLord(start, offset))),
   );
 }
 
 function formatRun(chain: readonly number[], start: number): string {
-  return chain.map((_, offset) => addNights(start, offset)).join('–');
+  return chain.map((_, offset) => addToLord(start, offset)).join('–');
 }
 
 /** The cells of an empty chain restrict each other. */
@@ -49,14 +51,14 @@ export function createArrowChain(chain: readonly number[]): Technique {
     key: 'arrowChain',
     difficulty: 2,
     scope: chain,
-    findDeduction(state) {
+    findDeduction(state): Deduction | undefined {
       if (getPlacedCells(state, chain).length > 0) return undefined;
       const starts = listStartValues(state, chain);
       const highlights = { regionCells: chain, candidateCells: chain };
       if (starts.length === 1) {
         return {
           ...highlights,
-          placements: chain.map((cell, offset) => ({ cell, value: addNights(starts[0], offset) })),
+          placements: chain.map((cell, offset) => ({ cell, value: addToLord(starts[0], offset) })),
           explanation: {
             key: 'hints.onlyRun',
             params: { length: chain.length, run: formatRun(chain, starts[0]) },
@@ -66,7 +68,7 @@ export function createArrowChain(chain: readonly number[]): Technique {
       const eliminations = listEliminations(
         state,
         chain,
-        (value, cell) => !starts.includes(addNights(value, -chain.indexOf(cell))),
+        (value, cell) => !starts.includes(addToLord(value, -chain.indexOf(cell))),
       );
       if (eliminations.length === 0) return undefined;
       return {
@@ -102,7 +104,7 @@ export function createCertainLord(
       if (starts.length < 2 || starts.length > chain.length) return undefined;
       for (const value of LORDS) {
         const holders = starts.flatMap((start) =>
-          chain.filter((_, offset) => addNights(start, offset) === value).slice(0, 1),
+          chain.filter((_, offset) => addToLord(start, offset) === value).slice(0, 1),
         );
         if (holders.length < starts.length) continue;
         const eliminations = listEliminations(

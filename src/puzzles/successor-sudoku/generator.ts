@@ -3,16 +3,10 @@ import { createNeighborTable, type GridSize } from '../../engine/grid';
 import { EMPTY } from '../../engine/model';
 import type { Random } from '../../engine/random';
 import { solveByDeduction } from '../../engine/solver';
+import { addToLord } from '../lords';
 import { fillValueGroups, removeRedundantClues, type PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
-import {
-  addNights,
-  hasSharedEnd,
-  listCourts,
-  listLines,
-  type Arrow,
-  type SuccessorGivens,
-} from './givens';
+import { hasSharedEnd, listCourts, listLines, type Arrow, type SuccessorGivens } from './givens';
 import { logic } from './logic';
 
 const TIER_DEFINITIONS: PuzzleGenerator['tiers'] = {
@@ -38,7 +32,7 @@ const TIER_SETTINGS: Record<Tier, TierSettings> = {
 function listArrows(random: Random, size: GridSize, lords: readonly number[]): Arrow[] {
   const successorPairs = createNeighborTable(size).flatMap((neighbors, from) =>
     neighbors
-      .filter((to) => lords[to] === addNights(lords[from], 1))
+      .filter((to) => lords[to] === addToLord(lords[from], 1))
       .map((to): Arrow => [from, to]),
   );
   const arrows: Arrow[] = [];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getModulo } from '../../calendar/modulo';
+import { LORD_COUNT } from '../../calendar/longCount';
 import { createRange } from '../../engine/arrays';
 import {
   createNeighborTable,
@@ -14,7 +14,6 @@ import type { ValueGroup } from '../../engine/techniques/valueGroups';
 import { createGridSchema, createIntegerSchema } from '../givensSchemas';
 
 export const COURT_SIDE = 3;
-export const LORD_COUNT = 9;
 export const LORDS = createRange(LORD_COUNT, 1);
 
 const MAX_CELL_COUNT = LORD_COUNT * LORD_COUNT;
@@ -47,10 +46,6 @@ export type Arrow = [from: number, to: number];
 
 export function hasSharedEnd(arrows: readonly Arrow[], [from, to]: Arrow): boolean {
   return arrows.some((other) => other[0] === from || other[1] === to);
-}
-
-export function addNights(lord: number, nightCount: number): number {
-  return getModulo(lord - 1 + nightCount, LORD_COUNT) + 1;
 }
 
 export function getCourtIndex(size: GridSize, cell: number): number {

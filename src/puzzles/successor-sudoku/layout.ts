@@ -8,9 +8,10 @@ import {
   type BoardLayout,
   type Frame,
 } from '../../boards/geometry';
+import { LORD_COUNT } from '../../calendar/longCount';
 import { createRange } from '../../engine/arrays';
 import { getColumnIndex, getGridSize, getRowIndex } from '../../engine/grid';
-import { COURT_SIDE, listCourts, LORD_COUNT, type SuccessorGivens } from './givens';
+import { COURT_SIDE, listCourts, type SuccessorGivens } from './givens';
 
 export const BASE_HEIGHT = 5;
 

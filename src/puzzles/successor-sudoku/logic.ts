@@ -1,3 +1,4 @@
+import { LORD_COUNT } from '../../calendar/longCount';
 import { createFilledArray, createRange, splitIntoRows } from '../../engine/arrays';
 import { getGridSize } from '../../engine/grid';
 import { EMPTY, type PuzzleModel, type Rule, type Technique } from '../../engine/model';
@@ -12,16 +13,15 @@ import {
   createUsedValueElimination,
   type ValueGroup,
 } from '../../engine/techniques/valueGroups';
+import { addToLord } from '../lords';
 import type { PuzzleLogic } from '../puzzleType';
 import { createArrowChain, createCertainLord, createNextNight } from './arrowTechniques';
 import { concatenateArrays } from './concatenateArrays';
 import {
-  addNights,
   givensSchema,
   listChains,
   listCourts,
   listLines,
-  LORD_COUNT,
   LORDS,
   type Arrow,
   type SuccessorGivens,
@@ -34,7 +34,7 @@ function createArrowRule([from, to]: Arrow, clue: number): Rule {
     cells: [from, to],
     clues: [clue],
     isSatisfiable: (candidates) =>
-      candidates[from].some((lord) => candidates[to].includes(addNights(lord, 1))),
+      candidates[from].some((lord) => candidates[to].includes(addToLord(lord, 1))),
   };
 }
 

@@ -3,9 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import type { ControlsProps, PuzzleView } from '../../boards/boardProps';
 import { FACE_SIZE } from '../../boards/input/Key';
 import { Keypad } from '../../boards/input/Keypad';
+import { LORD_COUNT } from '../../calendar/longCount';
 import { usePuzzleText } from '../usePuzzleText';
 import { Board } from './Board';
-import { LORD_COUNT, LORDS, type SuccessorGivens } from './givens';
+import { LORDS, type SuccessorGivens } from './givens';
 import { LordFace } from './LordFace';
 
 const KEY_FRAME = { x: 1, y: 2, width: FACE_SIZE - 3, height: FACE_SIZE - 3 };

@@ -4,12 +4,8 @@ import { getSortedUnique, getSum } from '../../engine/arrays';
 import { indexSpellings, type WordGrid } from '../../engine/techniques/wordGrid';
 import type { SlotPosition } from '../../engine/techniques/wordLinks';
 import { createIntegerSchema } from '../givensSchemas';
-import {
-  createGlossedWordsSchema,
-  getBlockName,
-  MAX_SYLLABLE_COUNT,
-  SIGN_COUNT,
-} from '../wordGivens';
+import { getIndexLetter } from '../indexLetter';
+import { createGlossedWordsSchema, MAX_SYLLABLE_COUNT, SIGN_COUNT } from '../wordGivens';
 
 const MAX_BLOCK_COUNT = 9;
 
@@ -60,7 +56,7 @@ export function createWordGrid({ words, blocks }: CipherGivens): WordGrid {
     cellCount: signs.length,
     hasDistinctCells: true,
     slots: blocks.map((blockSigns, block) => ({
-      name: getBlockName(block),
+      name: getIndexLetter(block),
       cells: blockSigns.map((sign) => signs.indexOf(sign)),
     })),
   };

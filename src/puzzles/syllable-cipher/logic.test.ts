@@ -1,5 +1,5 @@
+import { findFirstStep } from '../../../test/findFirstStep';
 import { checkSeal } from '../../engine/boardChecks';
-import { findHintStep } from '../../engine/hints';
 import type { CipherGivens } from './givens';
 import { logic } from './logic';
 
@@ -8,8 +8,7 @@ function createGivens(spellings: string[], blocks: number[][]): CipherGivens {
 }
 
 function findFirstExplanation(givens: CipherGivens) {
-  const model = logic.createModel(givens);
-  return findHintStep(model, model.givenValues)?.pages[0].explanation;
+  return findFirstStep(logic, givens)?.pages[0].explanation;
 }
 
 const CHAIN = createGivens(

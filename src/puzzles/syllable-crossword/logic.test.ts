@@ -1,5 +1,5 @@
+import { findFirstStep } from '../../../test/findFirstStep';
 import { checkSeal } from '../../engine/boardChecks';
-import { findHintStep } from '../../engine/hints';
 import { listRuns, type CrosswordGivens } from './givens';
 import { logic } from './logic';
 
@@ -11,8 +11,7 @@ const GIVENS: CrosswordGivens = {
 };
 
 function findFirstExplanation(givens: CrosswordGivens) {
-  const model = logic.createModel(givens);
-  return findHintStep(model, model.givenValues)?.pages[0].explanation;
+  return findFirstStep(logic, givens)?.pages[0].explanation;
 }
 
 it('numbers runs by their first cells', () => {

@@ -1,5 +1,5 @@
+import { findFirstStep } from '../../../test/findFirstStep';
 import { createCandidates } from '../../engine/boardChecks';
-import { findHintStep } from '../../engine/hints';
 import { SLOTS, type RingGivens } from './givens';
 import { logic } from './logic';
 
@@ -11,20 +11,15 @@ function createGivens(numbers: Record<number, number>, rim: Record<number, numbe
   };
 }
 
-function findFirstStep(givens: RingGivens) {
-  const model = logic.createModel(givens);
-  return findHintStep(model, model.givenValues);
-}
-
 it('counts past 13 when the other way round is used', () => {
-  expect(findFirstStep(createGivens({ 0: 12, 5: 9 }, { 0: 3 }))).toMatchObject({
+  expect(findFirstStep(logic, createGivens({ 0: 12, 5: 9 }, { 0: 3 }))).toMatchObject({
     pages: [{ techniqueKey: 'usedNumber' }],
     placements: [{ cell: 1, value: 2 }],
   });
 });
 
 it('places the number on which two tags agree', () => {
-  expect(findFirstStep(createGivens({ 0: 12, 2: 4 }, { 0: 1, 1: 6 }))).toMatchObject({
+  expect(findFirstStep(logic, createGivens({ 0: 12, 2: 4 }, { 0: 1, 1: 6 }))).toMatchObject({
     pages: [{ techniqueKey: 'bothNeighbors' }],
     placements: [{ cell: 1, value: 11 }],
   });
@@ -32,7 +27,7 @@ it('places the number on which two tags agree', () => {
 
 it('counts onward through an empty slot', () => {
   // Slot 1 is 4 or 6, slot 2 is 8 or 12, and only 6 and 8 are 2 apart.
-  expect(findFirstStep(createGivens({ 0: 5, 3: 10 }, { 0: 1, 1: 2, 2: 2 }))).toMatchObject({
+  expect(findFirstStep(logic, createGivens({ 0: 5, 3: 10 }, { 0: 1, 1: 2, 2: 2 }))).toMatchObject({
     pages: [{ techniqueKey: 'countOnward' }],
     placements: [{ cell: 1, value: 6 }],
   });

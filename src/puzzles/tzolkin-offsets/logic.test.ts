@@ -1,4 +1,4 @@
-import { findHintStep, type HintStep } from '../../engine/hints';
+import { findFirstStep } from '../../../test/findFirstStep';
 import { givensSchema, type OffsetsGivens } from './givens';
 import { logic } from './logic';
 
@@ -13,15 +13,10 @@ function createGivens(
   return { dates, links: lengths.map((days) => ({ days, isReversed: false })), tray };
 }
 
-function findFirstStep(givens: OffsetsGivens): HintStep | undefined {
-  const model = logic.createModel(givens);
-  return findHintStep(model, model.givenValues);
-}
-
 it('continues at 1 after the number 13', () => {
   const dates = [{ number: 12, sign: null }, LOST_DATE, LOST_DATE];
 
-  const step = findFirstStep(createGivens(dates, [3, null, null], [5, 8]));
+  const step = findFirstStep(logic, createGivens(dates, [3, null, null], [5, 8]));
 
   expect(step?.placements).toEqual([{ cell: 2, value: 2 }]);
 });
@@ -29,7 +24,7 @@ it('continues at 1 after the number 13', () => {
 it('names each sign with its position on the wheel', () => {
   const dates = [{ number: null, sign: 19 }, LOST_DATE, LOST_DATE];
 
-  const step = findFirstStep(createGivens(dates, [21, null, null], [5, 26]));
+  const step = findFirstStep(logic, createGivens(dates, [21, null, null], [5, 26]));
 
   expect(step?.pages[0].explanation.params).toMatchObject({
     start: 'Ajaw\u00a0(20)',
@@ -39,6 +34,7 @@ it('names each sign with its position on the wheel', () => {
 
 it('places the tile that closes a triangle', () => {
   const step = findFirstStep(
+    logic,
     createGivens([LOST_DATE, LOST_DATE, LOST_DATE], [3, null, null], [5, 8]),
   );
 

@@ -1,4 +1,5 @@
 import { EMPTY, type Candidates } from '../../engine/model';
+import { getCarryCandidates } from '../../engine/techniques/carryCells';
 import { BASE, type Column } from './givens';
 
 /** One way to complete a column. */
@@ -8,11 +9,6 @@ export interface ColumnCase {
   readonly total: number;
   readonly carryIn: number;
   readonly carryOut: number;
-}
-
-/** Returns the candidates of a carry cell. A missing cell is an end of the sum, which carries 0. */
-export function getCarryCandidates(candidates: Candidates, cell?: number): readonly number[] {
-  return cell === undefined ? [0] : candidates[cell];
 }
 
 /** Returns every choice among `candidates` that makes `column` add up. */

@@ -2,8 +2,9 @@ import type { MessageParams } from '../../engine/message';
 import { EMPTY, type Deduction, type SolverState, type Technique } from '../../engine/model';
 import { getOpenCells, memoizeByScope } from '../../engine/solverState';
 import { listUnsupportedCandidates } from '../../engine/techniques/assignments';
+import { getCarryCandidates } from '../../engine/techniques/carryCells';
 import { getRemainingValues, type ValueGroup } from '../../engine/techniques/valueGroups';
-import { getCarryCandidates, listColumnCases, type ColumnCase } from './carries';
+import { listColumnCases, type ColumnCase } from './carries';
 import { formatEquation, formatKnownTerms, getColumnEvidence } from './digitTechniques';
 import { getColumnCells, getDigitCells, type Column } from './givens';
 

@@ -10,9 +10,9 @@ import { getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
 import { boardColors } from '../../theme';
+import { getTextGridSize } from '../textGrid';
 import { CodexPage } from './CodexPage';
 import {
-  getMaskSize,
   getPartOfCell,
   getYearOfCell,
   listRuns,
@@ -46,7 +46,7 @@ export function Board(board: BoardProps<YearBearersGivens>): ReactElement {
     return {
       key: 'labels.cell',
       params: {
-        ...getPositionParams(getMaskSize(mask), positions[getYearOfCell(cell)]),
+        ...getPositionParams(getTextGridSize(mask), positions[getYearOfCell(cell)]),
         context: getCellKind(board, cell),
         part: { key: `parts.${part.name}` },
         value: values[cell] === EMPTY ? '' : part.formatValue(values[cell]),
@@ -56,7 +56,7 @@ export function Board(board: BoardProps<YearBearersGivens>): ReactElement {
 
   function getClueLabel(clue: number): Message {
     const { years, direction } = runs[clue];
-    const start = getPositionParams(getMaskSize(mask), positions[years[0]]);
+    const start = getPositionParams(getTextGridSize(mask), positions[years[0]]);
     return { key: 'labels.run', params: { ...start, context: direction, length: years.length } };
   }
 

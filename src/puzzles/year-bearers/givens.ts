@@ -6,6 +6,7 @@ import { createRange } from '../../engine/arrays';
 import { listGridLines, type GridSize } from '../../engine/grid';
 import { BEARERS, getBearerName } from '../bearers';
 import { createIntegerSchema } from '../givensSchemas';
+import { getTextGridSize } from '../textGrid';
 
 export const MAX_SIZE: GridSize = { rowCount: 5, columnCount: 7 };
 
@@ -62,10 +63,6 @@ export function formatYear(number: number, bearer: number): string {
   return `${number} ${getBearerName(bearer)}`;
 }
 
-export function getMaskSize(mask: readonly string[]): GridSize {
-  return { rowCount: mask.length, columnCount: mask[0].length };
-}
-
 /** Returns the grid index of each year, in reading order. */
 export function listYearPositions(mask: readonly string[]): number[] {
   return [...mask.join('')].flatMap((character, position) => (character === '#' ? position : []));
@@ -114,7 +111,7 @@ export interface Run {
 
 export function listRuns(mask: readonly string[]): Run[] {
   const positions = listYearPositions(mask);
-  return listGridLines(getMaskSize(mask))
+  return listGridLines(getTextGridSize(mask))
     .flatMap(({ cells, params }) => {
       const segments: number[][] = [[]];
       for (const year of cells.map((position) => positions.indexOf(position))) {

@@ -9,7 +9,8 @@ import {
 import { TABLET_BASE_HEIGHT } from '../../boards/shapes/Tablet';
 import { createRange } from '../../engine/arrays';
 import { getColumnIndex, getRowIndex } from '../../engine/grid';
-import { getMaskSize, listRuns, listYearPositions } from './givens';
+import { getTextGridSize } from '../textGrid';
+import { listRuns, listYearPositions } from './givens';
 
 export const PAGE_MARGIN = 6;
 
@@ -38,7 +39,7 @@ function splitYearFrame(frame: Frame): Frame[] {
 }
 
 export function createLayout(mask: readonly string[]): YearBearersLayout {
-  const size = getMaskSize(mask);
+  const size = getTextGridSize(mask);
   const columnPitch = (BOARD_WIDTH - 2 * GRID_MARGIN) / Math.max(5, size.columnCount);
   const rowPitch = Math.min(columnPitch * 1.1, MAX_GRID_HEIGHT / size.rowCount);
   const left = (BOARD_WIDTH - size.columnCount * columnPitch) / 2;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { GridSize } from '../engine/grid';
 
 /** A rectangular grid with one string per row and one of `symbols` per cell. */
 export function createTextGridSchema(symbols: string, maxSide: number): z.ZodType<string[]> {
@@ -18,4 +19,8 @@ export function createTextGridSchema(symbols: string, maxSide: number): z.ZodTyp
       (rows) => rows.every((row) => row.length === rows[0].length),
       'expected rows of equal length',
     );
+}
+
+export function getTextGridSize(rows: readonly string[]): GridSize {
+  return { rowCount: rows.length, columnCount: rows[0].length };
 }
