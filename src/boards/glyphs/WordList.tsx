@@ -20,7 +20,7 @@ import { findWordTarget } from './wordTargets';
 const ROW_COUNT = 2;
 const MAX_COLUMN_COUNT = 5;
 /** Up to this many words in a row get equal widths and larger text. */
-const SPACIOUS_COLUMN_LIMIT = 3;
+const MAX_WIDE_COLUMN_COUNT = 3;
 /** The most words in a row that leave room for their glosses on a narrow phone. */
 const NARROW_GLOSS_COLUMN_LIMIT = 4;
 const MAX_FONT_SCALE = 1.2;
@@ -43,7 +43,7 @@ export function WordList({ board, grid, glosses }: WordListProps): ReactElement 
   const spelledWords = listSpelledWords(grid, board.values);
   const selectedSlot = findWordTarget(grid, input?.selection.target)?.slot;
   const columnCount = Math.min(MAX_COLUMN_COUNT, Math.ceil(grid.words.length / ROW_COUNT));
-  const isSpacious = columnCount <= SPACIOUS_COLUMN_LIMIT;
+  const hasWideColumns = columnCount <= MAX_WIDE_COLUMN_COUNT;
   const isCrowded = useIsNarrow() && columnCount > NARROW_GLOSS_COLUMN_LIMIT;
 
   function renderWord(word: number, column: number): ReactElement {
@@ -70,7 +70,7 @@ export function WordList({ board, grid, glosses }: WordListProps): ReactElement 
         }}
         style={({ pressed }) => [
           styles.word,
-          isSpacious && styles.equalWidth,
+          hasWideColumns && styles.equalWidth,
           column > 0 && styles.divided,
           pressed && styles.pressed,
           isChosen && styles.chosen,
@@ -78,7 +78,7 @@ export function WordList({ board, grid, glosses }: WordListProps): ReactElement 
       >
         <AppText
           {...textProps}
-          variant={isSpacious ? 'bodyBold' : 'captionBold'}
+          variant={hasWideColumns ? 'bodyBold' : 'captionBold'}
           color={isUsed || isChosen ? mutedColor : 'text'}
           style={isUsed && styles.used}
         >

@@ -52,11 +52,11 @@ function sampleCopies(random: Random, original: readonly number[], tier: Tier): 
         : pickParts(random, original.length);
     const copy = scoreCopy(original, parts);
     const sharedCount = copy.exact + copy.misplaced;
-    const isGiveaway =
+    const isTooInformative =
       copy.exact > Math.ceil(original.length / 2) ||
       (tier >= 3 && (sharedCount === 0 || sharedCount === original.length));
     const isRepeated = copies.some((other) => areArraysEqual(other.parts, parts));
-    if (!isGiveaway && !isRepeated) copies.push(copy);
+    if (!isTooInformative && !isRepeated) copies.push(copy);
   }
   return copies;
 }

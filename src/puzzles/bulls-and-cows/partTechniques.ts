@@ -85,7 +85,9 @@ function createCopyComparison(copies: readonly Copy[], higher: number, lower: nu
   const [higherParts, lowerParts] = [
     [higher, lower],
     [lower, higher],
-  ].map(([own, other]) => copies[own].parts.filter((part) => !copies[other].parts.includes(part)));
+  ].map(([clue, other]) =>
+    copies[clue].parts.filter((part) => !copies[other].parts.includes(part)),
+  );
   const differingParts = [...higherParts, ...lowerParts];
   const scope = listPartCells(slotCount, differingParts);
 

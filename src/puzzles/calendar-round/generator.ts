@@ -11,7 +11,7 @@ import type { Tier } from '../puzzleType';
 import {
   CYCLES,
   DAYS_PER_UNIT,
-  getCell,
+  getCycleCell,
   HAAB,
   NUMBER,
   SIGN,
@@ -83,7 +83,7 @@ function buildGivens(draft: Draft, tileCount: number): CalendarRoundGivens {
   const dates = listDates(draft);
   const givenCells = draft.cells.slice(tileCount);
   const getGiven = (date: number, cycle: Cycle): number | null =>
-    givenCells.includes(getCell(date, cycle)) ? dates[date][cycle.name] : null;
+    givenCells.includes(getCycleCell(date, cycle)) ? dates[date][cycle.name] : null;
   const listTiles = (cycle: Cycle): number[] =>
     dates
       .filter((_, date) => getGiven(date, cycle) === null)

@@ -8,7 +8,7 @@ import {
   addDays,
   CYCLES,
   DAYS_PER_UNIT,
-  getCell,
+  getCycleCell,
   HAAB,
   NUMBER,
   SIGN,
@@ -77,7 +77,7 @@ export function listLinks({ dates, units }: CalendarRoundGivens): Link[] {
 }
 
 export function getLinkEnds({ date }: Link, cycle: Cycle): [earlier: number, later: number] {
-  return [getCell(date, cycle), getCell(date + 1, cycle)];
+  return [getCycleCell(date, cycle), getCycleCell(date + 1, cycle)];
 }
 
 export function addUnits(value: number, unit: Unit, unitCount: number): number {
@@ -103,7 +103,9 @@ export function listGivenValues({ dates }: CalendarRoundGivens): number[] {
 /** Returns one tray per cycle, in the order of `CYCLES`. */
 export function listTrays({ dates, tray }: CalendarRoundGivens): ValueGroup[] {
   return CYCLES.map((cycle) => ({
-    cells: dates.flatMap((date, index) => (date[cycle.name] === null ? getCell(index, cycle) : [])),
+    cells: dates.flatMap((date, index) =>
+      date[cycle.name] === null ? getCycleCell(index, cycle) : [],
+    ),
     values: tray[cycle.name].map((value) => value + cycle.valueOffset),
   }));
 }

@@ -11,7 +11,15 @@ import { narrowCell } from '../../engine/techniques/cellNarrowing';
 import { createLastTileTechniques } from '../../engine/techniques/lastTile';
 import { createGroupRule, createUsedValueElimination } from '../../engine/techniques/valueGroups';
 import type { PuzzleLogic } from '../puzzleType';
-import { CYCLES, formatValue, getCell, getClassName, getResidueClass, HAAB, SIGN } from './cycles';
+import {
+  CYCLES,
+  formatValue,
+  getCycleCell,
+  getClassName,
+  getResidueClass,
+  HAAB,
+  SIGN,
+} from './cycles';
 import {
   addUnits,
   getLinkEnds,
@@ -52,7 +60,7 @@ function isClassAmong(value: number, others: readonly number[]): boolean {
 }
 
 function createClassRule(date: number): Rule {
-  const cells = [getCell(date, SIGN), getCell(date, HAAB)];
+  const cells = [getCycleCell(date, SIGN), getCycleCell(date, HAAB)];
   return {
     key: 'signClass',
     cells,
@@ -106,7 +114,7 @@ function createSignClass(source: number, cell: number, isSourcePlaced: boolean):
 }
 
 function createClassTechniques(date: number): Technique[] {
-  const [sign, haab] = [getCell(date, SIGN), getCell(date, HAAB)];
+  const [sign, haab] = [getCycleCell(date, SIGN), getCycleCell(date, HAAB)];
   return [true, false].flatMap((isSourcePlaced) => [
     createSignClass(sign, haab, isSourcePlaced),
     createSignClass(haab, sign, isSourcePlaced),

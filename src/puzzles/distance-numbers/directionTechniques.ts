@@ -7,7 +7,7 @@ import { getSumCells, getTermCells, listSumCases } from './rowSums';
 /** The most candidates of a cell that an explanation lists. */
 const MAX_LISTED_CANDIDATES = 5;
 
-function getContext(direction: number): string {
+function getDirectionContext(direction: number): string {
   return direction === FORWARD ? 'forward' : 'backward';
 }
 
@@ -32,7 +32,7 @@ export function createDirectionFromOrder(katunSum: RowSum): Technique {
           evidenceCells: [leftCell, rightCell],
           explanation: {
             key: isExact ? 'hints.directionFromKatuns' : 'hints.directionFromBounds',
-            params: { context: getContext(direction), low, high },
+            params: { context: getDirectionContext(direction), low, high },
           },
         };
       }
@@ -68,7 +68,7 @@ export function createDirectionFromRow(sum: RowSum): Technique {
         candidateCells: regionCells,
         explanation: {
           key: 'hints.directionFromRow',
-          params: { context: getContext(direction), period, earlier, distance, later },
+          params: { context: getDirectionContext(direction), period, earlier, distance, later },
         },
       };
     },

@@ -177,11 +177,11 @@ function findRepeatingSquares(grid: DominoGrid, state: SolverState, link: number
   const forcedSquares = listForcedSquares(grid, state, link);
   for (const forced of forcedSquares) {
     if (forced.domino === grid.dominoesByLink[link]) return [forced];
-    const rival = forcedSquares.find(
+    const duplicate = forcedSquares.find(
       (other) =>
         other.domino === forced.domino && !other.links.some((item) => forced.links.includes(item)),
     );
-    if (rival) return [forced, rival];
+    if (duplicate) return [forced, duplicate];
   }
   return [];
 }

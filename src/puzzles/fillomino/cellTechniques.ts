@@ -2,9 +2,9 @@ import { EMPTY, type Deduction } from '../../engine/model';
 import { listBorderCells } from '../../engine/techniques/regionGrowth';
 import type { Position } from './position';
 
-type Verdict = 'possible' | 'oversize' | 'cramped';
+type SizeStatus = 'possible' | 'oversize' | 'cramped';
 
-function judgeSize(position: Position, cell: number, size: number): Verdict {
+function classifySize(position: Position, cell: number, size: number): SizeStatus {
   const cells = [cell, ...position.listTouchingPlots(cell, size).flatMap((plot) => plot.cells)];
   if (cells.length > size) return 'oversize';
   const { canEnter } = position.createRegion(cells, size);
@@ -38,7 +38,7 @@ export function findClosedPocket(position: Position, size: 1 | 2): Deduction | u
 function findSinglePossibleSize(position: Position, cell: number): number | undefined {
   let possibleSize: number | undefined;
   for (const size of position.field.sizes) {
-    if (judgeSize(position, cell, size) !== 'possible') continue;
+    if (classifySize(position, cell, size) !== 'possible') continue;
     if (possibleSize !== undefined) return undefined;
     possibleSize = size;
   }
@@ -50,8 +50,8 @@ export function findOnlySize(position: Position): Deduction | undefined {
   for (const cell of position.openCells) {
     const size = findSinglePossibleSize(position, cell);
     if (size === undefined) continue;
-    const listSizes = (verdict: Verdict): number[] =>
-      position.field.sizes.filter((other) => judgeSize(position, cell, other) === verdict);
+    const listSizes = (status: SizeStatus): number[] =>
+      position.field.sizes.filter((other) => classifySize(position, cell, other) === status);
     const oversize = listSizes('oversize');
     const cramped = listSizes('cramped');
     const oversizeContext = cramped.length > 0 ? 'both' : 'oversize';

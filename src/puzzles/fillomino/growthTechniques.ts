@@ -88,10 +88,17 @@ export function findPlotShapes(position: Position): Deduction | undefined {
   return undefined;
 }
 
-/** Whether `rival`, a plot of another size, keeps enough room beside `shape`. */
-function leavesRoom({ field }: Position, shape: readonly number[], rival: UnfinishedPlot): boolean {
-  const canEnter = (cell: number): boolean => !shape.includes(cell) && rival.canEnter(cell);
-  return field.floodFill(rival.cells, canEnter, rival.targetSize).length === rival.targetSize;
+/** Whether `competingPlot`, a plot of another size, keeps enough room beside `shape`. */
+function hasRoomForPlot(
+  { field }: Position,
+  shape: readonly number[],
+  competingPlot: UnfinishedPlot,
+): boolean {
+  const canEnter = (cell: number): boolean => !shape.includes(cell) && competingPlot.canEnter(cell);
+  return (
+    field.floodFill(competingPlot.cells, canEnter, competingPlot.targetSize).length ===
+    competingPlot.targetSize
+  );
 }
 
 /** Of the shapes that leave a neighbouring plot its room, all cover one cell. */
@@ -104,19 +111,21 @@ export function findCrowding(position: Position): Deduction | undefined {
   for (const plot of unfinishedPlots) {
     const shapes = listShapes(position, plot);
     const coveredCells = [...new Set(shapes.flat())];
-    const rivals = unfinishedPlots.filter(
+    const competingPlots = unfinishedPlots.filter(
       ({ targetSize }, index) =>
         targetSize !== plot.targetSize && rooms[index].some((cell) => coveredCells.includes(cell)),
     );
-    for (const rival of rivals) {
-      const remainingShapes = shapes.filter((shape) => leavesRoom(position, shape, rival));
+    for (const competingPlot of competingPlots) {
+      const remainingShapes = shapes.filter((shape) =>
+        hasRoomForPlot(position, shape, competingPlot),
+      );
       const cell = findCommonOpenCell(position, remainingShapes);
       if (cell === undefined) continue;
-      const params = { otherSize: rival.targetSize, shapeCount: shapes.length };
+      const params = { otherSize: competingPlot.targetSize, shapeCount: shapes.length };
       return {
         ...createGrowth(plot, cell, { key: 'hints.crowding', params }),
         regionCells: coveredCells,
-        evidenceCells: [...plot.cells, ...rival.cells],
+        evidenceCells: [...plot.cells, ...competingPlot.cells],
       };
     }
   }

@@ -28,7 +28,7 @@ const TIER_DEFINITIONS: PuzzleGenerator['tiers'] = {
   4: { size: [6, 6], difficulty: [4, 4] },
 };
 
-interface TierOptions {
+interface TierSettings {
   /** The choices for the number of three-syllable words. */
   readonly longWordCounts: readonly number[];
   /** The share of slots that keep a whole sign instead of a trace, before clue removal. */
@@ -38,7 +38,7 @@ interface TierOptions {
   readonly minHardDeductionCount: number;
 }
 
-const TIER_OPTIONS: Record<Tier, TierOptions> = {
+const TIER_SETTINGS: Record<Tier, TierSettings> = {
   1: {
     longWordCounts: [1, 2],
     signShare: 0.6,
@@ -103,15 +103,15 @@ function arrangeWords(random: Random, words: readonly GlossedWord[]): string[][]
 
 function createGivens(random: Random, tier: Tier): SpellingGivens | undefined {
   const { size, difficulty } = TIER_DEFINITIONS[tier];
-  const options = TIER_OPTIONS[tier];
-  const words = pickWords(random, size[0], random.pickItem(options.longWordCounts));
+  const settings = TIER_SETTINGS[tier];
+  const words = pickWords(random, size[0], random.pickItem(settings.longWordCounts));
   if (!words) return undefined;
   const sortedWords = sortWords(words);
   const blocks = arrangeWords(random, words);
   const slotTexts = blocks
     .flat()
     .map((text) =>
-      random.getBoolean(options.signShare) ? text : random.pickItem(listTraces(text)),
+      random.getBoolean(settings.signShare) ? text : random.pickItem(listTraces(text)),
     );
   const firstSign = random.getInteger(0, SIGN_COUNT - 1);
 
@@ -132,17 +132,17 @@ function createGivens(random: Random, tier: Tier): SpellingGivens | undefined {
   const cluedCells = removeRedundantClues(
     random.shuffleItems(createRange(slotTexts.length)),
     (cells) => isSolvable(cells, allCords),
-    options.minSlotClueCount,
+    settings.minSlotClueCount,
   );
   const cords = removeRedundantClues(
     allCords,
     (remainingCords) => isSolvable(cluedCells, remainingCords),
-    options.minCordCount,
+    settings.minCordCount,
   );
-  if (cords.length < options.minCordCount) return undefined;
+  if (cords.length < settings.minCordCount) return undefined;
   const givens = buildGivens(cluedCells, cords);
   const model = logic.createModel(givens);
-  if (countHardDeductions(model, 3) < options.minHardDeductionCount) return undefined;
+  if (countHardDeductions(model, 3) < settings.minHardDeductionCount) return undefined;
   const { isSolved, values } = solveByDeduction(model);
   if (!isSolved) return undefined;
   const { longestHintLength } = gradeHintPath(getHintPath(model, values));

@@ -46,14 +46,14 @@ export function Board(board: BoardProps<KakuroGivens>): ReactElement {
   const gridIndexes = useMemo(() => listGridIndexes(givens.grid), [givens]);
   const selectedCell = input?.selection.target;
 
-  const getPosition = (cell: number): { row: number; column: number } =>
+  const getCellPosition = (cell: number): { row: number; column: number } =>
     getPositionParams(getGridSize(givens.grid), gridIndexes[cell]);
   const getCellLabel = (cell: number): Message => {
     const [across, down] = runs.filter((run) => run.cells.includes(cell));
     return {
       key: 'labels.cell',
       params: {
-        ...getPosition(cell),
+        ...getCellPosition(cell),
         context: getCellKind(board, cell),
         value: values[cell],
         acrossTotal: across.total,
@@ -65,7 +65,7 @@ export function Board(board: BoardProps<KakuroGivens>): ReactElement {
     const { direction, cells, total } = runs[clue];
     return {
       key: 'labels.tag',
-      params: { ...getPosition(cells[0]), context: direction, total, cellCount: cells.length },
+      params: { ...getCellPosition(cells[0]), context: direction, total, cellCount: cells.length },
     };
   };
   const getTagState = ({ clue, cells }: Run): TagState => {

@@ -24,7 +24,7 @@ import {
   getFragmentTray,
   toFragmentBoard,
   toFragmentInput,
-  withGapTargets,
+  addGapTargets,
 } from './fragmentInput';
 import { formatCandidate, Gap } from './Gap';
 import { listDigits, type FragmentsGivens } from './givens';
@@ -154,7 +154,7 @@ export function Board(board: BoardProps<FragmentsGivens>): ReactElement {
 
   return (
     <BoardCanvas
-      board={withGapTargets(board, tray)}
+      board={addGapTargets(board, tray)}
       layout={layout}
       targets={listCellTargets(board, layout, getCellLabel)}
       interaction={{ onTap: tapCell, onDrop: placeFragment }}

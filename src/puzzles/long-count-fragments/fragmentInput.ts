@@ -29,7 +29,7 @@ export function toFragmentBoard<Board extends BoardState>(board: Board, tray: Va
 }
 
 /** Appends the derived gap cells to `values`, so that a hint marks a gap and not its two digits. */
-export function withGapTargets(board: BoardProps, tray: ValueGroup): BoardProps {
+export function addGapTargets(board: BoardProps, tray: ValueGroup): BoardProps {
   const { values, highlights } = board;
   const targetCells = (highlights.targetCells ?? []).map((cell) => {
     const gapIndex = tray.cells.findIndex((start) => cell === start || cell === start + 1);

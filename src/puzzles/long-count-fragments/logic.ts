@@ -65,7 +65,7 @@ function createFragmentReading({ cell, digitCells }: Gap): ImplicitTechnique {
 }
 
 /** Turns the placement of a fragment into placements of the digits that the player enters. */
-function withDigitPlacements(technique: Technique, gaps: readonly Gap[]): Technique {
+function addDigitPlacements(technique: Technique, gaps: readonly Gap[]): Technique {
   const scopeGaps = gaps.filter(({ cell }) => technique.scope.includes(cell));
   return {
     ...technique,
@@ -128,7 +128,7 @@ function createModel(givens: FragmentsGivens): PuzzleModel {
         ...createDateTechniques(listPartedDates(givens, gaps)),
         ...createLastTileTechniques(tray, domains, formatFragment),
         createHiddenSingle({ key: 'onlySlot', difficulty: 2, formatValue: formatFragment }, tray),
-      ].map((technique) => withDigitPlacements(technique, gaps)),
+      ].map((technique) => addDigitPlacements(technique, gaps)),
   };
 }
 

@@ -74,7 +74,7 @@ function findCountedStretch(state: SolverState, stretch: Stretch): Deduction | u
 }
 
 /** The first open squares from an end of a stretch are too near it for the later stations. */
-function findTooSoon(
+function findUnreachableStations(
   state: SolverState,
   stretch: Stretch,
   isForward: boolean,
@@ -169,12 +169,12 @@ const STRETCH_SEARCHES: readonly StretchSearch[] = [
   {
     key: 'tooSoon',
     difficulty: 2,
-    findDeduction: (state, stretch) => findTooSoon(state, stretch, true),
+    findDeduction: (state, stretch) => findUnreachableStations(state, stretch, true),
   },
   {
     key: 'tooSoon',
     difficulty: 2,
-    findDeduction: (state, stretch) => findTooSoon(state, stretch, false),
+    findDeduction: (state, stretch) => findUnreachableStations(state, stretch, false),
   },
   {
     key: 'onlyFilling',

@@ -51,7 +51,7 @@ export interface CluedLine extends GridLine {
   readonly clues: readonly number[];
 }
 
-export function getSize({ rowClues, columnClues }: NonogramGivens): GridSize {
+export function getPictureSize({ rowClues, columnClues }: NonogramGivens): GridSize {
   return { rowCount: rowClues.length, columnCount: columnClues.length };
 }
 
@@ -59,7 +59,7 @@ export function getSize({ rowClues, columnClues }: NonogramGivens): GridSize {
 export function listCluedLines(givens: NonogramGivens): CluedLine[] {
   const runsByLine = [...givens.rowClues, ...givens.columnClues];
   let clueCount = 0;
-  return listGridLines(getSize(givens)).map((line, index) => {
+  return listGridLines(getPictureSize(givens)).map((line, index) => {
     const runs = runsByLine[index].filter((length) => length > 0);
     const clues = createRange(Math.max(1, runs.length), clueCount);
     clueCount += clues.length;

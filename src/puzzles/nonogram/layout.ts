@@ -7,7 +7,7 @@ import {
 } from '../../boards/geometry';
 import { TABLET_BASE_HEIGHT } from '../../boards/shapes/Tablet';
 import type { GridSize } from '../../engine/grid';
-import { getSize, listCluedLines, type CluedLine, type NonogramGivens } from './givens';
+import { getPictureSize, listCluedLines, type CluedLine, type NonogramGivens } from './givens';
 
 const OUTER_MARGIN = 8;
 const RIGHT_MARGIN = 15;
@@ -33,7 +33,7 @@ function getBandLength(runsByLine: readonly (readonly number[])[], slotLength: n
 }
 
 export function createLayout(givens: NonogramGivens): NonogramLayout {
-  const size = getSize(givens);
+  const size = getPictureSize(givens);
   const lines = listCluedLines(givens);
   const numeralSize = Math.min(42, 54 - 2.4 * Math.min(10, size.columnCount));
   const slot = { width: 0.76 * numeralSize, height: 0.9 * numeralSize };

@@ -141,13 +141,13 @@ export function findIslandShapes(position: Position): Deduction | undefined {
 }
 
 /** If one island alone can reach `cells`, of which one must be rock, its shape includes one. */
-function findSoleClaimant(
+function findOnlyReachingIsland(
   position: Position,
   cells: readonly number[],
   key: string,
 ): Deduction | undefined {
-  const claimants = position.getClaimants();
-  const [island, ...others] = cells.flatMap((cell) => claimants[cell]);
+  const reachingIslands = position.getReachingIslands();
+  const [island, ...others] = cells.flatMap((cell) => reachingIslands[cell]);
   if (!island || others.some((other) => other !== island)) return undefined;
   const shapes = (position.getShapes(island) ?? []).filter((shape) =>
     cells.some((cell) => shape.includes(cell)),
@@ -158,7 +158,7 @@ function findSoleClaimant(
 
 export function findOnlyIsland(position: Position): Deduction | undefined {
   for (const cells of listLooseRocks(position)) {
-    const deduction = findSoleClaimant(position, cells, 'hints.onlyIsland');
+    const deduction = findOnlyReachingIsland(position, cells, 'hints.onlyIsland');
     if (deduction) return deduction;
   }
   return undefined;
@@ -167,7 +167,7 @@ export function findOnlyIsland(position: Position): Deduction | undefined {
 export function findPoolThreat(position: Position): Deduction | undefined {
   for (const block of position.cenote.blocks) {
     if (block.some((cell) => position.values[cell] === ROCK)) continue;
-    const deduction = findSoleClaimant(position, block, 'hints.poolThreat');
+    const deduction = findOnlyReachingIsland(position, block, 'hints.poolThreat');
     if (deduction) return deduction;
   }
   return undefined;

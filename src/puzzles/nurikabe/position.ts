@@ -32,26 +32,26 @@ export interface Position {
   /** The open cells that touch two or more islands. */
   readonly sharedCells: readonly number[];
   /** Per cell, the unfinished islands that are near enough to take it. */
-  getClaimants(): readonly (readonly Island[])[];
+  getReachingIslands(): readonly (readonly Island[])[];
   /** Every way to finish `island`, or undefined if there are too many. */
   getShapes(island: Island): readonly (readonly number[])[] | undefined;
 }
 
-function listClaimants(cenote: Cenote, islands: readonly Island[]): Island[][] {
-  const claimants = cenote.cells.map((): Island[] => []);
+function listReachingIslands(cenote: Cenote, islands: readonly Island[]): Island[][] {
+  const reachingIslands = cenote.cells.map((): Island[] => []);
   for (const island of islands) {
     let frontier = island.cells;
-    for (const cell of frontier) claimants[cell].push(island);
+    for (const cell of frontier) reachingIslands[cell].push(island);
     for (let distance = 0; distance < island.missingCount; distance++) {
       frontier = listBorderCells(
         cenote.neighborTable,
         frontier,
-        (cell) => island.canEnter(cell) && !claimants[cell].includes(island),
+        (cell) => island.canEnter(cell) && !reachingIslands[cell].includes(island),
       );
-      for (const cell of frontier) claimants[cell].push(island);
+      for (const cell of frontier) reachingIslands[cell].push(island);
     }
   }
-  return claimants;
+  return reachingIslands;
 }
 
 export function createPosition(cenote: Cenote, values: readonly number[]): Position {
@@ -81,14 +81,14 @@ export function createPosition(cenote: Cenote, values: readonly number[]): Posit
 
   const unfinishedIslands = islands.filter(({ missingCount }) => missingCount > 0);
   const shapesByIsland = new Map<Island, number[][] | undefined>();
-  let claimants: Island[][] | undefined;
+  let reachingIslands: Island[][] | undefined;
   return {
     cenote,
     values,
     islands,
     unfinishedIslands,
     sharedCells: cenote.cells.filter((cell) => nearClues[cell] === SEVERAL_CLUES && isOpen(cell)),
-    getClaimants: () => (claimants ??= listClaimants(cenote, unfinishedIslands)),
+    getReachingIslands: () => (reachingIslands ??= listReachingIslands(cenote, unfinishedIslands)),
     getShapes(island) {
       if (island.missingCount <= MAX_MISSING_COUNT && !shapesByIsland.has(island)) {
         shapesByIsland.set(island, listCompletions(neighborTable, island, MAX_LISTED_SHAPE_COUNT));

@@ -63,9 +63,9 @@ export function findCutCell({ cenote, values }: Position): Deduction | undefined
 /** Open cells that no island can take are water. One connected patch is placed at a time. */
 export function findUnreachable(position: Position): Deduction | undefined {
   const { cenote, values, unfinishedIslands } = position;
-  const claimants = position.getClaimants();
+  const reachingIslands = position.getReachingIslands();
   const isUnreachable = (cell: number): boolean =>
-    values[cell] === EMPTY && claimants[cell].length === 0;
+    values[cell] === EMPTY && reachingIslands[cell].length === 0;
   const firstCell = cenote.cells.find(isUnreachable);
   if (firstCell === undefined) return undefined;
   const cells = cenote.floodFill([firstCell], isUnreachable);

@@ -63,7 +63,7 @@ interface BoundOptions {
   readonly difficulty: Difficulty;
   /** `upper`: the other rings' minimum caps this ring. `lower`: their maximum leaves a deficit. */
   readonly bound: 'upper' | 'lower';
-  /** Assumes any stop for an unset ring, which needs no survey of its stops. */
+  /** Assumes any stop for an unset ring, which needs no enumeration of its stops. */
   readonly countsSetRingsOnly?: boolean;
 }
 
@@ -117,7 +117,7 @@ function narrowRing(
     bound === 'upper' ? contributions[ring][stop] <= limit : contributions[ring][stop] >= limit;
   if (state.candidates[ring].every(isKept)) return undefined;
   const params: MessageParams = {
-    context: getContext(total, limit),
+    context: getTotalContext(total, limit),
     ring: ring + 1,
     total,
     firstTotal: spokes[0].total,
@@ -154,7 +154,7 @@ function createRingTechniques(scope: readonly number[], spokeBound: SpokeBound):
   }));
 }
 
-function getContext(total: number, limit: number): string {
+function getTotalContext(total: number, limit: number): string {
   if (total === 0) return 'zeroTotal';
   return limit === 0 ? 'zeroLimit' : 'plain';
 }

@@ -36,13 +36,13 @@ function canReach(wall: Wall, state: SolverState, clue: number, square: number):
   return state.candidates[clue].some((shape) => wall.coversSquare(shape, square));
 }
 
-function listRivals(wall: Wall, clue: number): number[] {
-  const rivals = new Set<number>();
+function listCompetingClues(wall: Wall, clue: number): number[] {
+  const competingClues = new Set<number>();
   for (const square of wall.squaresByClue[clue]) {
-    for (const other of wall.cluesBySquare[square]) rivals.add(other);
+    for (const other of wall.cluesBySquare[square]) competingClues.add(other);
   }
-  rivals.delete(clue);
-  return [...rivals];
+  competingClues.delete(clue);
+  return [...competingClues];
 }
 
 /** Names what removed the other shapes of `clue`, as the context of its explanation. */
@@ -50,31 +50,33 @@ function findObstacles(
   wall: Wall,
   state: SolverState,
   clue: number,
-  rivals: readonly number[],
+  competingClues: readonly number[],
 ): { context: string; stones: number[] } {
   const removedShapes = wall.shapesByClue[clue].filter(
     (shape) => !state.candidates[clue].includes(shape),
   );
-  const laidRivals = rivals.filter((rival) => state.values[rival] !== EMPTY);
+  const placedClues = competingClues.filter(
+    (competingClue) => state.values[competingClue] !== EMPTY,
+  );
   const stones = removedShapes.flatMap(
     (shape) =>
-      laidRivals.find((rival) =>
-        areOverlapping(wall.getRectangle(shape), wall.getRectangle(state.values[rival])),
+      placedClues.find((competingClue) =>
+        areOverlapping(wall.getRectangle(shape), wall.getRectangle(state.values[competingClue])),
       ) ?? [],
   );
   if (stones.length < removedShapes.length) return { context: 'afterSteps', stones: [] };
   return { context: stones.length > 0 ? 'stones' : 'numerals', stones: [...new Set(stones)] };
 }
 
-function createOnlyShape(wall: Wall, clue: number, rivals: readonly number[]): Technique {
+function createOnlyShape(wall: Wall, clue: number, competingClues: readonly number[]): Technique {
   return {
     key: 'onlyShape',
     difficulty: 1,
-    scope: [clue, ...rivals],
+    scope: [clue, ...competingClues],
     findDeduction(state) {
       if (state.values[clue] !== EMPTY || state.candidates[clue].length !== 1) return undefined;
       const [shape] = state.candidates[clue];
-      const { context, stones } = findObstacles(wall, state, clue, rivals);
+      const { context, stones } = findObstacles(wall, state, clue, competingClues);
       return {
         ...describeStone(wall, clue, shape),
         evidenceCells: stones,
@@ -126,12 +128,12 @@ function createOnlyOwner(wall: Wall, square: number): Technique {
   };
 }
 
-/** The squares that every remaining shape of `clue` covers are closed to its rivals. */
-function createCommonCells(wall: Wall, clue: number, rivals: readonly number[]): Technique {
+/** The squares that every remaining shape of `clue` covers are closed to competing clues. */
+function createCommonCells(wall: Wall, clue: number, competingClues: readonly number[]): Technique {
   return {
     key: 'commonCells',
     difficulty: 2,
-    scope: [clue, ...rivals],
+    scope: [clue, ...competingClues],
     findDeduction(state) {
       const shapes = state.candidates[clue];
       if (shapes.length < 2) return undefined;
@@ -170,7 +172,7 @@ function areIncompatible(first: readonly Rectangle[], second: readonly Rectangle
   return first.every((rectangle) => second.every((other) => areOverlapping(rectangle, other)));
 }
 
-/** A shape that pushes the stones of two rivals onto the same square is impossible. */
+/** A shape that forces the stones of two other clues onto the same square is impossible. */
 function createBlockedNeighbors(
   wall: Wall,
   clue: number,
@@ -184,26 +186,27 @@ function createBlockedNeighbors(
     findDeduction(state) {
       if (!isOpenShape(state, clue, shape)) return undefined;
       const rectangle = wall.getRectangle(shape);
-      const pushedRivals = scope.flatMap((rival) => {
-        const rectangles = state.candidates[rival]
+      const restrictedClues = scope.flatMap((competingClue) => {
+        const rectangles = state.candidates[competingClue]
           .map(wall.getRectangle)
           .filter((other) => !areOverlapping(rectangle, other));
-        const isPushed = rival !== clue && rectangles.length < state.candidates[rival].length;
-        return isPushed ? { rival, rectangles } : [];
+        const isRestricted =
+          competingClue !== clue && rectangles.length < state.candidates[competingClue].length;
+        return isRestricted ? { competingClue, rectangles } : [];
       });
-      const pair = listCombinations(pushedRivals, 2).find(([first, second]) =>
+      const pair = listCombinations(restrictedClues, 2).find(([first, second]) =>
         areIncompatible(first.rectangles, second.rectangles),
       );
       if (!pair) return undefined;
-      const rivals = pair.map(({ rival }) => rival);
-      const rivalAreas = rivals.map((rival) => wall.clues[rival].area);
+      const competingClues = pair.map(({ competingClue }) => competingClue);
+      const competingAreas = competingClues.map((competingClue) => wall.clues[competingClue].area);
       return {
         eliminations: [{ cell: clue, values: [shape] }],
         regionCells: getShapeCells(wall, shape),
-        evidenceClues: rivals,
+        evidenceClues: competingClues,
         explanation: {
           key: 'hints.blockedNeighbors',
-          params: { ...getShapeParams(wall, clue, shape), rivalAreas },
+          params: { ...getShapeParams(wall, clue, shape), competingAreas },
         },
       };
     },
@@ -250,9 +253,12 @@ export function createTechniques(wall: Wall): Technique[] {
   const allClues = wall.clues.map((_, clue) => clue);
   const techniques = wall.cluesBySquare.map((_, square) => createOnlyOwner(wall, square));
   for (const clue of allClues) {
-    const rivals = listRivals(wall, clue);
-    const scope = [clue, ...rivals];
-    techniques.push(createOnlyShape(wall, clue, rivals), createCommonCells(wall, clue, rivals));
+    const competingClues = listCompetingClues(wall, clue);
+    const scope = [clue, ...competingClues];
+    techniques.push(
+      createOnlyShape(wall, clue, competingClues),
+      createCommonCells(wall, clue, competingClues),
+    );
     for (const shape of wall.shapesByClue[clue]) {
       techniques.push(
         createBlockedNeighbors(wall, clue, shape, scope),

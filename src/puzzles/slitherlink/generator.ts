@@ -55,7 +55,7 @@ function createLoop(random: Random, grid: WallGrid): Set<number> {
 }
 
 /** Whether counting alone yields the first walls, as the lesson needs. */
-function hasGentleOpening(model: PuzzleModel): boolean {
+function hasEasyOpening(model: PuzzleModel): boolean {
   const { values } = solveByDeduction(model, 1);
   return values.filter((value) => value === PRESENT).length >= OPENING_WALL_COUNT;
 }
@@ -81,7 +81,7 @@ function createGivens(random: Random, tier: Tier): SlitherlinkGivens | undefined
     evaluateBottlenecks(createModel(clues), definition.difficulty, BOTTLENECK_COUNTS[tier]).cost > 0
   )
     return undefined;
-  if (tier === 1 && !hasGentleOpening(createModel(clues))) return undefined;
+  if (tier === 1 && !hasEasyOpening(createModel(clues))) return undefined;
   const symbols = listTotals(clues).map((total) => total ?? NO_NUMERAL);
   return { rows: splitIntoRows(symbols, side).map((row) => row.join('')) };
 }

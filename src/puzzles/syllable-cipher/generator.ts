@@ -26,14 +26,14 @@ const TIER_DEFINITIONS: PuzzleGenerator['tiers'] = {
   4: { size: [9, 9], difficulty: [3, 3] },
 };
 
-interface TierOptions {
+interface TierSettings {
   readonly spareWordCount: number;
   readonly readingCounts: readonly [min: number, max: number];
   readonly minHardDeductionCount: number;
   readonly minLateStepCount: number;
 }
 
-const TIER_OPTIONS: Record<Tier, TierOptions> = {
+const TIER_SETTINGS: Record<Tier, TierSettings> = {
   1: { spareWordCount: 0, readingCounts: [1, 2], minHardDeductionCount: 0, minLateStepCount: 0 },
   2: { spareWordCount: 0, readingCounts: [0, 1], minHardDeductionCount: 0, minLateStepCount: 1 },
   3: { spareWordCount: 1, readingCounts: [0, 1], minHardDeductionCount: 1, minLateStepCount: 1 },
@@ -86,7 +86,7 @@ function countLateSteps(givens: CipherGivens): number {
 function createGivens(random: Random, tier: Tier): CipherGivens | undefined {
   const { size, difficulty } = TIER_DEFINITIONS[tier];
   const { spareWordCount, readingCounts, minHardDeductionCount, minLateStepCount } =
-    TIER_OPTIONS[tier];
+    TIER_SETTINGS[tier];
   const dictionary = tier >= 3 ? WORDS_WITHOUT_REPEATS : MAYA_WORDS;
   const words = pickConnectedWords(random, dictionary, random.getInteger(...size));
   if (!words) return undefined;

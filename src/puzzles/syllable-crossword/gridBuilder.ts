@@ -36,7 +36,7 @@ function findTile(tiles: readonly Tile[], row: number, column: number): Tile | u
   return tiles.find((tile) => tile.row === row && tile.column === column);
 }
 
-function getSpan(coordinates: readonly number[]): number {
+function getSpanLength(coordinates: readonly number[]): number {
   return Math.max(...coordinates) - Math.min(...coordinates) + 1;
 }
 
@@ -70,7 +70,7 @@ function findNewTiles(
 function normalizeTiles(tiles: readonly Tile[]): Tile[] {
   const rows = tiles.map(({ row }) => row);
   const columns = tiles.map(({ column }) => column);
-  const isTall = getSpan(rows) > getSpan(columns);
+  const isTall = getSpanLength(rows) > getSpanLength(columns);
   return tiles
     .map((tile) => {
       const row = tile.row - Math.min(...rows);
@@ -111,8 +111,8 @@ export function buildGrid(
     const newTiles = findNewTiles(tiles, word, start, isDown);
     if (!newTiles) continue;
     const nextTiles = [...tiles, ...newTiles];
-    if (getSpan(nextTiles.map((tile) => tile.row)) > MAX_ROW_COUNT) continue;
-    if (getSpan(nextTiles.map((tile) => tile.column)) > MAX_COLUMN_COUNT) continue;
+    if (getSpanLength(nextTiles.map((tile) => tile.row)) > MAX_ROW_COUNT) continue;
+    if (getSpanLength(nextTiles.map((tile) => tile.column)) > MAX_COLUMN_COUNT) continue;
     words.push(word);
     tiles = nextTiles;
   }

@@ -37,7 +37,11 @@ function createRules({ stelaCells, groundCells, partnersByCell, touchingByCell }
   return [
     ...groundCells.map((cell): Rule => {
       if (partnersByCell[cell].length === 0) {
-        return { key: 'loneAltar', cells: [cell], isSatisfiable: (all) => !isAltar(all, cell) };
+        return {
+          key: 'loneAltar',
+          cells: [cell],
+          isSatisfiable: (candidates) => !isAltar(candidates, cell),
+        };
       }
       return {
         key: 'touchingAltars',

@@ -60,12 +60,12 @@ function createGivens(random: Random, tier: Tier): RingGivens | undefined {
     ({ from, to }) => emptySlots.includes(from) || emptySlots.includes(to),
   );
   const chords = pickChords(random, usefulChords, chordCount);
-  const getDistance = (from: number, to: number): number =>
+  const getSlotDistance = (from: number, to: number): number =>
     getCyclicDistance(solution[from], solution[to % SLOTS.length]);
   const buildGivens = (taggedSlots: readonly number[]): RingGivens => ({
     numbers: solution.map((number, slot) => (emptySlots.includes(slot) ? 0 : number)),
-    rim: SLOTS.map((slot) => (taggedSlots.includes(slot) ? getDistance(slot, slot + 1) : 0)),
-    chords: chords.map(({ from, to }) => ({ from, to, distance: getDistance(from, to) })),
+    rim: SLOTS.map((slot) => (taggedSlots.includes(slot) ? getSlotDistance(slot, slot + 1) : 0)),
+    chords: chords.map(({ from, to }) => ({ from, to, distance: getSlotDistance(from, to) })),
   });
   const isSolvable = (taggedSlots: readonly number[]): boolean =>
     solveByDeduction(logic.createModel(buildGivens(taggedSlots)), difficulty[1]).isSolved;

@@ -1,6 +1,6 @@
 import type { MessageParams } from '../../engine/message';
 import { EMPTY, type Difficulty, type Technique } from '../../engine/model';
-import { formatStepDate, getDistance, getSquareCell, type PathGraph } from './givens';
+import { formatStepDate, getManhattanDistance, getSquareCell, type PathGraph } from './givens';
 import type { PositionLookup } from './linkTechniques';
 import { listModelCells, type PathPosition } from './segments';
 
@@ -36,13 +36,13 @@ const CONFLICT_SEARCHES: readonly ConflictSearch[] = [
         (anchor, otherStep) =>
           anchor !== EMPTY &&
           otherStep !== step &&
-          getDistance(graph, anchor, square) > Math.abs(otherStep - step),
+          getManhattanDistance(graph, anchor, square) > Math.abs(otherStep - step),
       );
       if (anchorStep < 0) return undefined;
       const anchor = squaresByStep[anchorStep];
       const params = {
         anchorDate: formatStepDate(graph, anchorStep),
-        distance: getDistance(graph, anchor, square),
+        distance: getManhattanDistance(graph, anchor, square),
         count: Math.abs(anchorStep - step),
       };
       return { anchor, params };
@@ -52,7 +52,7 @@ const CONFLICT_SEARCHES: readonly ConflictSearch[] = [
     key: 'parity',
     difficulty: 2,
     findConflict(graph, _position, square, step) {
-      const parity = getDistance(graph, graph.start, square) % 2;
+      const parity = getManhattanDistance(graph, graph.start, square) % 2;
       if (parity === step % 2) return undefined;
       return {
         anchor: graph.start,

@@ -111,7 +111,7 @@ export function findEdge(graph: PathGraph, from: number, to: number): number | u
 }
 
 /** Returns the number of orthogonal moves between two squares on an empty board. */
-export function getDistance({ size }: PathGraph, from: number, to: number): number {
+export function getManhattanDistance({ size }: PathGraph, from: number, to: number): number {
   const rowDistance = Math.abs(Math.floor(from / size) - Math.floor(to / size));
   return rowDistance + Math.abs((from % size) - (to % size));
 }

@@ -9,7 +9,7 @@ import {
 import { listPlacements, memoizeByScope } from '../../engine/solverState';
 import {
   formatStepDate,
-  getDistance,
+  getManhattanDistance,
   getRequiredDegree,
   getSquareCells,
   LINK,
@@ -69,7 +69,7 @@ function listRoutes(
     for (const { edge, square } of nextLink ? [nextLink] : graph.exits[from]) {
       if (routes.length > MAX_ROUTE_COUNT) return;
       if (values[edge] === NO_LINK || squares.includes(square)) continue;
-      if (getDistance(graph, square, lastSquare) > lastStep - step) continue;
+      if (getManhattanDistance(graph, square, lastSquare) > lastStep - step) continue;
       if (!canHoldStep(graph, position, square, step)) continue;
       squares.push(square);
       edges.push(edge);

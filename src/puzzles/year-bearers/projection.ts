@@ -14,7 +14,7 @@ export function listPartCells({ years }: Run, part: YearPart): number[] {
   return years.map(part.getCell);
 }
 
-export function getDistance({ years }: Run, fromCell: number, toCell: number): number {
+export function getYearDistance({ years }: Run, fromCell: number, toCell: number): number {
   return years.indexOf(getYearOfCell(toCell)) - years.indexOf(getYearOfCell(fromCell));
 }
 
@@ -34,6 +34,6 @@ export function createProjection(
   return {
     anchor,
     getValue: (cell, stepIndex) =>
-      addYears(part, state.values[anchor], STEPS[stepIndex] * getDistance(run, anchor, cell)),
+      addYears(part, state.values[anchor], STEPS[stepIndex] * getYearDistance(run, anchor, cell)),
   };
 }

@@ -13,7 +13,7 @@ import {
   type Run,
   type YearPart,
 } from './givens';
-import { createProjection, formatSteps, getDistance, listPartCells } from './projection';
+import { createProjection, formatSteps, getYearDistance, listPartCells } from './projection';
 
 function excludeSteps(
   run: Run,
@@ -34,7 +34,7 @@ export function createStepFromPair(run: Run, part: YearPart): Technique {
     scope: [...cells, run.stepCell],
     findDeduction(state) {
       const pairs = listCombinations(getPlacedCells(state, cells), 2)
-        .map((pair) => ({ pair, distance: getDistance(run, pair[0], pair[1]) }))
+        .map((pair) => ({ pair, distance: getYearDistance(run, pair[0], pair[1]) }))
         .sort((left, right) => left.distance - right.distance);
       for (const { pair, distance } of pairs) {
         const [first, second] = pair.map((cell) => state.values[cell]);
