@@ -2,7 +2,7 @@ import { createFilledArray, createRange } from './arrays';
 import type { SolutionShape } from './canonicalHash';
 import { getColumnIndex, getRowIndex, listNeighborPairs, type GridSize } from './grid';
 
-export interface GridPosition {
+interface GridPosition {
   readonly row: number;
   readonly column: number;
 }

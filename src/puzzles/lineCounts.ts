@@ -8,7 +8,7 @@ import { createIntegerSchema } from './givensSchemas';
 
 // For boards whose clues count the cells of one value in each row and column.
 
-export interface LineCounts {
+interface LineCounts {
   readonly rowCounts: readonly number[];
   readonly columnCounts: readonly number[];
 }
@@ -41,7 +41,7 @@ export function validateLineCounts(
   }
 }
 
-export function getCountedSize({ rowCounts, columnCounts }: LineCounts): GridSize {
+function getCountedSize({ rowCounts, columnCounts }: LineCounts): GridSize {
   return { rowCount: rowCounts.length, columnCount: columnCounts.length };
 }
 

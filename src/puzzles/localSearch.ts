@@ -1,6 +1,6 @@
 // Used by generators only. The app never imports this module.
 
-export interface LocalSearch<State, Evaluation extends { readonly cost: number }> {
+interface LocalSearch<State, Evaluation extends { readonly cost: number }> {
   readonly initialState: State;
   readonly iterationLimit: number;
   /** A `cost` of 0 ends the search. */

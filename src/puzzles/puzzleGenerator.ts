@@ -7,7 +7,7 @@ import type { AnswerToken, Tier } from './puzzleType';
 
 // Generation runs in the content tools only. The app never imports this module.
 
-export interface TierDefinition {
+interface TierDefinition {
   /** The range of `getSize`. */
   readonly size: readonly [min: number, max: number];
   /** The range of the hardest technique that a board needs. */

@@ -5,7 +5,7 @@ import type { PuzzleTranslator } from '../i18n/puzzleTranslator';
 import { usePuzzleTranslator } from '../i18n/usePuzzleTranslator';
 import { formatMessage } from './formatMessage';
 
-export interface PuzzleText {
+interface PuzzleText {
   getText: PuzzleTranslator;
   /** Returns an array from the locale file, such as `rules` or `lesson.pages`. */
   getList<Item = string>(key: string): Item[];

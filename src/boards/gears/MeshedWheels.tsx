@@ -20,7 +20,7 @@ import {
 } from './wheelGeometry';
 
 /** A Tzolk'in date in which either part may be EMPTY. */
-export interface WheelValues {
+interface WheelValues {
   readonly number: number;
   readonly sign: number;
 }

@@ -39,7 +39,7 @@ export function createSlotFrames(block: Frame, slotCount: number, arrangement = 
   }));
 }
 
-export interface BlockRowsOptions {
+interface BlockRowsOptions {
   readonly blockCount: number;
   readonly columnCount: number;
   readonly boardWidth: number;

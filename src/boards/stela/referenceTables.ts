@@ -27,7 +27,7 @@ export interface ReferenceColumn {
   readonly isActive: boolean;
 }
 
-export interface ReferenceTable {
+interface ReferenceTable {
   /** Undefined for the table of signs, which serves every date. */
   readonly dateIndex?: number;
   readonly title: Message;

@@ -1,7 +1,7 @@
 import type { MessageParams, MessageValue } from '../message';
 import { EMPTY, type SolverState, type StateChanges } from '../model';
 
-export interface Narrowing {
+interface Narrowing {
   readonly changes: StateChanges;
   /** `values` is the shorter of the two lists, and `context` says which: `kept` or `excluded`. */
   readonly params: MessageParams;

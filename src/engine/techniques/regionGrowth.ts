@@ -3,7 +3,7 @@ import { createFilledArray } from '../arrays';
 // Tools for boards on which a connected region must grow to a given size.
 
 export type NeighborTable = readonly (readonly number[])[];
-export type CellPredicate = (cell: number) => boolean;
+type CellPredicate = (cell: number) => boolean;
 
 /**
  * Returns `startCells` and the cells reached from them through `canEnter`, breadth-first. It stops

@@ -5,7 +5,7 @@ import { listEliminations } from '../solverState';
 import { createGroupRule, createUsedValueElimination, type ValueGroup } from './valueGroups';
 
 /** Cells that spell one word: a glyph block or a crossword run. A cell may occur twice. */
-export interface WordSlot {
+interface WordSlot {
   /** Names the slot in explanations, which are English in every locale. */
   readonly name: string;
   readonly cells: readonly number[];
@@ -26,7 +26,7 @@ export interface WordGrid {
   readonly partialClues?: readonly (PartialClue | undefined)[];
 }
 
-export interface PartialClue {
+interface PartialClue {
   readonly text: string;
   readonly syllables: readonly number[];
 }

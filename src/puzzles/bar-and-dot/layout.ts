@@ -19,7 +19,7 @@ const CLUE_MARGIN = 82;
 const MAX_CLUE_SIDE = 56;
 const CELL_GAP = 4;
 
-export interface BarAndDotLayout extends BoardLayout {
+interface BarAndDotLayout extends BoardLayout {
   readonly cellFrames: readonly Frame[];
   readonly clueFrames: readonly Frame[];
   readonly matFrame: Frame;

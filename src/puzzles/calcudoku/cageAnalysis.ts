@@ -25,7 +25,7 @@ export function listFillings({ cells, operation, total }: Cage, size: number): F
   return listAssignments(domains, createRange(cells.length), isValidPrefix);
 }
 
-export interface CageAnalysis {
+interface CageAnalysis {
   readonly openCells: readonly number[];
   readonly placedCells: readonly number[];
   /** The sum or the product that the open cells must make. */

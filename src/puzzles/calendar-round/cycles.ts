@@ -39,7 +39,7 @@ export const HAAB: Cycle = { name: 'haab', length: HAAB_LENGTH, firstValue: 40, 
 export const CYCLES = [NUMBER, SIGN, HAAB];
 
 /** The symbol of each residue class modulo 5. A sign and a Haab' date meet only within a class. */
-export const CLASS_SYMBOLS = ['circle', 'triangle', 'square', 'diamond', 'cross'] as const;
+const CLASS_SYMBOLS = ['circle', 'triangle', 'square', 'diamond', 'cross'] as const;
 
 export function getCycleCell(date: number, cycle: Cycle): number {
   return date * CYCLES.length + CYCLES.indexOf(cycle);

@@ -18,7 +18,7 @@ export function getVowel(syllable: string): string {
   return syllable.slice(-1);
 }
 
-export function isTrace(slotText: string): boolean {
+function isTrace(slotText: string): boolean {
   return slotText.includes(LOST_PART);
 }
 

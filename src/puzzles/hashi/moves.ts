@@ -3,7 +3,7 @@ import { ABSENT, PRESENT } from '../../engine/techniques/presence';
 import { getRoadCells } from './givens';
 import { countRoads } from './roadCounts';
 
-export type RouteState = 'open' | 'closed' | 'atMostOne' | 'single' | 'exactlyOne' | 'double';
+type RouteState = 'open' | 'closed' | 'atMostOne' | 'single' | 'exactlyOne' | 'double';
 
 /** The values of a route's first and second cell. */
 const ROUTE_VALUES: Record<RouteState, readonly [number, number]> = {

@@ -6,7 +6,7 @@ import { createMask, getCombinationMasks, listMaskDigits } from './combinations'
 import type { Run } from './givens';
 
 /** What the placed digits of a run leave. It ignores candidates, so a player can check it. */
-export interface Remainder {
+interface Remainder {
   readonly openCells: readonly number[];
   readonly placedCells: readonly number[];
   readonly sum: number;

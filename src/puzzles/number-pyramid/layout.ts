@@ -22,7 +22,7 @@ const BLOCK_GAP = 4;
 const CORNICE_HEIGHT = 5;
 const JOINT_RADIUS = 6.5;
 
-export interface NumberPyramidLayout extends BoardLayout {
+interface NumberPyramidLayout extends BoardLayout {
   readonly cellFrames: readonly Frame[];
   /** The joint below each block that rests on two others. */
   readonly clueFrames: readonly Frame[];

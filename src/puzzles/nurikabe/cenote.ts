@@ -21,7 +21,7 @@ export interface Cenote {
   readonly waterCount: number;
 }
 
-export function listBlocks({ rowCount, columnCount }: GridSize): number[][] {
+function listBlocks({ rowCount, columnCount }: GridSize): number[][] {
   return createRange((rowCount - 1) * columnCount)
     .filter((cell) => cell % columnCount < columnCount - 1)
     .map((cell) => [cell, cell + 1, cell + columnCount, cell + columnCount + 1]);

@@ -17,7 +17,6 @@ const SEVERAL_CLUES = -2;
 
 /** The rock that is connected to a numeral. */
 export interface Island extends GrowingRegion {
-  readonly clue: number;
   readonly missingCount: number;
   /** The open cells beside it. */
   readonly exits: readonly number[];
@@ -68,7 +67,6 @@ export function createPosition(cenote: Cenote, values: readonly number[]): Posit
       nearClues[cell] = nearClues[cell] === NO_CLUE ? clue : SEVERAL_CLUES;
     }
     return {
-      clue,
       cells,
       exits,
       targetSize: numerals[clue],

@@ -15,7 +15,7 @@ export const TAG_ORBIT_RADIUS = 156;
 export const TAG_RADIUS = 17;
 export const OUTER_RADIUS = 137;
 export const HUB_RADIUS = 39;
-export const SLOT_DEGREES = 360 / SLOT_COUNT;
+const SLOT_DEGREES = 360 / SLOT_COUNT;
 
 const PLATE_TOP = 2 * DISC_RADIUS + 10;
 const PLATE_HEIGHT = 58;

@@ -13,7 +13,7 @@ import {
 /** The value of the palette's Stone tool. */
 export const STONE_TOOL = 1;
 
-export interface LaidStone {
+interface LaidStone {
   readonly clue: number;
   readonly rectangle: Rectangle;
 }

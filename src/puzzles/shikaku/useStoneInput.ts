@@ -8,7 +8,7 @@ import type { Clue } from './givens';
 import { createRectangle, type Rectangle } from './rectangles';
 import { isMatchingStone, listLaidStones, listRemovals, listStonePlacements } from './stoneMoves';
 
-export interface Preview {
+interface Preview {
   readonly rectangle: Rectangle;
   readonly fingerSquare: number;
   /** Whether the rectangle holds exactly one numeral and has its area. */

@@ -19,9 +19,9 @@ export const BLOCK_REASONS = [
   'wrongLord',
 ] as const;
 
-export type BlockReason = (typeof BLOCK_REASONS)[number];
+type BlockReason = (typeof BLOCK_REASONS)[number];
 
-export interface LinkOption {
+interface LinkOption {
   /** The stone at the other end of the link. */
   readonly stone: number;
   readonly blockReason?: BlockReason;

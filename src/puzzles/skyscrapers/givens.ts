@@ -8,7 +8,7 @@ import { createGridSchema, createIntegerSchema } from '../givensSchemas';
 const MAX_SIZE = 9;
 
 /** Clue `index` of side `s` has the clue number `s * size + index`. */
-export const SIDES = ['top', 'bottom', 'left', 'right'] as const;
+const SIDES = ['top', 'bottom', 'left', 'right'] as const;
 
 export type Side = (typeof SIDES)[number];
 

@@ -24,7 +24,7 @@ export function splitDigitPair(value: number): number[] {
   return [Math.floor(value / DIGIT_COUNT), value % DIGIT_COUNT];
 }
 
-export function getPartDigits({ digitCount }: DatePart, value: number): number[] {
+function getPartDigits({ digitCount }: DatePart, value: number): number[] {
   if (value === EMPTY) return createFilledArray(digitCount, EMPTY);
   return digitCount === 1 ? [value] : splitDigitPair(value);
 }

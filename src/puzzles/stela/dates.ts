@@ -24,7 +24,7 @@ export function getLordClue(dateIndex: number): number {
 }
 
 /** The higher periods are multiples of 20 days, so the k'in alone decides the sign. */
-export function getSignOfKin(kin: number): number {
+function getSignOfKin(kin: number): number {
   return getTzolkinDate(getDayIndex(kin)).signIndex;
 }
 

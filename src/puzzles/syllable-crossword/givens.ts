@@ -15,7 +15,7 @@ export interface Square {
   readonly column: number;
 }
 
-export interface Run {
+interface Run {
   readonly number: number;
   readonly direction: 'across' | 'down';
   readonly cells: readonly number[];

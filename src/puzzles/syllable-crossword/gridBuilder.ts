@@ -9,12 +9,12 @@ export interface Tile extends Square {
   readonly syllable: string;
 }
 
-export interface Dictionary {
+interface Dictionary {
   readonly words: readonly Word[];
   readonly wordsBySyllable: Readonly<Record<string, readonly Word[]>>;
 }
 
-export interface BuiltGrid {
+interface BuiltGrid {
   readonly words: readonly Word[];
   /** Row by row, with the first row and column at 0. */
   readonly tiles: readonly Tile[];

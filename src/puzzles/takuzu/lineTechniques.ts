@@ -5,7 +5,7 @@ import { getOtherLength } from './givens';
 import { listCompletions, type MarkedLine } from './lines';
 
 /** As many completions as the hint's diagram can show. */
-export const COMPLETION_LIMIT = 4;
+const COMPLETION_LIMIT = 4;
 
 export interface CompletionsDiagram {
   readonly completions: readonly (readonly number[])[];

@@ -5,8 +5,8 @@ import { addToTzolkinNumber, TRECENA_LENGTH } from '../../calendar/tzolkin';
 import { createRange, getSortedUnique } from '../../engine/arrays';
 import { createIntegerSchema } from '../givensSchemas';
 
-export const MAX_DISTANCE = 6;
-export const MAX_CHORD_COUNT = 4;
+const MAX_DISTANCE = 6;
+const MAX_CHORD_COUNT = 4;
 
 /** Slots run clockwise from the top. */
 export const SLOTS = createRange(TRECENA_LENGTH);

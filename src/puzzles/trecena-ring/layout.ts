@@ -22,14 +22,14 @@ const TAG_HEIGHT = 29;
 /** The distance from the centre to a chord's tag, by the number of slots that the chord spans. */
 const CHORD_TAG_RADII: Record<number, number> = { 2: 82, 3: 77, 4: 62, 5: 43, 6: 16 };
 
-export interface TagLayout {
+interface TagLayout {
   readonly tag: Tag;
   readonly frame: Frame;
   /** Path data of the cord between the tag's slots. */
   readonly cord: string;
 }
 
-export interface RingLayout extends BoardLayout {
+interface RingLayout extends BoardLayout {
   readonly cellFrames: readonly Frame[];
   readonly tags: readonly TagLayout[];
 }

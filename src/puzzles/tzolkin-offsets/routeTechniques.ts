@@ -11,7 +11,7 @@ import { getRemainingValues, type ValueGroup } from '../../engine/techniques/val
 import type { Link, Wheel } from './givens';
 
 /** Two links in a row: the second starts at the date where the first ends. */
-export type Route = readonly [first: Link, second: Link];
+type Route = readonly [first: Link, second: Link];
 
 const MAX_LISTED_CASES = CASE_LIMIT / 2;
 

@@ -5,7 +5,7 @@ import { findEdge, getRequiredDegree, LINK, type PathGraph } from './givens';
 import { createPosition, listLinks } from './segments';
 
 /** The finger's square, and the edge values once it arrived there. */
-export interface DragState {
+interface DragState {
   readonly square: number;
   readonly values: readonly number[];
 }

@@ -22,7 +22,7 @@ export function getColumnEvidence(
 }
 
 /** Returns the sum of the placed addends of `column`. */
-export function getPlacedAddendSum(state: SolverState, { upper, lower }: Column): number {
+function getPlacedAddendSum(state: SolverState, { upper, lower }: Column): number {
   return getPlacedCells(state, [upper, lower]).reduce((sum, cell) => sum + state.values[cell], 0);
 }
 

@@ -30,7 +30,7 @@ export interface Page {
   readonly ruleY: number;
 }
 
-export interface VigesimalAdditionLayout extends BoardLayout {
+interface VigesimalAdditionLayout extends BoardLayout {
   /** The digits, then the carries. */
   readonly cellFrames: readonly Frame[];
   readonly pages: readonly Page[];

@@ -19,7 +19,7 @@ export function getYearDistance({ years }: Run, fromCell: number, toCell: number
 }
 
 /** Counts along a run from its first placed cell of one part. */
-export interface Projection {
+interface Projection {
   readonly anchor: number;
   getValue(cell: number, stepIndex: number): number;
 }
