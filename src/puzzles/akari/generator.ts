@@ -1,7 +1,7 @@
 import { createFilledArray, createRange, splitIntoRows } from '../../engine/arrays';
 import type { Random } from '../../engine/random';
-import { evaluateBottlenecks, type BoardEvaluation } from '../boardEvaluation';
-import { findZeroCostState } from '../localSearch';
+import { evaluateBottlenecks, type BoardEvaluation } from '../generation/boardEvaluation';
+import { findZeroCostState } from '../generation/localSearch';
 import type { PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
 import { BLANK_PILLAR, createFloorPlan, FLOOR, type AkariGivens } from './givens';

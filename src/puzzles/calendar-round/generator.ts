@@ -5,7 +5,7 @@ import { gradeHintPath } from '../../engine/grading';
 import { getHintPath } from '../../engine/hints';
 import type { Random } from '../../engine/random';
 import { solveByDeduction } from '../../engine/solver';
-import { findZeroCostState } from '../localSearch';
+import { findZeroCostState } from '../generation/localSearch';
 import type { PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
 import {

@@ -2,10 +2,10 @@ import { createRange, getSortedUnique, listCombinations } from '../../engine/arr
 import { findComponents } from '../../engine/graph';
 import type { Random } from '../../engine/random';
 import { solveByDeduction } from '../../engine/solver';
+import { hasShortHints } from '../generation/hintLength';
 import type { PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
 import { DIGIT_COUNT } from '../stela/digits';
-import { hasShortHints } from '../stela/generatorChecks';
 import {
   arePositionsAdjacent,
   getColumn,

@@ -2,10 +2,10 @@ import { getDayCount, getLongCountDigits } from '../../calendar/longCount';
 import { createRange, splitIntoRows } from '../../engine/arrays';
 import type { Random } from '../../engine/random';
 import { solveByDeduction } from '../../engine/solver';
+import { hasShortHints } from '../generation/hintLength';
 import type { PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
 import { listPossibleStrokes, PERIOD_COUNT, type CarvedDigit } from '../stela/digits';
-import { hasShortHints } from '../stela/generatorChecks';
 import type { DistanceGivens } from './givens';
 import { logic } from './logic';
 

@@ -3,7 +3,7 @@ import { gradeHintPath } from '../../engine/grading';
 import { getHintPath } from '../../engine/hints';
 import type { Random } from '../../engine/random';
 import { solveByDeduction } from '../../engine/solver';
-import { countHardDeductions } from '../hintPathFilter';
+import { countHardDeductions } from '../generation/hardDeductions';
 import { MAYA_WORDS } from '../mayaWords';
 import { removeRedundantClues, type PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';

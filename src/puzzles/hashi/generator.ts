@@ -7,8 +7,8 @@ import {
 } from '../../engine/grid';
 import { findLink } from '../../engine/linkGraph';
 import type { Random } from '../../engine/random';
-import { evaluateBottlenecks } from '../boardEvaluation';
-import { findZeroCostState } from '../localSearch';
+import { evaluateBottlenecks } from '../generation/boardEvaluation';
+import { findZeroCostState } from '../generation/localSearch';
 import type { PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
 import { createCityGraph, type CityGraph, type HashiGivens } from './givens';

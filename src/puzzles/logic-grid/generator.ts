@@ -1,9 +1,9 @@
 import { createRange, getSortedUnique } from '../../engine/arrays';
 import type { Random } from '../../engine/random';
 import { solveByDeduction } from '../../engine/solver';
+import { hasShortHints } from '../generation/hintLength';
 import { removeRedundantClues, type PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
-import { hasShortHints } from '../stela/generatorChecks';
 import {
   isClueMet,
   isKatunEnding,

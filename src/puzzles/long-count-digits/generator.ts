@@ -1,6 +1,7 @@
 import { createRange, getSortedUnique, splitIntoRows } from '../../engine/arrays';
 import type { Random } from '../../engine/random';
 import { solveByDeduction } from '../../engine/solver';
+import { hasShortHints } from '../generation/hintLength';
 import { removeRedundantClues, type PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
 import { getDateClues } from '../stela/dates';
@@ -14,7 +15,6 @@ import {
   type CarvedDigit,
   type Strokes,
 } from '../stela/digits';
-import { hasShortHints } from '../stela/generatorChecks';
 import type { DigitsGivens } from './givens';
 import { logic } from './logic';
 

@@ -1,12 +1,12 @@
 import { createRange } from '../../engine/arrays';
 import type { Random } from '../../engine/random';
 import { solveByDeduction } from '../../engine/solver';
+import { hasShortHints } from '../generation/hintLength';
 import { removeRedundantClues, type PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
 import { joinDigitPair } from '../stela/dateParts';
 import { getDateClues, getLordClue, getSignClue, getSortKey } from '../stela/dates';
 import { PERIODS, WINAL_PERIOD } from '../stela/digits';
-import { hasShortHints } from '../stela/generatorChecks';
 import type { FragmentsGivens } from './givens';
 import { logic } from './logic';
 

@@ -2,7 +2,7 @@ import { createFilledArray, splitIntoRows } from '../../engine/arrays';
 import { createNeighborTable } from '../../engine/grid';
 import type { Random } from '../../engine/random';
 import { solveByDeduction } from '../../engine/solver';
-import { createHamiltonianPath } from '../hamiltonianPaths';
+import { createHamiltonianPath } from '../generation/hamiltonianPaths';
 import { removeRedundantClues, type PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
 import { addToStation, GAP, listLineGroups, STATION_COUNT, type LabyrinthGivens } from './givens';

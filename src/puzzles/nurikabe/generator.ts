@@ -1,8 +1,8 @@
 import { createFilledArray, splitIntoRows } from '../../engine/arrays';
 import type { Random } from '../../engine/random';
 import { listBorderCells } from '../../engine/techniques/regionGrowth';
-import { evaluateHardSteps } from '../boardEvaluation';
-import { findZeroCostState } from '../localSearch';
+import { evaluateHardSteps } from '../generation/boardEvaluation';
+import { findZeroCostState } from '../generation/localSearch';
 import type { PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
 import { createCenote, type Cenote } from './cenote';

@@ -1,8 +1,8 @@
 import { createFilledArray, createRange, splitIntoRows } from '../../engine/arrays';
 import type { GridSize } from '../../engine/grid';
 import type { Random } from '../../engine/random';
-import { evaluateHardSteps } from '../boardEvaluation';
-import { findZeroCostState } from '../localSearch';
+import { evaluateHardSteps } from '../generation/boardEvaluation';
+import { findZeroCostState } from '../generation/localSearch';
 import type { PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
 import type { ShikakuGivens } from './givens';

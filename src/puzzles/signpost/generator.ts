@@ -3,7 +3,7 @@ import { createRange } from '../../engine/arrays';
 import type { Random } from '../../engine/random';
 import { findSolutions } from '../../engine/solutionCounter';
 import { solveByDeduction } from '../../engine/solver';
-import { createHamiltonianPath } from '../hamiltonianPaths';
+import { createHamiltonianPath } from '../generation/hamiltonianPaths';
 import { addToLord } from '../lords';
 import { removeRedundantClues, type PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';

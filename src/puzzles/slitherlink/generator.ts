@@ -4,7 +4,7 @@ import type { PuzzleModel } from '../../engine/model';
 import type { Random } from '../../engine/random';
 import { solveByDeduction } from '../../engine/solver';
 import { PRESENT } from '../../engine/techniques/presence';
-import { evaluateBottlenecks } from '../boardEvaluation';
+import { evaluateBottlenecks } from '../generation/boardEvaluation';
 import { removeRedundantClues, type PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
 import {

@@ -4,7 +4,7 @@ import { EMPTY } from '../../engine/model';
 import type { Random } from '../../engine/random';
 import { solveByDeduction } from '../../engine/solver';
 import { findSpelledWord, indexSpellings } from '../../engine/techniques/wordGrid';
-import { countHardDeductions } from '../hintPathFilter';
+import { countHardDeductions } from '../generation/hardDeductions';
 import { MAYA_WORDS } from '../mayaWords';
 import { removeRedundantClues, type PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';

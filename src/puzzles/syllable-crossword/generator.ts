@@ -1,7 +1,7 @@
 import { createFilledArray, createRange, splitIntoRows } from '../../engine/arrays';
 import type { Random } from '../../engine/random';
 import { SYLLABLE_SEPARATOR } from '../../engine/techniques/wordGrid';
-import { countHardDeductions } from '../hintPathFilter';
+import { countHardDeductions } from '../generation/hardDeductions';
 import type { PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
 import { BLANK_SQUARE, OPEN_SQUARE, type CrosswordGivens } from './givens';

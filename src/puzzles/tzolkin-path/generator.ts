@@ -3,7 +3,7 @@ import { getTzolkinDate, TZOLKIN_LENGTH } from '../../calendar/tzolkin';
 import { createNeighborTable } from '../../engine/grid';
 import type { Random } from '../../engine/random';
 import { solveByDeduction } from '../../engine/solver';
-import { createHamiltonianPath } from '../hamiltonianPaths';
+import { createHamiltonianPath } from '../generation/hamiltonianPaths';
 import { removeRedundantClues, type PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
 import type { PathClue, PathGivens } from './givens';

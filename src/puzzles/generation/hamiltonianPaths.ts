@@ -1,5 +1,5 @@
-import { createRange, getReversed, splitIntoRows } from '../engine/arrays';
-import type { Random } from '../engine/random';
+import { createRange, getReversed, splitIntoRows } from '../../engine/arrays';
+import type { Random } from '../../engine/random';
 
 const MOVES_PER_CELL = 20;
 

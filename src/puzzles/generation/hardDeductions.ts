@@ -1,6 +1,6 @@
-import { getHintPath } from '../engine/hints';
-import type { Difficulty, PuzzleModel } from '../engine/model';
-import { solveByDeduction } from '../engine/solver';
+import { getHintPath } from '../../engine/hints';
+import type { Difficulty, PuzzleModel } from '../../engine/model';
+import { solveByDeduction } from '../../engine/solver';
 
 /**
  * Counts the deductions of `minDifficulty` or more that the hints use to solve `model`. Returns 0

@@ -1,5 +1,5 @@
-import { EMPTY, type Difficulty, type PuzzleModel } from '../engine/model';
-import { solveByDeduction } from '../engine/solver';
+import { EMPTY, type Difficulty, type PuzzleModel } from '../../engine/model';
+import { solveByDeduction } from '../../engine/solver';
 
 // Cost functions for `findZeroCostState`. Used by generators only; the app never imports them.
 
