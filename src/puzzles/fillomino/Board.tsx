@@ -19,9 +19,10 @@ import { getGridSize, getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
 import { boardColors } from '../../theme';
-import { createGrid, Farmland, getBoardHeight } from './Farmland';
+import { Farmland } from './Farmland';
 import { createField, isPlotFinished, listPlots, type Plot } from './field';
 import type { FillominoGivens } from './givens';
+import { createGrid, getBoardHeight } from './layout';
 import { Harvest, PlotBeds } from './PlotBeds';
 import { usePlotInput } from './usePlotInput';
 

@@ -5,8 +5,6 @@ import { ArtShape } from '../../art/ArtShape';
 import { boardPieces } from '../../art/boardPieces';
 import { BOARD_WIDTH, createCircleFrame, getFramePath, insetFrame } from '../../boards/geometry';
 import {
-  createFullWidthGrid,
-  getGridBottom,
   getGridFrame,
   getInnerLinesPath,
   type GridGeometry,
@@ -14,12 +12,10 @@ import {
 import { getTreePath } from '../../boards/shapes/foliagePaths';
 import { TABLET_BASE_HEIGHT } from '../../boards/shapes/Tablet';
 import { createRange } from '../../engine/arrays';
-import type { GridSize } from '../../engine/grid';
 import { boardColors, radii } from '../../theme';
+import { getBoardHeight } from './layout';
 
-const MARGIN = 13;
 const HORIZON_Y = 52;
-const FIELD_TOP = 60;
 const FURROWS_PER_CELL = 4;
 
 const SKY_PATH = `M0 ${HORIZON_Y}V22A22 22 0 0 1 22 0H344a22 22 0 0 1 22 22V${HORIZON_Y}Z`;
@@ -34,14 +30,6 @@ const HOUSE_DOOR_PATH = 'M82 41h10v13H82Z';
 const THATCH_PATH = 'M61 38 75 14h24l14 24Z';
 const STRAW_PATH = 'M79 18l-8 17m13-17-3 17m9-17 3 17m2-17 8 17M74 15h26';
 const MAIZE_POSITIONS = [286, 305, 324];
-
-export function createGrid(size: GridSize): GridGeometry {
-  return createFullWidthGrid(size, MARGIN, FIELD_TOP);
-}
-
-export function getBoardHeight(grid: GridGeometry): number {
-  return getGridBottom(grid) + MARGIN + TABLET_BASE_HEIGHT;
-}
 
 function getFurrowsPath(grid: GridGeometry): string {
   const { x, y, width } = getGridFrame(grid);

@@ -9,8 +9,9 @@ import { getDaySignName } from '../../calendar/tzolkin';
 import { getGridSize, getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
-import { Codex, createGrid, getBoardHeight, PAPER_COLOR } from './Codex';
+import { Codex, PAPER_COLOR } from './Codex';
 import { KEPT, SHADED, type HitoriGivens } from './givens';
+import { createGrid, getBoardHeight } from './layout';
 import { SignCell } from './SignCell';
 
 const CELL_GAP = 2;

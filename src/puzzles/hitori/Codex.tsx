@@ -3,25 +3,20 @@ import { Path } from 'react-native-svg';
 
 import { BOARD_WIDTH, getFramePath, insetFrame } from '../../boards/geometry';
 import {
-  createFullWidthGrid,
-  getGridBottom,
   getGridFrame,
   getInnerLinesPath,
   type GridGeometry,
 } from '../../boards/shapes/cellGroupPaths';
 import { getSteppedFretPath } from '../../boards/shapes/fretPaths';
 import { createRange } from '../../engine/arrays';
-import type { GridSize } from '../../engine/grid';
 import { createRandom } from '../../engine/random';
 import { boardColors } from '../../theme';
+import { getBoardHeight, SIDE_MARGIN } from './layout';
 
 export const PAPER_COLOR = '#F3E8CC';
 
 const FOLD_WIDTH = 13;
 const FOLD_DROP = 10;
-const SIDE_MARGIN = 21;
-const HEADER_HEIGHT = 54;
-const FOOTER_HEIGHT = 26;
 const FIBER_COUNT = 60;
 const PAGE_RIGHT = BOARD_WIDTH - FOLD_WIDTH;
 const RED_INK = '#B0482C';
@@ -33,14 +28,6 @@ const BRUSH_TIP_PATH = 'M269 24.5c9-2 15 5 23 8-9 3-18 4-24-1Z';
 const SHELL_PATH = 'M294 27c6-16 30-21 43-11l9 3-6 6c0 16-30 22-46 2Z';
 const SHELL_INK_PATH = 'M301 27c5-10 21-14 30-8 7 12-17 23-30 8Z';
 const SHELL_SHINE_PATH = 'M311 23q5-4 11-3';
-
-export function createGrid(size: GridSize): GridGeometry {
-  return createFullWidthGrid(size, SIDE_MARGIN, HEADER_HEIGHT);
-}
-
-export function getBoardHeight(grid: GridGeometry): number {
-  return getGridBottom(grid) + FOOTER_HEIGHT;
-}
 
 function getFibersPath(height: number): string {
   const random = createRandom(2);

@@ -11,8 +11,9 @@ import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
 import { createCenote } from './cenote';
 import { ROCK, WATER, type NurikabeGivens } from './givens';
+import { createGrid, getBoardHeight } from './layout';
 import { findEnclosedIsland } from './rules';
-import { createGrid, getBoardHeight, Sinkhole } from './Sinkhole';
+import { Sinkhole } from './Sinkhole';
 import { Rock, Water } from './Terrain';
 
 const CELL_GAP = 2;

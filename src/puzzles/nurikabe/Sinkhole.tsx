@@ -9,8 +9,6 @@ import {
   type Point,
 } from '../../boards/geometry';
 import {
-  createFullWidthGrid,
-  getGridBottom,
   getGridFrame,
   getInnerLinesPath,
   type GridGeometry,
@@ -18,14 +16,11 @@ import {
 import { getTreePath } from '../../boards/shapes/foliagePaths';
 import { TABLET_BASE_HEIGHT } from '../../boards/shapes/Tablet';
 import { createRange } from '../../engine/arrays';
-import type { GridSize } from '../../engine/grid';
 import { createRandom } from '../../engine/random';
 import { boardColors, radii } from '../../theme';
+import { CLIFF_BOTTOM, getBoardHeight, SIDE_MARGIN } from './layout';
 
-const SIDE_MARGIN = 19;
 const RIM_TOP = 30;
-const CLIFF_BOTTOM = 62;
-const BOTTOM_MARGIN = 20;
 const RIM_INSET = 7;
 const RIM_POINTS_PER_SIDE = 11;
 const CANOPY_LAYERS = [
@@ -33,14 +28,6 @@ const CANOPY_LAYERS = [
   { color: '#4F8A5F', y: 21, size: 34, count: 10 },
   { color: '#74A873', y: 28, size: 22, count: 8 },
 ];
-
-export function createGrid(size: GridSize): GridGeometry {
-  return createFullWidthGrid(size, SIDE_MARGIN, CLIFF_BOTTOM);
-}
-
-export function getBoardHeight(grid: GridGeometry): number {
-  return getGridBottom(grid) + BOTTOM_MARGIN + TABLET_BASE_HEIGHT;
-}
 
 /** Returns a ragged outline around the rectangle from the top of the rim to `bottom`. */
 function getRimPath(bottom: number): string {
