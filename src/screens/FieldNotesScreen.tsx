@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText, ListGroup, Screen, SectionHeader, TopBar } from '../components';
 import { ARTICLE_IDS } from '../field-notes/articles/articleIndex';
@@ -29,6 +30,7 @@ export function FieldNotesScreen({ navigation }: ScreenProps<'FieldNotes'>): Rea
   const contentWidth = useContentWidth();
   const { width } = useWindowDimensions();
   const isCompact = useIsCompact();
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const metTypeIds = useAppSelector(selectMetTypeIds);
   const entries = groupTypesByFamily(PUZZLE_TYPES, metTypeIds);
@@ -39,8 +41,12 @@ export function FieldNotesScreen({ navigation }: ScreenProps<'FieldNotes'>): Rea
   /** Expands `family`. On a compact screen its plates would be out of view, so it also scrolls. */
   function expandFamily(family: PuzzleFamily): void {
     setExpandedFamily(family);
+    if (!isCompact) return;
     const rowIndex = entries.findIndex((entry) => entry.family === family);
-    if (isCompact) scrollRef.current?.scrollTo({ y: COMPACT_CODEX_HEIGHT + rowIndex * ROW_HEIGHT });
+    scrollRef.current?.scrollTo({
+      y: COMPACT_CODEX_HEIGHT + rowIndex * ROW_HEIGHT,
+      animated: !isMotionReduced,
+    });
   }
 
   return (

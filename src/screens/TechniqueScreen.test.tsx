@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { renderApp, type RenderedApp } from '../../test/renderApp';
 import { stripMarkup } from '../components';
@@ -25,6 +26,13 @@ describe('TechniqueScreen', () => {
     await fireEvent.press(screen.getByRole('button', { name: 'Next step' }));
     expect(screen.getByText('The result')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Next step' })).toBeDisabled();
+  });
+
+  it('announces each step to a screen reader', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    await renderTechnique();
+    await fireEvent.press(screen.getByRole('button', { name: 'Next step' }));
+    expect(announce).toHaveBeenLastCalledWith(expect.stringMatching(/^The result\. \S/));
   });
 
   it('switches to another technique', async () => {

@@ -35,7 +35,7 @@ export function ProductRow({
         <RichText variant="bodyBold" boldColor="ink">
           {title}
         </RichText>
-        <AppText variant="caption" color="textMuted" aria-live="polite">
+        <AppText variant="caption" color="textMuted" accessibilityLiveRegion="polite">
           {description}
         </AppText>
         {details}

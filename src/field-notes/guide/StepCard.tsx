@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText, Card, IconButton, RichText } from '../../components';
 import type { HintPage } from '../../engine/hints';
+import { useAnnouncement } from '../../puzzle-session/useAnnouncement';
 import { getPuzzleType } from '../../puzzles/registry';
 import { usePuzzleText } from '../../puzzles/usePuzzleText';
 import { createThemedStyles, spacing, useIsCompact } from '../../theme';
@@ -32,6 +33,12 @@ export function StepCard({
   const isCompact = useIsCompact();
   const text = usePuzzleText(typeId);
   const { HintDiagram } = getPuzzleType(typeId).loadView();
+  const title = page
+    ? text.getText(`techniques.${page.techniqueKey}.name`)
+    : t('technique.resultTitle');
+  const explanation = page ? text.formatMessage(page.explanation) : t('technique.result');
+  useAnnouncement(`${title}. ${explanation}`);
+
   return (
     <Card borderColor="ink" style={isCompact ? styles.compactCard : styles.card}>
       <View style={styles.controls}>
@@ -52,9 +59,7 @@ export function StepCard({
             color="ink"
             align="center"
           >
-            {page
-              ? text.getText(`techniques.${page.techniqueKey}.name`)
-              : t('technique.resultTitle')}
+            {title}
           </AppText>
         </View>
         <IconButton
@@ -69,8 +74,8 @@ export function StepCard({
         <View style={[styles.progress, { width: `${(100 * (index + 1)) / stepCount}%` }]} />
       </View>
       <View style={styles.explanation}>
-        <RichText aria-live="polite" style={styles.fill} testID="step-explanation">
-          {page ? text.formatMessage(page.explanation) : t('technique.result')}
+        <RichText style={styles.fill} testID="step-explanation">
+          {explanation}
         </RichText>
         {HintDiagram && page?.diagram !== undefined && (
           <HintDiagram typeId={typeId} diagram={page.diagram} />

@@ -25,7 +25,7 @@ export function TechniquePreview({ typeId }: { typeId: string }): ReactElement {
         isSingleRow
         onSelect={setTechniqueKey}
       />
-      <RichText color="textMuted" aria-live="polite">
+      <RichText color="textMuted" accessibilityLiveRegion="polite">
         {text.getText(`techniques.${techniqueKey}.summary`)}
       </RichText>
       <TextButton
