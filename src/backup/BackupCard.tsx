@@ -9,7 +9,7 @@ import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { createThemedStyles, spacing, useIsNarrow, useTheme } from '../theme';
 import { backUpNow, restoreBackup } from './backupCommands';
 import { selectLastBackupAt } from './backupStatusSlice';
-import { describeMoment } from './describeMoment';
+import { describeTimestamp } from './describeTimestamp';
 import { selectIsBackupBlocked, selectSync } from './syncSlice';
 
 const BADGE_SIZE = 44;
@@ -24,7 +24,7 @@ function useStatusText(): string {
   if (operation) return t(operation.kind === 'restore' ? 'status.restoring' : 'status.backingUp');
   if (conflict !== null || failure?.code === 'newerSchema') return t('status.paused');
   if (lastBackupAt === null) return t(isCloudCheckNeeded ? 'status.unknown' : 'status.none');
-  const { day, values } = describeMoment(lastBackupAt, today, locale);
+  const { day, values } = describeTimestamp(lastBackupAt, today, locale);
   return t(`status.lastBackup.${day}`, values);
 }
 
@@ -64,7 +64,12 @@ export function BackupCard({ title }: { title: string }): ReactElement {
           >
             {title}
           </AppText>
-          <AppText variant="caption" color="textMuted" aria-live="polite" testID="backup-status">
+          <AppText
+            variant="caption"
+            color="textMuted"
+            accessibilityLiveRegion="polite"
+            testID="backup-status"
+          >
             {statusText}
           </AppText>
         </View>

@@ -11,7 +11,7 @@ import { spacing, useIsCompact, useTheme } from '../theme';
 import { chooseCopy, postponeChoice, type CopyChoice } from './backupCommands';
 import type { CloudCopy } from './backupPayload';
 import { CopyOption } from './CopyOption';
-import { describeMoment } from './describeMoment';
+import { describeTimestamp } from './describeTimestamp';
 import { countExclusiveDays } from './mergeCopies';
 
 /** Screens that may show a day which the cloud copy has not opened or solved. */
@@ -53,8 +53,8 @@ export function BackupChooser({
   const localDayIndexes = Object.keys(local.solvedPieces).map(Number);
   const solveTimes = Object.values(local.solvedPieces).map((piece) => piece.solvedAt);
   const lastSolve =
-    solveTimes.length > 0 ? describeMoment(Math.max(...solveTimes), today, locale) : null;
-  const lastSave = describeMoment(cloudCopy.updatedAt, today, locale);
+    solveTimes.length > 0 ? describeTimestamp(Math.max(...solveTimes), today, locale) : null;
+  const lastSave = describeTimestamp(cloudCopy.updatedAt, today, locale);
 
   const buttonSize = isCompact ? 'small' : 'regular';
   const keepLabel = t(choice === 'cloud' ? 'chooser.keepCloud' : 'chooser.keepLocal');

@@ -26,7 +26,7 @@ beforeEach(() => {
   server = new FakeServer();
 });
 
-function seeSolution({ store }: Device, canonicalHash: string): void {
+function recordSeenSolution({ store }: Device, canonicalHash: string): void {
   store.dispatch(solutionSeen({ typeId: 'kakuro', canonicalHash, seenAt: 1 }));
 }
 
@@ -39,13 +39,13 @@ async function divergeDevices(): Promise<{ firstDevice: Device; secondDevice: De
   disconnectDevice(firstDevice);
   disconnectDevice(secondDevice);
 
-  seeSolution(firstDevice, 'first');
+  recordSeenSolution(firstDevice, 'first');
   await solveDays(firstDevice, [1, 2]);
   await solveDaily(firstDevice, '2027-01-10');
   await grantPurchase(firstDevice, 'inkPot');
   await grantPurchase(firstDevice, 'lantern');
 
-  seeSolution(secondDevice, 'second');
+  recordSeenSolution(secondDevice, 'second');
   await solveDays(secondDevice, [3]);
   await solveDaily(secondDevice, '2027-01-11');
   await grantPurchase(secondDevice, 'inkChest');

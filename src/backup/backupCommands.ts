@@ -3,7 +3,7 @@ import { parseCloudBackup } from './backupPayload';
 import { backupRequested, cloudCopyMissing, revisionDiscarded } from './backupStatusSlice';
 import { isUntouched, type MergePlan } from './mergeCopies';
 import { FAST_FORWARD_PLAN } from './planAutomaticMerge';
-import { applyCloudCopy, sendPendingWork, synchronize } from './synchronize';
+import { applyCloudCopy, sendPendingWork, synchronizeBackup } from './synchronizeBackup';
 import { runSyncOperation, type SyncContext, type SyncStep } from './syncOperation';
 import {
   chooserOpened,
@@ -30,7 +30,7 @@ export function backUpNow(): AppThunk<Promise<void>> {
       return;
     }
     dispatch(backupRequested());
-    await dispatch(synchronize());
+    await dispatch(synchronizeBackup());
   };
 }
 
@@ -58,7 +58,7 @@ export function restoreBackup(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     dispatch(outcomeChanged(null));
     await dispatch(runSyncOperation('restore', offerCloudCopy));
-    if (getState().sync.failure === null) await dispatch(synchronize());
+    if (getState().sync.failure === null) await dispatch(synchronizeBackup());
   };
 }
 
@@ -83,7 +83,7 @@ export function postponeChoice(): AppThunk<Promise<void>> {
     const { sync, backupStatus } = getState();
     const isRevisionKnown = sync.conflict?.revision === backupStatus.revision;
     dispatch(isRevisionKnown ? conflictCleared() : chooserPostponed());
-    await dispatch(synchronize());
+    await dispatch(synchronizeBackup());
   };
 }
 

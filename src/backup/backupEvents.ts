@@ -3,7 +3,7 @@ import { readSession } from '../account/sessionStorage';
 import { selectIsSignedIn } from '../account/accountSlice';
 import type { BackupEvent } from '../services/api/api';
 import type { AppThunk } from '../state/store';
-import { synchronize } from './synchronize';
+import { synchronizeBackup } from './synchronizeBackup';
 import { cloudCheckRequested } from './syncSlice';
 
 function handleBackupEvent(event: BackupEvent): AppThunk<Promise<void>> {
@@ -16,7 +16,7 @@ function handleBackupEvent(event: BackupEvent): AppThunk<Promise<void>> {
     }
     if (event.revision !== state.backupStatus.revision) dispatch(cloudCheckRequested());
     // `connected` also means that the network is back, so a pending upload is retried.
-    await dispatch(synchronize());
+    await dispatch(synchronizeBackup());
   };
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { AccountFailure } from '../account/accountFailure';
+import { TZOLKIN_LENGTH } from '../calendar/tzolkin';
 import type { Sessions } from '../puzzle-session/sessionsSlice';
 import type { BackupReceipt, CloudBackup } from '../services/api/api';
 import { savedStateSchema, SCHEMA_VERSION, type SavedState } from '../state/savedState';
@@ -21,12 +22,10 @@ export interface CloudCopy extends BackupReceipt {
 
 type ParseResult = { ok: true; value: CloudCopy } | { ok: false; failure: AccountFailure };
 
-const LAST_DAY_INDEX = 259;
-
 const dayIndexKeySchema = z
   .string()
   .regex(/^(0|[1-9]\d*)$/)
-  .refine((key) => Number(key) <= LAST_DAY_INDEX);
+  .refine((key) => Number(key) < TZOLKIN_LENGTH);
 
 const { solvedPieces, sessions, seenSolutions, dailyRecords, wallet } = savedStateSchema.shape;
 

@@ -7,7 +7,7 @@ import { purchaseGranted } from '../shop/actions';
 import { appResumed, appStarted } from '../state/clockSlice';
 import type { AppStartListening } from '../state/store';
 import { subscribeToBackupEvents } from './backupEvents';
-import { synchronize } from './synchronize';
+import { synchronizeBackup } from './synchronizeBackup';
 
 export function registerBackupListeners(startListening: AppStartListening): void {
   startListening({
@@ -17,7 +17,7 @@ export function registerBackupListeners(startListening: AppStartListening): void
 
   startListening({
     matcher: isAnyOf(appStarted, appResumed, signedIn, pieceSolved, purchaseGranted),
-    effect: (_action, { dispatch }) => dispatch(synchronize()),
+    effect: (_action, { dispatch }) => dispatch(synchronizeBackup()),
   });
 
   // Holds one subscription from the launch or sign-in until the next sign-in or sign-out.

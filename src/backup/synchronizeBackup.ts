@@ -19,7 +19,7 @@ import { cloudCheckRequested, cloudCheckStarted, conflictFound, outcomeChanged }
 const MAX_REQUEST_COUNT = 10;
 
 /** Reads new cloud revisions and uploads pending changes, until both copies agree. */
-export function synchronize(): AppThunk<Promise<void>> {
+export function synchronizeBackup(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (hasPendingWork(getState())) await dispatch(runSyncOperation('backUp', sendPendingWork));
   };
