@@ -7,6 +7,7 @@ import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 
 import type { ActOpening } from '../src/services/api/api';
+import { DAY_MS } from '../src/services/timeUnits';
 import { LOOPBACK_HOST } from './server/listen';
 import { startLocalBackend } from './server/localBackend';
 import { selectNetworkAddress } from './server/networkAddress';
@@ -14,7 +15,6 @@ import { stopProcess } from './server/serverCli';
 
 const DATA_DIRECTORY = path.join(__dirname, '.data');
 const DEFAULT_API_PORT = 8000;
-const DAY_MS = 24 * 60 * 60_000;
 
 /** The key is stored so that sessions survive a restart. */
 function loadSecretKey(): string {

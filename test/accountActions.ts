@@ -1,11 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PLAYER_EMAIL } from './backupDevices';
+import { pressButton } from './pressButton';
 import type { RenderedApp } from './renderApp';
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 export async function submitEmail(text: string = PLAYER_EMAIL): Promise<void> {
   await fireEvent.changeText(await screen.findByTestId('email-input'), text);

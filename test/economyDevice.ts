@@ -8,10 +8,6 @@ import {
 } from './createTestStore';
 import { createFakeStorage } from './fakes/fakeStorage';
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
-
 /** A store without screens. Every method needs Jest's fake timers, and waits for the listeners. */
 export interface EconomyDevice extends TestStore {
   select<Value>(selector: (state: RootState) => Value): Value;

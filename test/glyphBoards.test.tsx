@@ -4,12 +4,7 @@ import { listWordTargets } from '../src/boards/glyphs/wordTargets';
 import { EMPTY } from '../src/engine/model';
 import { getActiveLayer } from '../src/puzzle-session/playableLayer';
 import { createWordGrid, givensSchema } from '../src/puzzles/syllable-crossword/givens';
-import { createDailySession, getSceneSource } from './boardScenes';
-import { renderPuzzle } from './puzzleHelpers';
-
-function renderFirstTier(typeId: string) {
-  return renderPuzzle({ source: getSceneSource(typeId), session: createDailySession(typeId, 1) });
-}
+import { renderFirstTier } from './puzzleHelpers';
 
 function tapTarget(target: number) {
   return fireEvent(screen.getByTestId(`target-${target}`), 'accessibilityTap');

@@ -3,11 +3,12 @@ import type { PuzzleSource } from '../src/puzzle-session/puzzleSource';
 import { requestHint } from '../src/puzzle-session/requestHint';
 import { sealBoard } from '../src/puzzle-session/sealBoard';
 import type { Session } from '../src/puzzle-session/session';
+import { HOUR_MS } from '../src/services/timeUnits';
 import { clockTicked } from '../src/state/clockSlice';
 import type { TestStore } from './createTestStore';
 import { getOpenSession } from './puzzleStore';
 
-const FULL_REFILL_MS = 2 * 60 * 60_000;
+const FULL_REFILL_MS = 2 * HOUR_MS;
 
 export function advanceClock({ store, services }: TestStore, durationMs: number): void {
   services.clock.advance(durationMs);

@@ -6,6 +6,7 @@ import type { PuzzleSource } from '../src/puzzle-session/puzzleSource';
 import { DOUBLE_TAP_INTERVAL_MS } from '../src/puzzle-session/sealBoard';
 import type { HintLevel, Session } from '../src/puzzle-session/session';
 import { selectInkBalance } from '../src/wallet/prices';
+import { createDailySession, getSceneSource } from './boardScenes';
 import type { FakeServices } from './fakes/fakeServices';
 import {
   createPuzzleSave,
@@ -48,6 +49,11 @@ export async function renderPuzzle({
     route: { name: 'Puzzle', params: { source } },
   });
   return attachPuzzle(app, source);
+}
+
+/** Renders an empty tier-1 board of `typeId`, without a lesson. */
+export function renderFirstTier(typeId: string): Promise<RenderedPuzzle> {
+  return renderPuzzle({ source: getSceneSource(typeId), session: createDailySession(typeId, 1) });
 }
 
 /** Kills the app and reopens the same puzzle. */

@@ -11,12 +11,13 @@ import { HINT_LEVELS } from '../src/puzzle-session/session';
 import { createSolvedPieces } from '../dev/solvedPieces';
 import { requestCode, signInWithCode } from '../src/account/session';
 import { chooseCopy } from '../src/backup/backupCommands';
+import { DAY_MS } from '../src/services/timeUnits';
 import { purchaseProduct } from '../src/shop/purchases';
 import { selectHasWriteFailed } from '../src/state/persistence/saveStatusSlice';
 import { selectInkBalance } from '../src/wallet/prices';
 import { createFakeApi } from '../dev/api/fakeApi';
 import { PLAYER_EMAIL } from './backupDevices';
-import { DAY_MS, launchDevice, waitForListeners, type EconomyDevice } from './economyDevice';
+import { launchDevice, waitForListeners, type EconomyDevice } from './economyDevice';
 import { getOpenSession } from './puzzleStore';
 
 type Action = (device: EconomyDevice, choice: number) => unknown;

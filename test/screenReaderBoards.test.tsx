@@ -3,12 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { PUZZLE_TYPES } from '../src/puzzles/registry';
 import { selectIsSolved } from '../src/puzzle-session/selectors';
 import { listSolvingActions } from './boardInput';
-import { createDailySession, getSceneSource } from './boardScenes';
-import { pressSeal, renderPuzzle } from './puzzleHelpers';
-
-function renderFirstTier(typeId: string) {
-  return renderPuzzle({ source: getSceneSource(typeId), session: createDailySession(typeId, 1) });
-}
+import { pressSeal, renderFirstTier } from './puzzleHelpers';
 
 async function activateElement(testId: string) {
   const element = screen.getByTestId(testId);

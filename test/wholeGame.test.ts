@@ -5,9 +5,9 @@ import { openSession } from '../src/puzzle-session/openSession';
 import type { Session } from '../src/puzzle-session/session';
 import { PIECES } from '../src/puzzles/content';
 import { actScheduleReceived } from '../src/schedule/actScheduleSlice';
+import { DAY_MS } from '../src/services/timeUnits';
 import { appStarted, selectLocalDate } from '../src/state/clockSlice';
 import { createTestStore } from './createTestStore';
-import { DAY_MS } from './economyDevice';
 import { advanceClock, playByHints } from './playByHints';
 import { getOpenSession } from './puzzleStore';
 

@@ -4,9 +4,10 @@ import {
   createSuccess,
   type ApiResult,
 } from '../../src/services/api/api';
+import { HOUR_MS, MINUTE_MS } from '../../src/services/timeUnits';
 
-const CODE_LIFETIME_MS = 10 * 60_000;
-const LIMIT_WINDOW_MS = 60 * 60_000;
+const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+const LIMIT_WINDOW_MS = HOUR_MS;
 const MAX_ATTEMPTS_PER_CODE = 5;
 const MAX_REQUESTS_PER_ADDRESS = 5;
 const MAX_FAILURES_PER_ADDRESS = 10;

@@ -3,12 +3,12 @@ import { useReducer, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, TextInput, View } from 'react-native';
 
 import { PIECES } from '../../src/puzzles/content';
+import { MINUTE_MS } from '../../src/services/timeUnits';
 import type { DevCommands } from '../devCommands';
 import type { DevEnvironment } from '../devEnvironment';
 import { SimulatorButton } from '../store/SimulatorButton';
 import { toggleApiCondition, toggleWriteFailure, isApiConditionOn, API_CONDITIONS } from './faults';
 
-const MINUTE_MS = 60_000;
 const CLOCK_STEPS = {
   '−1 day': -1440,
   '+6 min': 6,

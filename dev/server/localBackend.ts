@@ -35,7 +35,7 @@ export interface LocalBackend {
 /** Migrates and starts the real server, with its settings pointed at local stand-ins. */
 export async function startLocalBackend(options: LocalBackendOptions): Promise<LocalBackend> {
   const stopFunctions: (() => Promise<void>)[] = [];
-  async function stopAll(): Promise<void> {
+  async function stopServices(): Promise<void> {
     for (const stopOne of stopFunctions.splice(0).reverse()) await stopOne();
   }
 
@@ -67,9 +67,9 @@ export async function startLocalBackend(options: LocalBackendOptions): Promise<L
     const serverProcess = serverCli.spawnCommand('serve', ...serverArgs);
     stopFunctions.push(() => stopProcess(serverProcess));
     await waitUntilHealthy(serverProcess, apiPort);
-    return { apiPort, issuerPort: issuer.port, serverCli, serverProcess, stop: stopAll };
+    return { apiPort, issuerPort: issuer.port, serverCli, serverProcess, stop: stopServices };
   } catch (error) {
-    await stopAll();
+    await stopServices();
     throw error;
   }
 }

@@ -26,18 +26,18 @@ export function SimulatorControls({ state, clock }: SimulatorControlsProps): Rea
 
   function approvePendingPurchases(): void {
     for (const productId of pendingProductIds) recordPayment(state, productId, clock.getNow());
-    state.update({ pendingProductIds: [] });
+    state.updateSnapshot({ pendingProductIds: [] });
   }
 
   return (
     <View style={styles.controls}>
       <SimulatorButton
         label={`Store: ${storeBehavior}`}
-        onPress={() => state.update({ storeBehavior: NEXT_BEHAVIOR[storeBehavior] })}
+        onPress={() => state.updateSnapshot({ storeBehavior: NEXT_BEHAVIOR[storeBehavior] })}
       />
       <SimulatorButton
         label={`Ads: ${adBehavior}`}
-        onPress={() => state.update({ adBehavior: NEXT_BEHAVIOR[adBehavior] })}
+        onPress={() => state.updateSnapshot({ adBehavior: NEXT_BEHAVIOR[adBehavior] })}
       />
       <SimulatorButton
         label={`Approve pending (${pendingProductIds.length})`}
@@ -45,7 +45,9 @@ export function SimulatorControls({ state, clock }: SimulatorControlsProps): Rea
       />
       <SimulatorButton
         label="Reset store account"
-        onPress={() => state.update({ account: EMPTY_STORE_ACCOUNT, pendingProductIds: [] })}
+        onPress={() =>
+          state.updateSnapshot({ account: EMPTY_STORE_ACCOUNT, pendingProductIds: [] })
+        }
       />
     </View>
   );

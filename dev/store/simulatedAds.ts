@@ -11,9 +11,11 @@ export function createSimulatedAds(state: SimulatorState): Ads {
 
     request.onStarted();
     const isComplete = await new Promise<boolean>((onClose) => {
-      state.update({ prompt: { kind, isPersonalised: request.isTrackingAllowed, onClose } });
+      state.updateSnapshot({
+        prompt: { kind, isPersonalised: request.isTrackingAllowed, onClose },
+      });
     });
-    state.update({ prompt: null });
+    state.updateSnapshot({ prompt: null });
     return isComplete;
   }
 

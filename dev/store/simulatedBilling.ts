@@ -9,12 +9,12 @@ export function recordPayment(
   now: number,
 ): Transaction {
   const transaction = { id: `dev-${now}-${Math.random().toString(36).slice(2)}`, productId };
-  state.update({ account: addPayment(state.getSnapshot().account, transaction, now) });
+  state.updateSnapshot({ account: addPayment(state.getSnapshot().account, transaction, now) });
   return transaction;
 }
 
 export function createSimulatedBilling(state: SimulatorState, clock: Clock): Billing {
-  async function respond<Value>(getValue: () => Value): Promise<StoreResult<Value>> {
+  async function createResponse<Value>(getValue: () => Value): Promise<StoreResult<Value>> {
     await state.ready;
     const { storeBehavior } = state.getSnapshot();
     if (storeBehavior === 'hang') return new Promise(() => undefined);
@@ -24,19 +24,19 @@ export function createSimulatedBilling(state: SimulatorState, clock: Clock): Bil
 
   async function showSheet(productId: ProductId): Promise<SheetChoice> {
     const choice = await new Promise<SheetChoice>((onChoose) => {
-      state.update({ prompt: { kind: 'purchase', productId, onChoose } });
+      state.updateSnapshot({ prompt: { kind: 'purchase', productId, onChoose } });
     });
-    state.update({ prompt: null });
+    state.updateSnapshot({ prompt: null });
     return choice;
   }
 
   const readEntitlements: Billing['currentEntitlements'] = () =>
-    respond(() => getEntitlements(state.getSnapshot().account, clock.getNow()));
+    createResponse(() => getEntitlements(state.getSnapshot().account, clock.getNow()));
 
   return {
-    getProducts: () => respond(() => SAMPLE_PRODUCTS),
+    getProducts: () => createResponse(() => SAMPLE_PRODUCTS),
     async purchase(productId) {
-      const response = await respond(() => showSheet(productId));
+      const response = await createResponse(() => showSheet(productId));
       if (response.status !== 'ok') return response;
 
       const choice = await response.value;
@@ -48,17 +48,21 @@ export function createSimulatedBilling(state: SimulatorState, clock: Clock): Bil
         };
       }
       if (choice === 'pending') {
-        state.update({ pendingProductIds: [...state.getSnapshot().pendingProductIds, productId] });
+        state.updateSnapshot({
+          pendingProductIds: [...state.getSnapshot().pendingProductIds, productId],
+        });
       }
       return { status: choice };
     },
     restore: readEntitlements,
     currentEntitlements: readEntitlements,
     getUnfinishedTransactions: () =>
-      respond(() => state.getSnapshot().account.unfinishedTransactions),
+      createResponse(() => state.getSnapshot().account.unfinishedTransactions),
     async finishTransaction(transactionId) {
-      await respond(() => {
-        state.update({ account: removeTransaction(state.getSnapshot().account, transactionId) });
+      await createResponse(() => {
+        state.updateSnapshot({
+          account: removeTransaction(state.getSnapshot().account, transactionId),
+        });
       });
     },
   };

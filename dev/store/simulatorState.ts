@@ -31,7 +31,7 @@ export interface SimulatorState {
   ready: Promise<void>;
   getSnapshot(): Snapshot;
   subscribe(listener: () => void): () => void;
-  update(changes: Partial<Snapshot>): void;
+  updateSnapshot(changes: Partial<Snapshot>): void;
 }
 
 export function createSimulatorState(): SimulatorState {
@@ -44,7 +44,7 @@ export function createSimulatorState(): SimulatorState {
     prompt: null,
   };
 
-  function update(changes: Partial<Snapshot>): void {
+  function updateSnapshot(changes: Partial<Snapshot>): void {
     snapshot = { ...snapshot, ...changes };
     void AsyncStorage.setItem(SIMULATOR_STORAGE_KEY, JSON.stringify({ ...snapshot, prompt: null }));
     listeners.forEach((listener) => listener());
@@ -52,13 +52,13 @@ export function createSimulatorState(): SimulatorState {
 
   return {
     ready: AsyncStorage.getItem(SIMULATOR_STORAGE_KEY).then((json) => {
-      if (json !== null) update(JSON.parse(json) as Partial<SimulatorRecord>);
+      if (json !== null) updateSnapshot(JSON.parse(json) as Partial<SimulatorRecord>);
     }),
     getSnapshot: () => snapshot,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    update,
+    updateSnapshot,
   };
 }

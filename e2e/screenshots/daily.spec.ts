@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { LOCALES, type Locale } from '../../src/i18n/locales';
+import { DAY_MS } from '../../src/services/timeUnits';
 import { addDays } from '../../src/state/localDate';
 import { createDailyRecords, createSingleSolve } from '../../test/dailyFixtures';
 import { captureScene } from '../support/captureScene';
 import { openApp } from '../support/openApp';
 import { expect, test } from '../support/test';
 
-const DAY_MS = 86_400_000;
 const TODAY = '2027-01-14';
 const STREAK_DATES = Array.from({ length: 9 }, (_, index) => addDays(TODAY, index - 9));
 

@@ -10,7 +10,7 @@ export const adStateSchema = z.object({
 
 export type AdState = z.infer<typeof adStateSchema>;
 
-export const initialAdState: AdState = {
+const initialAdState: AdState = {
   piecesSinceInterstitial: 0,
   lastInterstitialAt: null,
   hasOpportunity: false,

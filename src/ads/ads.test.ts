@@ -1,7 +1,8 @@
-import { DAY_MS, launchDevice, MINUTE_MS, type EconomyDevice } from '../../test/economyDevice';
+import { launchDevice, type EconomyDevice } from '../../test/economyDevice';
 import { SAMPLE_VARIANT } from '../../test/sampleSaves';
 import { pieceSolved } from '../puzzle-session/actions';
 import type { PuzzleSource } from '../puzzle-session/puzzleSource';
+import { DAY_MS, MINUTE_MS } from '../services/timeUnits';
 import { DEFAULT_SETTINGS } from '../settings/settingsSlice';
 import { purchaseProduct } from '../shop/purchases';
 import { selectInkwell, selectRemainingRewardedAdCount } from '../wallet/selectors';

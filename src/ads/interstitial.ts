@@ -1,10 +1,11 @@
+import { MINUTE_MS } from '../services/timeUnits';
 import { selectIsAdFree } from '../shop/entitlementSlice';
 import type { AppThunk } from '../state/store';
 import { interstitialShown, opportunityUsed, type AdState } from './adStateSlice';
 import { requestAd } from './requestAd';
 
-export const SOLVES_PER_INTERSTITIAL = 3;
-export const INTERSTITIAL_INTERVAL_MS = 4 * 60_000;
+const SOLVES_PER_INTERSTITIAL = 3;
+const INTERSTITIAL_INTERVAL_MS = 4 * MINUTE_MS;
 
 function isInterstitialDue(adState: AdState, now: number): boolean {
   const { hasOpportunity, piecesSinceInterstitial, lastInterstitialAt } = adState;

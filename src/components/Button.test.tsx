@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Button, type ButtonProps } from './Button';
 
-async function pressButton(props: Partial<ButtonProps>): Promise<jest.Mock> {
+async function renderAndPressButton(props: Partial<ButtonProps>): Promise<jest.Mock> {
   const onPress = jest.fn();
   await render(
     <Button label="Seal" accessibilityLabel="Seal the board" onPress={onPress} {...props} />,
@@ -12,13 +12,13 @@ async function pressButton(props: Partial<ButtonProps>): Promise<jest.Mock> {
 }
 
 test('calls onPress when pressed', async () => {
-  expect(await pressButton({})).toHaveBeenCalledTimes(1);
+  expect(await renderAndPressButton({})).toHaveBeenCalledTimes(1);
 });
 
 test('ignores presses while disabled', async () => {
-  expect(await pressButton({ isDisabled: true })).not.toHaveBeenCalled();
+  expect(await renderAndPressButton({ isDisabled: true })).not.toHaveBeenCalled();
 });
 
 test('ignores presses while loading', async () => {
-  expect(await pressButton({ isLoading: true })).not.toHaveBeenCalled();
+  expect(await renderAndPressButton({ isLoading: true })).not.toHaveBeenCalled();
 });

@@ -44,11 +44,11 @@ export function ListRow({
   const styles = useStyles();
   // With large text the icon gives its width to the words, and the value goes below them.
   const isTextLarge = useIsTextLarge();
-  const picture =
+  const leadingElement =
     leading ?? (icon && <Icon icon={icon} size={22} color={colors[color ?? 'textMuted']} />);
   const content = (
     <>
-      {!isTextLarge && picture}
+      {!isTextLarge && leadingElement}
       <View style={styles.texts}>
         <RichText color={color}>{title}</RichText>
         {subtitle !== undefined && (

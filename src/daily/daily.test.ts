@@ -165,37 +165,37 @@ describe('travel', () => {
   /** 15 January in Tokyo, and 14 January in Los Angeles. */
   const TIME = '2027-01-14T20:00Z';
 
-  function moveTo(timeZone: string): LocalDate {
+  function changeTimeZone(timeZone: string): LocalDate {
     setTimeZone(timeZone);
     return resumeAt(TIME);
   }
 
   it('offers the next daily after travel east', () => {
-    solveDaily(moveTo('America/Los_Angeles'));
-    solveDaily(moveTo('Asia/Tokyo'));
+    solveDaily(changeTimeZone('America/Los_Angeles'));
+    solveDaily(changeTimeZone('Asia/Tokyo'));
     expect(selectStreak(getState())).toBe(2);
   });
 
   it('keeps the streak after travel west', () => {
     solveDaily(DATE);
-    solveDaily(moveTo('Asia/Tokyo'));
-    expect(moveTo('America/Los_Angeles')).toBe(DATE);
+    solveDaily(changeTimeZone('Asia/Tokyo'));
+    expect(changeTimeZone('America/Los_Angeles')).toBe(DATE);
     expect(selectStreak(getState())).toBe(2);
   });
 
   it('keeps an assignment across a round trip', () => {
     openDaily(DATE);
     const expectedRecord = selectDailyRecord(getState(), DATE);
-    solveDaily(moveTo('Asia/Tokyo'));
-    openDaily(moveTo('America/Los_Angeles'));
+    solveDaily(changeTimeZone('Asia/Tokyo'));
+    openDaily(changeTimeZone('America/Los_Angeles'));
     expect(selectDailyRecord(getState(), DATE)).toEqual(expectedRecord);
   });
 
   it('replaces an unopened assignment whose solution was seen on the later date', () => {
     app.store.dispatch(dailyRequested(DATE));
-    const laterDate = moveTo('Asia/Tokyo');
+    const laterDate = changeTimeZone('Asia/Tokyo');
     solveDaily(laterDate);
-    openDaily(moveTo('America/Los_Angeles'));
+    openDaily(changeTimeZone('America/Los_Angeles'));
     expect(getVariantId(DATE)).not.toBe(getVariantId(laterDate));
   });
 });

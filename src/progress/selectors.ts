@@ -19,7 +19,7 @@ export type TrecenaState = 'locked' | 'open' | 'solved';
 const SCHEDULED_ACT_BY_FIRST_TRECENA: Partial<Record<number, number>> = { 11: 3, 16: 4 };
 
 /** Returns the 13 pieces of `trecena` (1 to 20). */
-export function getTrecenaPieces(trecena: number): Piece[] {
+function getTrecenaPieces(trecena: number): Piece[] {
   return PIECES.slice((trecena - 1) * TRECENA_LENGTH, trecena * TRECENA_LENGTH);
 }
 

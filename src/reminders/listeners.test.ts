@@ -1,14 +1,10 @@
 import { createSimulatedNotifications } from '../../dev/stand-ins/simulatedPermissions';
-import {
-  DAY_MS,
-  launchDevice,
-  waitForListeners,
-  type EconomyDevice,
-} from '../../test/economyDevice';
+import { launchDevice, waitForListeners, type EconomyDevice } from '../../test/economyDevice';
 import { SAMPLE_VARIANT } from '../../test/sampleSaves';
 import { dailyAssigned } from '../daily/dailyRecordsSlice';
 import { pieceSolved } from '../puzzle-session/actions';
 import type { PermissionStatus } from '../services/permissionStatus';
+import { DAY_MS } from '../services/timeUnits';
 import { DEFAULT_SETTINGS, settingsChanged } from '../settings/settingsSlice';
 import { clearSavedState } from '../state/persistence/thunks';
 

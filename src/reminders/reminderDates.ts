@@ -1,7 +1,7 @@
 import { addDays, getLocalDate, getLocalTimestamp, type LocalDate } from '../state/localDate';
 
 /** A player who does not open the app for this many days gets no further reminders. */
-export const REMINDER_DAY_COUNT = 14;
+const REMINDER_DAY_COUNT = 14;
 
 export interface ReminderDate {
   date: LocalDate;

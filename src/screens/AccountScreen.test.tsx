@@ -1,13 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import {
-  confirmDeletion,
-  enterCode,
-  pressButton,
-  signInOnScreen,
-  submitEmail,
-} from '../../test/accountActions';
+import { confirmDeletion, enterCode, signInOnScreen, submitEmail } from '../../test/accountActions';
 import {
   getCloudDays,
   getLocalDays,
@@ -17,9 +11,11 @@ import {
   storeCloudBackup,
 } from '../../test/backupDevices';
 import { FAKE_PLATFORM_BUTTON_LABEL } from '../../test/fakes/fakePlatformSignIn';
+import { pressButton } from '../../test/pressButton';
 import { renderApp, type RenderedApp } from '../../test/renderApp';
 import { createSampleSolves } from '../../test/sampleSaves';
 import type { ApiFailure } from '../services/api/api';
+import { MINUTE_MS } from '../services/timeUnits';
 import { SCHEMA_VERSION, type SavedState } from '../state/savedState';
 import { initialWallet } from '../wallet/walletSlice';
 
@@ -55,7 +51,7 @@ describe('signing in by e-mail', () => {
   it('signs in with a new code after the first one expired', async () => {
     const { services } = await renderAccount();
     await submitEmail();
-    services.clock.advance(11 * 60_000);
+    services.clock.advance(11 * MINUTE_MS);
     await enterCode(services.api.server.getSentCode(PLAYER_EMAIL));
     await screen.findByText(/^That code no longer works/);
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../test/pressButton';
 import { renderApp, type RenderedApp } from '../../test/renderApp';
 import { stripMarkup } from '../components';
 import { createExampleBoard } from '../field-notes/guide/exampleBoard';
@@ -13,10 +14,6 @@ const STEP_COUNT = getDeductionFrames(model, solution).length;
 
 function renderGuide(typeId = skyscrapers.id): Promise<RenderedApp> {
   return renderApp({ route: { name: 'PuzzleGuide', params: { typeId } } });
-}
-
-async function pressButton(name: string): Promise<void> {
-  await fireEvent.press(screen.getByRole('button', { name }));
 }
 
 async function startWalkthrough(): Promise<void> {

@@ -1,16 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../test/fakes/fakeServices';
+import { pressButton } from '../../test/pressButton';
 import { renderApp, type RenderedApp } from '../../test/renderApp';
 import { createUnavailableAds } from '../services/adapters/unavailableAds';
 import { createUnavailableBilling } from '../services/adapters/unavailableBilling';
 
 async function openShop(services = createFakeServices()): Promise<RenderedApp> {
   return renderApp({ services, route: { name: 'Shop' } });
-}
-
-async function pressButton(name: string): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function createProductionLikeServices(): ReturnType<typeof createFakeServices> {

@@ -7,8 +7,8 @@ import { createSampleSolves, SAMPLE_VARIANT } from '../../test/sampleSaves';
 import { countWheelDays } from '../../test/wheelQueries';
 import { pieceSolved } from '../puzzle-session/actions';
 import { type ActOpening, actScheduleReceived } from '../schedule/actScheduleSlice';
+import { DAY_MS } from '../services/timeUnits';
 
-const DAY_MS = 86_400_000;
 const ANIMATION_TIMEOUT = { timeout: 10_000 };
 
 function renderWheel(solvedCount: number): Promise<RenderedApp> {

@@ -2,10 +2,11 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 import type { StoreEntitlements } from '../services/billing';
+import { DAY_MS } from '../services/timeUnits';
 import { selectNow } from '../state/clockSlice';
 import type { RootState } from '../state/store';
 
-export const OFFLINE_GRACE_MS = 3 * 24 * 60 * 60_000;
+export const OFFLINE_GRACE_MS = 3 * DAY_MS;
 
 /** This installation's cache of the store account. It is never part of a backup. */
 export const entitlementSchema = z.object({

@@ -1,9 +1,10 @@
-import { DAY_MS, HOUR_MS, launchDevice, type EconomyDevice } from '../../test/economyDevice';
+import { launchDevice, type EconomyDevice } from '../../test/economyDevice';
 import type { ProductId } from '../services/billing';
+import { DAY_MS, HOUR_MS } from '../services/timeUnits';
 import { selectBottledInk, selectInkwell, selectLanternUntil } from '../wallet/selectors';
-import { STORE_PROMPT_TIMEOUT_MS, STORE_QUERY_TIMEOUT_MS } from './awaitStore';
 import { selectIsAdFree, selectIsPassActive } from './entitlementSlice';
 import { loadCatalog, purchaseProduct, restorePurchases } from './purchases';
+import { STORE_PROMPT_TIMEOUT_MS, STORE_QUERY_TIMEOUT_MS } from './storeTimeouts';
 
 jest.useFakeTimers();
 

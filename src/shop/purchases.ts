@@ -3,7 +3,7 @@ import { flushSavedState } from '../state/persistence/thunks';
 import type { AppThunk } from '../state/store';
 import { hasGrant } from '../wallet/ledger';
 import { purchaseGranted } from './actions';
-import { awaitStore, STORE_PROMPT_TIMEOUT_MS, STORE_QUERY_TIMEOUT_MS } from './awaitStore';
+import { resolveWithFallback } from './resolveWithFallback';
 import { entitlementsVerified } from './entitlementSlice';
 import {
   catalogReceived,
@@ -12,24 +12,25 @@ import {
   restoreEnded,
   storeRequestStarted,
 } from './shopSlice';
+import { STORE_PROMPT_TIMEOUT_MS, STORE_QUERY_TIMEOUT_MS } from './storeTimeouts';
 
 const ENTITLEMENT_PRODUCT_IDS: readonly ProductId[] = ['removeAds', 'passMonthly', 'passYearly'];
 
-function awaitQuery<Value>(request: Promise<StoreResult<Value>>): Promise<StoreResult<Value>> {
-  return awaitStore(request, STORE_QUERY_TIMEOUT_MS, { status: 'unavailable' });
+function awaitStoreQuery<Value>(request: Promise<StoreResult<Value>>): Promise<StoreResult<Value>> {
+  return resolveWithFallback(request, STORE_QUERY_TIMEOUT_MS, { status: 'unavailable' });
 }
 
 export function loadCatalog(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { billing }) => {
     dispatch(catalogRequested());
-    dispatch(catalogReceived(await awaitQuery(billing.getProducts())));
+    dispatch(catalogReceived(await awaitStoreQuery(billing.getProducts())));
   };
 }
 
 /** Replaces the cached entitlements. Resolves false, keeping the cache, if the store is unavailable. */
 export function refreshEntitlements(): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, { billing, clock }) => {
-    const result = await awaitQuery(billing.currentEntitlements());
+    const result = await awaitStoreQuery(billing.currentEntitlements());
     if (result.status !== 'ok') return false;
     dispatch(entitlementsVerified({ ...result.value, now: clock.getNow() }));
     return true;
@@ -50,7 +51,7 @@ function settleTransaction(transaction: Transaction): AppThunk<Promise<boolean>>
       dispatch(purchaseGranted({ transaction, now: clock.getNow() }));
     }
     if (await dispatch(flushSavedState())) {
-      await awaitStore(
+      await resolveWithFallback(
         billing.finishTransaction(transaction.id),
         STORE_QUERY_TIMEOUT_MS,
         undefined,
@@ -63,7 +64,7 @@ function settleTransaction(transaction: Transaction): AppThunk<Promise<boolean>>
 /** Grants purchases that were approved later, or that completed while the app was not running. */
 export function settleUnfinishedTransactions(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { billing }) => {
-    const result = await awaitQuery(billing.getUnfinishedTransactions());
+    const result = await awaitStoreQuery(billing.getUnfinishedTransactions());
     if (result.status !== 'ok') return;
     for (const transaction of result.value) await dispatch(settleTransaction(transaction));
   };
@@ -74,7 +75,7 @@ export function purchaseProduct(productId: ProductId): AppThunk<Promise<void>> {
     if (getState().shop.activeRequest !== null) return;
     dispatch(storeRequestStarted(productId));
     // Without an answer the player may still have paid, so the purchase counts as pending.
-    const result = await awaitStore(billing.purchase(productId), STORE_PROMPT_TIMEOUT_MS, {
+    const result = await resolveWithFallback(billing.purchase(productId), STORE_PROMPT_TIMEOUT_MS, {
       status: 'pending',
     });
     if (result.status !== 'purchased') {
@@ -90,7 +91,7 @@ export function restorePurchases(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { billing, clock }) => {
     if (getState().shop.activeRequest !== null) return;
     dispatch(storeRequestStarted('restore'));
-    const result = await awaitStore(billing.restore(), STORE_PROMPT_TIMEOUT_MS, {
+    const result = await resolveWithFallback(billing.restore(), STORE_PROMPT_TIMEOUT_MS, {
       status: 'unavailable',
     });
     if (result.status !== 'ok') {

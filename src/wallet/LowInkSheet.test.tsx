@@ -7,8 +7,8 @@ import {
   waitForRoute,
   type RenderedPuzzle,
 } from '../../test/puzzleHelpers';
+import { MINUTE_MS } from '../services/timeUnits';
 
-const MINUTE_MS = 60_000;
 /** Longer than the countdown's one-second update. */
 const COUNTDOWN_TIMEOUT = { timeout: 10_000 };
 

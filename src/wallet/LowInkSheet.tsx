@@ -53,7 +53,7 @@ export function LowInkSheet({
   }
 
   // Covers the top bar's meter, so that the meter appears to stay lit above the scrim.
-  const litMeter = (
+  const highlightedMeter = (
     <View
       style={[styles.meter, { top: insets.top + spacing.xs, right: insets.right + 12 }]}
       aria-hidden
@@ -67,7 +67,7 @@ export function LowInkSheet({
       isVisible={isVisible}
       onClose={onClose}
       onHidden={openRequestedShop}
-      overlay={litMeter}
+      overlay={highlightedMeter}
       testID="low-ink-sheet"
     >
       <View style={[styles.summary, isCompact && styles.compactSummary]}>

@@ -1,7 +1,8 @@
-import { HOUR_MS, launchDevice, MINUTE_MS, type EconomyDevice } from '../../test/economyDevice';
+import { launchDevice, type EconomyDevice } from '../../test/economyDevice';
 import { createFakeClock } from '../../test/fakes/fakeDeviceServices';
 import { restoreTimeZone, setTimeZone } from '../../test/timeZone';
 import { watchRewardedAd } from '../ads/rewardedAd';
+import { HOUR_MS, MINUTE_MS } from '../services/timeUnits';
 import { purchaseProduct } from '../shop/purchases';
 import { chargeInk } from './prices';
 import {
@@ -43,7 +44,7 @@ function getAllowances(device: EconomyDevice): typeof RESET_ALLOWANCES {
   };
 }
 
-async function travelTo(device: EconomyDevice, timeZone: string): Promise<void> {
+async function changeTimeZone(device: EconomyDevice, timeZone: string): Promise<void> {
   setTimeZone(timeZone);
   await device.resumeAfter(0);
 }
@@ -73,13 +74,13 @@ describe('travel east into the next date', () => {
 
   it('resets the daily counters', async () => {
     const device = await launchWithUsedAllowances('Europe/Berlin', EVENING_IN_BERLIN);
-    await travelTo(device, 'Asia/Tokyo');
+    await changeTimeZone(device, 'Asia/Tokyo');
     expect(getAllowances(device)).toEqual(RESET_ALLOWANCES);
   });
 
   it('refills no Ink', async () => {
     const device = await launchWithEmptyInkwell('Europe/Berlin', EVENING_IN_BERLIN);
-    await travelTo(device, 'Asia/Tokyo');
+    await changeTimeZone(device, 'Asia/Tokyo');
     expect(device.select(selectInkwell)).toBe(0);
   });
 });
@@ -89,7 +90,7 @@ describe('travel west into the previous date', () => {
 
   it('resets the daily counters only once the date passes the stored one', async () => {
     const device = await launchWithUsedAllowances('Europe/Berlin', NIGHT_IN_BERLIN);
-    await travelTo(device, 'America/Los_Angeles');
+    await changeTimeZone(device, 'America/Los_Angeles');
     await device.resumeAfter(12 * HOUR_MS);
     expect(getAllowances(device)).toEqual(USED_ALLOWANCES);
     await device.resumeAfter(24 * HOUR_MS);
@@ -99,7 +100,7 @@ describe('travel west into the previous date', () => {
   it('keeps the current refill interval', async () => {
     const device = await launchWithEmptyInkwell('Europe/Berlin', NIGHT_IN_BERLIN);
     await device.resumeAfter(5 * MINUTE_MS);
-    await travelTo(device, 'America/Los_Angeles');
+    await changeTimeZone(device, 'America/Los_Angeles');
     await device.resumeAfter(MINUTE_MS);
     expect(device.select(selectInkwell)).toBe(1);
   });

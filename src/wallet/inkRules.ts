@@ -1,4 +1,4 @@
-const MINUTE_MS = 60_000;
+import { HOUR_MS, MINUTE_MS } from '../services/timeUnits';
 
 export interface RefillPlan {
   cap: number;
@@ -17,4 +17,4 @@ export const INK_POT_INK = 40;
 export const INK_CHEST_INK = 250;
 export const FIELD_KIT_INK = 60;
 export const LANTERN_HOURS = 3;
-export const LANTERN_DURATION_MS = LANTERN_HOURS * 60 * MINUTE_MS;
+export const LANTERN_DURATION_MS = LANTERN_HOURS * HOUR_MS;

@@ -1,7 +1,6 @@
+import { MINUTE_MS } from '../services/timeUnits';
 import { PASS_REFILL, STANDARD_REFILL } from './inkRules';
 import { getRefillTime, refillInkwell } from './inkwell';
-
-const MINUTE_MS = 60_000;
 
 describe('refillInkwell', () => {
   it('adds 1 Ink every 6 minutes', () => {

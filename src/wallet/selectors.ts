@@ -39,8 +39,3 @@ export function selectFreeExplainCount(state: RootState): number {
 export function selectRemainingRewardedAdCount(state: RootState): number {
   return Math.max(0, REWARDED_ADS_PER_DAY - state.wallet.rewardedAds.usedCount);
 }
-
-/** True once the ledger holds a purchase or a Field Kit. */
-export function selectHasPurchases(state: RootState): boolean {
-  return Object.keys(state.wallet.ledger.grants).length > 0;
-}

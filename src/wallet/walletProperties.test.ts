@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
-import { DAY_MS, HOUR_MS, launchDevice, type EconomyDevice } from '../../test/economyDevice';
+import { launchDevice, type EconomyDevice } from '../../test/economyDevice';
 import { watchRewardedAd } from '../ads/rewardedAd';
 import { PRODUCT_IDS, type ProductId, type Transaction } from '../services/billing';
+import { DAY_MS, HOUR_MS } from '../services/timeUnits';
 import { purchaseProduct } from '../shop/purchases';
 import { flushSavedState, replaceSavedState } from '../state/persistence/thunks';
 import { mergeWallets } from './mergeWallets';

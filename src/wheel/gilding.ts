@@ -70,10 +70,10 @@ export function planGilding(
 ): GildingStep[] {
   const shown = getGildedParts(shownDayIndexes);
   const solved = getGildedParts(solvedDayIndexes);
-  const getAdded = (key: keyof GildedParts): number[] =>
+  const getAddedParts = (key: keyof GildedParts): number[] =>
     solved[key].filter((value) => !shown[key].includes(value));
 
-  const daySteps = groupDays(getAdded('dayIndexes')).map(
+  const daySteps = groupDays(getAddedParts('dayIndexes')).map(
     ({ dayIndexes, sector }, index): GildingStep => ({
       kind: 'days',
       parts: { ...NO_PARTS, dayIndexes },
@@ -81,10 +81,10 @@ export function planGilding(
       startMs: START_DELAY_MS + index * durations.gildStagger,
     }),
   );
-  const trecenaSteps = getAdded('trecenas').map((trecena, index) =>
+  const trecenaSteps = getAddedParts('trecenas').map((trecena, index) =>
     createTrecenaStep(trecena, [], getGildingDuration(daySteps) + index * durations.gildStagger),
   );
-  const actSteps = getAdded('acts').map((act, index) =>
+  const actSteps = getAddedParts('acts').map((act, index) =>
     createActStep(act, getGildingDuration(trecenaSteps) + index * durations.gildFade),
   );
   return [...daySteps, ...trecenaSteps, ...actSteps];

@@ -1,9 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { TZOLKIN_LENGTH } from '../calendar/tzolkin';
 import { pieceSolved } from '../puzzle-session/actions';
 
-const dayIndexesSchema = z.array(z.int().min(0).max(259));
+const dayIndexesSchema = z.array(z.int().min(0).lt(TZOLKIN_LENGTH));
 
 export const wheelDisplaySchema = z.object({
   /** Solved days whose gilding animation each screen has yet to play. */

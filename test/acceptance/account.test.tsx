@@ -3,8 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeApi } from '../../dev/api/fakeApi';
 import { FakeServer } from '../../dev/api/fakeServer';
 import { buildDaysPath } from '../../src/wheel/graphic/geometry';
-import { confirmDeletion, pressButton, signInOnScreen } from '../accountActions';
+import { confirmDeletion, signInOnScreen } from '../accountActions';
 import { getCloudDays, getLocalDays, startSignedInDevice } from '../backupDevices';
+import { pressButton } from '../pressButton';
 import { renderApp, type RenderedApp } from '../renderApp';
 import { createSampleSolves } from '../sampleSaves';
 

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getSessionId } from '../../src/puzzle-session/puzzleSource';
 import type { ProductId } from '../../src/services/billing';
+import { MINUTE_MS } from '../../src/services/timeUnits';
 import { initialWallet } from '../../src/wallet/walletSlice';
 import { DEFAULT_TEST_TIME } from '../fakes/fakeDeviceServices';
 import { createTestSession, fillCorrectly, fillWithOneError } from '../puzzleFixtures';
@@ -16,7 +17,6 @@ import {
 import { renderApp, type RenderedApp } from '../renderApp';
 import { createSampleSolves } from '../sampleSaves';
 
-const MINUTE_MS = 60_000;
 const SOLVED_DAY_INDEXES = [3, 4, 5, 6, 7, 8];
 
 async function buyInShop(productId: ProductId): Promise<void> {

@@ -8,7 +8,7 @@ export interface FakeAds extends Ads {
 }
 
 export function createFakeAds(): FakeAds {
-  function respond<Result>(request: AdRequest, result: Result): Promise<Result | 'failed'> {
+  function createResponse<Result>(request: AdRequest, result: Result): Promise<Result | 'failed'> {
     if (ads.behavior === 'hang') return new Promise(() => undefined);
     if (ads.behavior === 'fail') return Promise.resolve('failed');
     request.onStarted();
@@ -21,11 +21,11 @@ export function createFakeAds(): FakeAds {
     interstitialRequests: [],
     showRewarded(request) {
       ads.rewardedRequests.push(request);
-      return respond(request, 'earned');
+      return createResponse(request, 'earned');
     },
     showInterstitial(request) {
       ads.interstitialRequests.push(request);
-      return respond(request, 'shown');
+      return createResponse(request, 'shown');
     },
   };
   return ads;

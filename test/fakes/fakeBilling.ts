@@ -27,7 +27,7 @@ export interface FakeBilling extends Billing {
 let transactionCount = 0;
 
 export function createFakeBilling(clock: Clock): FakeBilling {
-  function respond<Value>(getValue: () => Value): Promise<StoreResult<Value>> {
+  function createResponse<Value>(getValue: () => Value): Promise<StoreResult<Value>> {
     if (billing.connection === 'hanging') return new Promise(() => undefined);
     if (billing.connection === 'offline') return Promise.resolve({ status: 'unavailable' });
     return Promise.resolve({ status: 'ok', value: getValue() });
@@ -43,18 +43,19 @@ export function createFakeBilling(clock: Clock): FakeBilling {
       billing.account = addPayment(billing.account, transaction, clock.getNow());
       return transaction;
     },
-    getProducts: () => respond(() => SAMPLE_PRODUCTS),
+    getProducts: () => createResponse(() => SAMPLE_PRODUCTS),
     async purchase(productId) {
-      const response = await respond(() => billing.purchaseStatus);
+      const response = await createResponse(() => billing.purchaseStatus);
       if (response.status !== 'ok') return response;
       if (response.value !== 'purchased') return { status: response.value };
       return { status: 'purchased', transaction: billing.completePayment(productId) };
     },
-    restore: () => respond(() => getEntitlements(billing.account, clock.getNow())),
-    currentEntitlements: () => respond(() => getEntitlements(billing.account, clock.getNow())),
-    getUnfinishedTransactions: () => respond(() => billing.account.unfinishedTransactions),
+    restore: () => createResponse(() => getEntitlements(billing.account, clock.getNow())),
+    currentEntitlements: () =>
+      createResponse(() => getEntitlements(billing.account, clock.getNow())),
+    getUnfinishedTransactions: () => createResponse(() => billing.account.unfinishedTransactions),
     async finishTransaction(transactionId) {
-      await respond(() => {
+      await createResponse(() => {
         billing.account = removeTransaction(billing.account, transactionId);
       });
     },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ArtIcon } from '../../art/ArtIcon';
 import { icons } from '../../art/icons';
 import { AppText, ListGroup, ListRow } from '../../components';
+import { MINUTE_MS } from '../../services/timeUnits';
 import { useAppSelector } from '../../state/hooks';
 import { useTheme } from '../../theme';
 import { INK_PRICES } from '../../wallet/inkRules';
@@ -11,7 +12,6 @@ import { selectRefillPlan } from '../../wallet/selectors';
 import { InkIllustration } from '../illustrations/InkIllustration';
 import { ArticleSection } from './ArticleSection';
 
-const MINUTE_MS = 60_000;
 const HINTS = [
   { level: 'look', icon: icons.hintLook },
   { level: 'explain', icon: icons.hintExplain },

@@ -9,7 +9,7 @@ export const CLIMAX_START_MS = SWEEP_START_MS + TRECENAS.length * TRECENA_INTERV
 export const MESSAGE_START_MS = CLIMAX_START_MS + 900;
 export const FINALE_DURATION_MS = CLIMAX_START_MS + 2600;
 
-export function getTrecenaStartMs(trecena: number): number {
+function getTrecenaStartMs(trecena: number): number {
   return SWEEP_START_MS + (trecena - 1) * TRECENA_INTERVAL_MS;
 }
 

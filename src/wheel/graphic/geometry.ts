@@ -23,7 +23,7 @@ import {
 export const WHEEL_UNITS = 400;
 export const WHEEL_BOUNDS: Bounds = { x: -200, y: -200, width: WHEEL_UNITS, height: WHEEL_UNITS };
 
-export const TRECENA_ANGLE = 360 / TRECENA_COUNT;
+const TRECENA_ANGLE = 360 / TRECENA_COUNT;
 const ACT_ANGLE = 90;
 const TOUCH_INNER_RADIUS = 76;
 const TOUCH_OUTER_RADIUS = 215;

@@ -20,7 +20,7 @@ export interface Sector {
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-export function rotatePoint({ x, y }: Point, angle: number): Point {
+function rotatePoint({ x, y }: Point, angle: number): Point {
   const sine = Math.sin(angle * RADIANS_PER_DEGREE);
   const cosine = Math.cos(angle * RADIANS_PER_DEGREE);
   return { x: x * cosine - y * sine, y: x * sine + y * cosine };

@@ -10,7 +10,7 @@ import { goldRamp } from '../../theme';
 import { createDiagonalGradient, stoneColors } from '../graphic/paints';
 
 /** The glyph's canvas, in the units of the 272-unit medallion. */
-export const GLYPH_WIDTH = 232;
+const GLYPH_WIDTH = 232;
 export const GLYPH_HEIGHT = 148;
 
 const MATERIALS = {
@@ -57,7 +57,7 @@ function buildRoundedRectPath(
 }
 
 /** Lays out a column of dots, upright bars and the sign's block from left to right, centred. */
-function layOutGlyph(coefficient: number): { path: string; signX: number } {
+function getGlyphLayout(coefficient: number): { path: string; signX: number } {
   const dotCount = coefficient % 5;
   const barCount = Math.floor(coefficient / 5);
   const columnCount = barCount + Math.min(dotCount, 1);
@@ -96,7 +96,7 @@ export const DayGlyph = memo(function DayGlyph({
 }: DayGlyphProps): ReactElement {
   const idPrefix = useSvgIdPrefix();
   const { gradient, base, edge, sign } = MATERIALS[material];
-  const { path, signX } = layOutGlyph(date.number);
+  const { path, signX } = getGlyphLayout(date.number);
   return (
     <Svg
       width={GLYPH_WIDTH * scale}
