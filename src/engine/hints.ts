@@ -105,7 +105,7 @@ export interface HintPathStep extends HintStep {
   readonly valuesBefore: readonly number[];
 }
 
-/** Returns the hints that lead from the givens to `solution`: the specification's `hintSteps`. */
+/** Returns the hints that lead from the givens to `solution`. */
 export function getHintPath(model: PuzzleModel, solution: readonly number[]): HintPathStep[] {
   const path: HintPathStep[] = [];
   let values = model.givenValues;

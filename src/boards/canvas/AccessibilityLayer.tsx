@@ -1,5 +1,6 @@
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
+import { useStableCallback } from '../../components/useStableCallback';
 import type { Message } from '../../engine/message';
 import type { BoardProps } from '../boardProps';
 import { selectFrames, type BoardLayout, type Frame } from '../geometry';
@@ -25,11 +26,7 @@ export function AccessibilityLayer({
   interaction,
 }: AccessibilityLayerProps): ReactElement {
   const { typeId, highlights, completedClues, input } = board;
-  const latestInteraction = useRef(interaction);
-  useEffect(() => {
-    latestInteraction.current = interaction;
-  });
-  const tapTarget = useCallback((target: number) => latestInteraction.current?.onTap(target), []);
+  const tapTarget = useStableCallback((target: number) => interaction?.onTap(target));
 
   const errorFrames = selectFrames(layout.cellFrames, highlights.errorCells);
   const hintedFrames = selectFrames(layout.cellFrames, highlights.targetCells);

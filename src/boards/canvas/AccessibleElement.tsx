@@ -1,7 +1,7 @@
+import isEqual from 'fast-deep-equal/react';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 
 import type { Message } from '../../engine/message';
 import { usePuzzleTranslator } from '../../i18n/usePuzzleTranslator';
@@ -24,14 +24,6 @@ interface AccessibleElementProps {
 }
 
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];
-
-function arePropsEqual(previous: AccessibleElementProps, next: AccessibleElementProps): boolean {
-  return (
-    shallowEqual({ ...previous, label: 0, frame: 0 }, { ...next, label: 0, frame: 0 }) &&
-    shallowEqual(previous.frame, next.frame) &&
-    JSON.stringify(previous.label) === JSON.stringify(next.label)
-  );
-}
 
 /** An invisible view that presents one target or clue of a board to screen readers. */
 export const AccessibleElement = memo(function AccessibleElement({
@@ -63,4 +55,4 @@ export const AccessibleElement = memo(function AccessibleElement({
       style={getFrameStyle(frame, scale)}
     />
   );
-}, arePropsEqual);
+}, isEqual);

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { useStableCallback } from '../../components/useStableCallback';
 import { createRange, splitIntoRows } from '../../engine/arrays';
 import { getSpelling, type WordGrid } from '../../engine/techniques/wordGrid';
 import { usePuzzleText } from '../../puzzles/usePuzzleText';
@@ -25,6 +26,71 @@ const MAX_WIDE_COLUMN_COUNT = 3;
 const NARROW_GLOSS_COLUMN_LIMIT = 4;
 const MAX_FONT_SCALE = 1.2;
 
+interface WordProps {
+  readonly typeId: string;
+  readonly word: number;
+  readonly spelling: string;
+  readonly gloss?: string;
+  readonly isGlossShown: boolean;
+  readonly isUsed: boolean;
+  readonly isChosen: boolean;
+  readonly isDivided: boolean;
+  readonly hasWideColumns: boolean;
+  readonly onPress?: (word: number) => void;
+}
+
+const Word = memo(function Word({
+  typeId,
+  word,
+  spelling,
+  gloss,
+  isGlossShown,
+  isUsed,
+  isChosen,
+  isDivided,
+  hasWideColumns,
+  onPress,
+}: WordProps): ReactElement {
+  const styles = useStyles();
+  const { getText } = usePuzzleText(typeId);
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  const mutedColor = isChosen ? 'onPrimary' : 'textMuted';
+  return (
+    <Pressable
+      testID={`key-word-${word}`}
+      accessibilityRole={onPress ? 'button' : 'text'}
+      accessibilityLabel={getText('labels.word', {
+        context: isUsed ? 'used' : undefined,
+        replace: { spelling, gloss },
+      })}
+      aria-selected={isChosen}
+      disabled={!onPress}
+      onPress={() => onPress?.(word)}
+      style={({ pressed }) => [
+        styles.word,
+        hasWideColumns && styles.equalWidth,
+        isDivided && styles.divided,
+        pressed && styles.pressed,
+        isChosen && styles.chosen,
+      ]}
+    >
+      <AppText
+        {...textProps}
+        variant={hasWideColumns ? 'bodyBold' : 'captionBold'}
+        color={isUsed || isChosen ? mutedColor : 'text'}
+        style={isUsed && styles.used}
+      >
+        {spelling}
+      </AppText>
+      {gloss !== undefined && isGlossShown && (
+        <AppText {...textProps} variant="small" color={mutedColor} style={styles.gloss}>
+          {gloss}
+        </AppText>
+      )}
+    </Pressable>
+  );
+});
+
 interface WordListProps {
   readonly board: ReferenceProps;
   readonly grid: WordGrid;
@@ -38,7 +104,6 @@ interface WordListProps {
 export function WordList({ board, grid, glosses }: WordListProps): ReactElement {
   const styles = useStyles();
   const haptics = useHaptics();
-  const { getText } = usePuzzleText(board.typeId);
   const { input } = board;
   const spelledWords = listSpelledWords(grid, board.values);
   const selectedSlot = findWordTarget(grid, input?.selection.target)?.slot;
@@ -46,52 +111,25 @@ export function WordList({ board, grid, glosses }: WordListProps): ReactElement 
   const hasWideColumns = columnCount <= MAX_WIDE_COLUMN_COUNT;
   const isCrowded = useIsNarrow() && columnCount > NARROW_GLOSS_COLUMN_LIMIT;
 
-  function renderWord(word: number, column: number): ReactElement {
-    const spelling = getSpelling(grid, word);
-    const gloss = glosses?.[word];
-    const isUsed = spelledWords.includes(word);
-    const isChosen = input?.selection.tool === getWordTool(grid, word);
-    const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
-    const mutedColor = isChosen ? 'onPrimary' : 'textMuted';
-    return (
-      <Pressable
-        key={word}
-        testID={`key-word-${word}`}
-        accessibilityRole={input ? 'button' : 'text'}
-        accessibilityLabel={getText('labels.word', {
-          context: isUsed ? 'used' : undefined,
-          replace: { spelling, gloss },
-        })}
-        aria-selected={isChosen}
-        disabled={!input}
-        onPress={() => {
-          haptics.play('selection');
-          if (input) pressWord(board, input, grid, selectedSlot, word);
-        }}
-        style={({ pressed }) => [
-          styles.word,
-          hasWideColumns && styles.equalWidth,
-          column > 0 && styles.divided,
-          pressed && styles.pressed,
-          isChosen && styles.chosen,
-        ]}
-      >
-        <AppText
-          {...textProps}
-          variant={hasWideColumns ? 'bodyBold' : 'captionBold'}
-          color={isUsed || isChosen ? mutedColor : 'text'}
-          style={isUsed && styles.used}
-        >
-          {spelling}
-        </AppText>
-        {gloss !== undefined && !isCrowded && (
-          <AppText {...textProps} variant="small" color={mutedColor} style={styles.gloss}>
-            {gloss}
-          </AppText>
-        )}
-      </Pressable>
-    );
-  }
+  const selectWord = useStableCallback((word: number) => {
+    haptics.play('selection');
+    if (input) pressWord(board, input, grid, selectedSlot, word);
+  });
+
+  const renderWord = (word: number, column: number): ReactElement => (
+    <Word
+      key={word}
+      {...{ word, hasWideColumns }}
+      typeId={board.typeId}
+      spelling={getSpelling(grid, word)}
+      gloss={glosses?.[word]}
+      isGlossShown={!isCrowded}
+      isUsed={spelledWords.includes(word)}
+      isChosen={input?.selection.tool === getWordTool(grid, word)}
+      isDivided={column > 0}
+      onPress={input && selectWord}
+    />
+  );
 
   return (
     <View style={styles.list}>

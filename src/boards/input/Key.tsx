@@ -1,8 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import isEqual from 'fast-deep-equal/react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { PressableBase } from '../../components/PressableBase';
+import { useStableCallback } from '../../components/useStableCallback';
 import { useHaptics } from '../../services/useHaptics';
 import { useIsCompact, useIsNarrow, useTheme } from '../../theme';
 
@@ -24,15 +26,17 @@ interface KeyProps {
   readonly children: (color: string) => ReactNode;
 }
 
-/** One key of a keypad or a palette. */
-export function Key({
+type KeyButtonProps = Omit<KeyProps, 'children'> & { readonly face: ReactNode };
+
+/** Compares its face by value, so that a move renders only the keys that it changes. */
+const KeyButton = memo(function KeyButton({
   testID,
   label,
   isActive = false,
   isDimmed = false,
   onPress,
-  children,
-}: KeyProps): ReactElement {
+  face,
+}: KeyButtonProps): ReactElement {
   const { colors } = useTheme();
   const haptics = useHaptics();
   const height = useIsCompact() ? FACE_SIZE - KEY_DEPTH : FACE_SIZE + 2;
@@ -53,11 +57,16 @@ export function Key({
         onPress();
       }}
     >
-      <View style={[styles.content, isDimmed && !isActive && styles.dimmed]}>
-        {children(isActive ? colors.onPrimary : colors.text)}
-      </View>
+      <View style={[styles.content, isDimmed && !isActive && styles.dimmed]}>{face}</View>
     </PressableBase>
   );
+}, isEqual);
+
+/** One key of a keypad or a palette. */
+export function Key({ onPress, children, ...buttonProps }: KeyProps): ReactElement {
+  const { colors } = useTheme();
+  const face = children(buttonProps.isActive ? colors.onPrimary : colors.text);
+  return <KeyButton {...buttonProps} face={face} onPress={useStableCallback(onPress)} />;
 }
 
 /** The SVG in which a face is drawn around `FACE_CENTER`. */

@@ -1,10 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import isEqual from 'fast-deep-equal/react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { PressableBase } from '../../components/PressableBase';
+import { useStableCallback } from '../../components/useStableCallback';
 import { boardColors, durations, radii } from '../../theme';
 import type { WindowPoint } from '../boardProps';
 import { FACE_SIZE } from './Key';
@@ -21,8 +23,8 @@ interface TrayTileProps {
   readonly children: ReactNode;
 }
 
-/** A tile that can be tapped, or dragged onto the board. It follows the finger on the UI thread. */
-export function TrayTile({
+/** Compares its face by value, so that a move renders only the tiles that it changes. */
+const DraggableTile = memo(function DraggableTile({
   testID,
   label,
   isChosen,
@@ -72,6 +74,12 @@ export function TrayTile({
       </Animated.View>
     </GestureDetector>
   );
+}, isEqual);
+
+/** A tile that can be tapped, or dragged onto the board. It follows the finger on the UI thread. */
+export function TrayTile({ onPress, onDrop, ...tileProps }: TrayTileProps): ReactElement {
+  const handlers = { onPress: useStableCallback(onPress), onDrop: useStableCallback(onDrop) };
+  return <DraggableTile {...tileProps} {...handlers} />;
 }
 
 const styles = StyleSheet.create({

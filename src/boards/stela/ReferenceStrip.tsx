@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import isEqual from 'fast-deep-equal/react';
+import { memo, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { ArtIcon } from '../../art/ArtIcon';
@@ -49,7 +50,7 @@ interface ColumnProps {
   readonly isShaded: boolean;
 }
 
-function Column({ column, isShaded }: ColumnProps): ReactElement {
+const Column = memo(function Column({ column, isShaded }: ColumnProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const isCompact = useIsCompact();
@@ -73,7 +74,7 @@ function Column({ column, isShaded }: ColumnProps): ReactElement {
       </AppText>
     </View>
   );
-}
+}, isEqual);
 
 /**
  * Converts signs to k'ins and Lords to winals. It follows the selection, and a tap switches tables.

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
@@ -35,6 +35,7 @@ export const ActionBar = memo(function ActionBar({
   const size = useIsCompact() ? MIN_TOUCH_TARGET : 50;
   const buttonProps = { variant: 'raised', size } as const;
   const sealLabel = t(isKeystoneLayer ? 'actions.sealLayer' : 'actions.seal');
+  const sealBoard = useCallback(() => commands.seal(), [commands]);
 
   function resetBoard(): void {
     commands.reset();
@@ -93,7 +94,7 @@ export const ActionBar = memo(function ActionBar({
         accessibilityLabel={sealLabel}
         height={size}
         isNarrow={hasHintButton}
-        onPress={() => commands.seal()}
+        onPress={sealBoard}
       />
     </View>
   );

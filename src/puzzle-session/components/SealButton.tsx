@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
@@ -18,7 +18,7 @@ interface SealButtonProps {
   onPress(): void;
 }
 
-export function SealButton({
+export const SealButton = memo(function SealButton({
   label,
   accessibilityLabel,
   height,
@@ -64,7 +64,7 @@ export function SealButton({
       </View>
     </PressableBase>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { flex: 1, maxWidth: 240 },
