@@ -46,7 +46,7 @@ describe('check 9: a locked act', () => {
 
       const banner = within(screen.getByTestId('locked-notice'));
       expect(banner.getByText('Act III opens tomorrow')).toBeOnTheScreen();
-      expect(banner.getByText('January 26, 2027')).toBeOnTheScreen();
+      expect(banner.getByText('Tuesday, January 26, 2027')).toBeOnTheScreen();
     },
   );
 });
