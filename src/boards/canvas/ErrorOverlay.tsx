@@ -33,6 +33,8 @@ export function ErrorOverlay({ highlights, layout }: ErrorOverlayProps): ReactEl
               <Path d={cellsPath} />
             </ClipPath>
           </Defs>
+          {/* Lightens a dark entry, on which the hatching would not show. */}
+          <Path d={cellsPath} fill={boardColors.tile} fillOpacity={0.45} />
           <Path
             d={hatchPath}
             clipPath={`url(#${clipId})`}

@@ -71,7 +71,7 @@ const TIER_SETTINGS: Record<Tier, TierSettings> = {
 
 const WORD_SET_ATTEMPT_COUNT = 300;
 const ARRANGEMENT_COUNT = 30;
-const MAX_HINT_LENGTH = 4;
+const MAX_HINT_LENGTH = 3;
 
 function pickWords(random: Random, count: number, longCount: number): GlossedWord[] | undefined {
   const pickByLength = (length: number, wordCount: number): GlossedWord[] =>

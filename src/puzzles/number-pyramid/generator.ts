@@ -2,6 +2,7 @@ import { createRange } from '../../engine/arrays';
 import type { Random } from '../../engine/random';
 import { findSolutions } from '../../engine/solutionCounter';
 import { solveByDeduction } from '../../engine/solver';
+import { hasShortHints } from '../generation/hintLength';
 import { removeRedundantClues, type PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
 import { listRowCells, type NumberPyramidGivens } from './givens';
@@ -43,7 +44,9 @@ function createGivens(random: Random, tier: Tier): NumberPyramidGivens | undefin
     random.shuffleItems(createRange(solution.length)),
     (cells) => solveByDeduction(logic.createModel(showCells(cells)), difficulty[1]).isSolved,
   );
-  return givenCells.length <= MAX_GIVEN_SHARE * solution.length ? showCells(givenCells) : undefined;
+  if (givenCells.length > MAX_GIVEN_SHARE * solution.length) return undefined;
+  const givens = showCells(givenCells);
+  return tier < 4 || hasShortHints(logic.createModel(givens), tier) ? givens : undefined;
 }
 
 export const generator: PuzzleGenerator<NumberPyramidGivens> = {

@@ -2,6 +2,7 @@ import { createFilledArray, createRange, splitIntoRows } from '../../engine/arra
 import type { Random } from '../../engine/random';
 import { SYLLABLE_SEPARATOR } from '../../engine/techniques/wordGrid';
 import { countHardDeductions } from '../generation/hardDeductions';
+import { hasShortHints } from '../generation/hintLength';
 import type { PuzzleGenerator } from '../puzzleGenerator';
 import type { Tier } from '../puzzleType';
 import { BLANK_SQUARE, OPEN_SQUARE, type CrosswordGivens } from './givens';
@@ -52,8 +53,9 @@ function createGivens(random: Random, tier: Tier): CrosswordGivens | undefined {
     rows,
     tiles: hasGivenTile ? [[givenCell, grid.tiles[givenCell].syllable]] : [],
   };
-  const hardDeductionCount = countHardDeductions(logic.createModel(givens), 2);
-  return hardDeductionCount >= MIN_HARD_DEDUCTION_COUNTS[tier] ? givens : undefined;
+  const model = logic.createModel(givens);
+  if (countHardDeductions(model, 2) < MIN_HARD_DEDUCTION_COUNTS[tier]) return undefined;
+  return tier < 4 || hasShortHints(model, tier) ? givens : undefined;
 }
 
 export const generator: PuzzleGenerator<CrosswordGivens> = {
