@@ -19,7 +19,10 @@ export async function performAction(page: Page, action: InputAction): Promise<vo
     return;
   }
   const [firstTestId, ...otherTestIds] = action.drag;
-  // Scrolling also waits for a tile that is still sliding back from an earlier drag.
+  const previousSessions = await page.evaluateHandle(
+    () => window.daystone.store.getState().sessions,
+  );
+  // Scrolling also waits until the element has stopped moving.
   await page.getByTestId(firstTestId).filter({ visible: true }).scrollIntoViewIfNeeded();
   await page.mouse.move(...(await getElementCenter(page, firstTestId)));
   await page.mouse.down();
@@ -29,6 +32,11 @@ export async function performAction(page: Page, action: InputAction): Promise<vo
     });
   }
   await page.mouse.up();
+  // A dropped tile lands asynchronously, and then the tray's other tiles move.
+  await page.waitForFunction(
+    (sessions) => window.daystone.store.getState().sessions !== sessions,
+    previousSessions,
+  );
 }
 
 export function readSession(page: Page, sessionId: string): Promise<Session> {

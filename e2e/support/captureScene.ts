@@ -30,6 +30,8 @@ export async function captureScene(page: Page, name: string): Promise<void> {
     await page.waitForTimeout(LAYOUT_WAIT_MS);
     await page.screenshot({ path: `screenshots/${displayName}/${name}.png` });
   }
-  if (initialViewport) await page.setViewportSize(initialViewport);
   await page.emulateMedia({ colorScheme: 'dark' });
+  // The page can miss a change of colour scheme that coincides with a resize.
+  await page.waitForTimeout(LAYOUT_WAIT_MS);
+  if (initialViewport) await page.setViewportSize(initialViewport);
 }
