@@ -81,8 +81,7 @@ def run_server(arguments: argparse.Namespace) -> None:
     require_current_schema(settings.database_path)
     logging.basicConfig(level=logging.WARNING, format=LOG_FORMAT)
     app = create_app(settings)
-    # Parsing a backup allocates enough objects to trigger full collections, which would
-    # otherwise scan every object of the imported libraries each time.
+    # Each full collection would otherwise stall all requests to scan the imported libraries.
     gc.collect()
     gc.freeze()
     uvicorn.run(

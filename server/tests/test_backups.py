@@ -2,7 +2,8 @@ import pytest
 
 from daystone_server.auth.sessions import decode_session_token
 from daystone_server.backups.schemas import CloudBackup
-from daystone_server.backups.service import Precondition, SerializedUpload, store_backup
+from daystone_server.backups.service import Precondition, store_backup
+from daystone_server.backups.uploads import SerializedUpload
 from daystone_server.database import Database
 from daystone_server.errors import ApiError, ErrorCode
 from daystone_server.settings import Settings

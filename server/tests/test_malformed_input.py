@@ -39,6 +39,9 @@ INVALID_UPLOADS = {
     "huge-version": b'{"schemaVersion":99999999999999999999,"payload":{}}',
     "not-a-number": b'{"schemaVersion":1,"payload":{"a":NaN}}',
     "lone-surrogate": b'{"schemaVersion":1,"payload":{"a":"\\ud800"}}',
+    "invalid-utf-8": b'{"schemaVersion":1,"payload":{"a":"\xff"}}',
+    "trailing-comma": b'{"schemaVersion":1,"payload":{"a":[1,]}}',
+    "null-payload": b'{"schemaVersion":1,"payload":null}',
     "nested-250": b'{"schemaVersion":1,"payload":{"a":' + b"[" * 250 + b"]" * 250 + b"}}",
     "nested-1000000": b'{"schemaVersion":1,"payload":{"a":' + b"[" * 1_000_000,
 }

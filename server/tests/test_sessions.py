@@ -30,6 +30,12 @@ def test_sign_out_revokes_the_token(client: ApiClient, token: str) -> None:
     assert get_error(client.get_backup(token)) == SESSION_EXPIRED
 
 
+def test_revoked_token_cannot_upload(client: ApiClient, token: str) -> None:
+    client.delete("/auth/session", headers=get_auth_header(token))
+
+    assert get_error(client.put_backup(token)) == SESSION_EXPIRED
+
+
 def test_sign_out_keeps_other_sessions(client: ApiClient, token: str) -> None:
     client.delete("/auth/session", headers=get_auth_header(client.sign_in()))
 

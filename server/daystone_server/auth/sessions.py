@@ -8,7 +8,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from jose import jwt
 from jose.exceptions import JOSEError
 from pydantic import AwareDatetime, BaseModel, Field, ValidationError
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from daystone_server.accounts.models import User
@@ -22,6 +22,9 @@ from daystone_server.settings import Settings
 
 TOKEN_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "daystone-session"
+
+# Built once, because building a statement costs more than running it and every request needs it.
+SELECT_SESSION_USER = select(UserSession.user_id).where(UserSession.id == bindparam("session_id"))
 
 bearer_scheme = HTTPBearer(auto_error=False)
 
@@ -57,7 +60,7 @@ def decode_session_token(settings: Settings, token: str) -> SessionClaims:
 
 
 def require_stored_session(transaction: Session, session: SessionClaims) -> None:
-    user_id = transaction.scalar(select(UserSession.user_id).where(UserSession.id == session.id))
+    user_id = transaction.connection().scalar(SELECT_SESSION_USER, {"session_id": session.id})
     if user_id != session.user_id:
         raise create_session_error()
 
@@ -71,13 +74,20 @@ def create_session_error() -> ApiError:
     return ApiError(ErrorCode.SESSION_EXPIRED, {"WWW-Authenticate": "Bearer"})
 
 
-def get_current_session(
+async def get_signed_claims(
     context: Context,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
 ) -> SessionClaims:
     if credentials is None:
         raise create_session_error()
-    session = decode_session_token(context.settings, credentials.credentials)
+    return decode_session_token(context.settings, credentials.credentials)
+
+
+# The session may be revoked: the route must call require_stored_session in its own transaction.
+SignedClaims = Annotated[SessionClaims, Depends(get_signed_claims)]
+
+
+def get_current_session(context: Context, session: SignedClaims) -> SessionClaims:
     with context.database.read() as transaction:
         require_stored_session(transaction, session)
     return session

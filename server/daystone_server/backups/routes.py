@@ -2,10 +2,10 @@ from typing import Annotated
 
 from fastapi import APIRouter, Header, Request, Response
 from fastapi.concurrency import run_in_threadpool
-from pydantic_core import from_json, to_json
+from pydantic_core import to_json
 from starlette.requests import ClientDisconnect
 
-from daystone_server.auth.sessions import CurrentSession
+from daystone_server.auth.sessions import SignedClaims
 from daystone_server.backups.models import Backup
 from daystone_server.backups.schemas import (
     BackupChangedEvent,
@@ -16,11 +16,11 @@ from daystone_server.backups.schemas import (
 )
 from daystone_server.backups.service import (
     Precondition,
-    SerializedUpload,
     format_etag,
     load_backup,
     store_backup,
 )
+from daystone_server.backups.uploads import SerializedUpload, parse_upload
 from daystone_server.context import Context
 from daystone_server.errors import ApiError, ErrorCode
 
@@ -33,9 +33,9 @@ router = APIRouter(tags=["backup"])
 
 
 @router.get("/backup", response_model=CloudBackup)
-def get_backup(context: Context, session: CurrentSession) -> Response:
+def get_backup(context: Context, session: SignedClaims) -> Response:
     """Return the user's backup, with its revision as the ETag."""
-    backup = load_backup(context.database, session.user_id)
+    backup = load_backup(context.database, session)
     headers = {"ETag": format_etag(backup.revision), "Cache-Control": "no-store"}
     return Response(serialize_backup(backup), media_type="application/json", headers=headers)
 
@@ -43,7 +43,7 @@ def get_backup(context: Context, session: CurrentSession) -> Response:
 @router.put("/backup", openapi_extra={"requestBody": UPLOAD_REQUEST_BODY})
 async def put_backup(
     context: Context,
-    session: CurrentSession,
+    session: SignedClaims,
     request: Request,
     response: Response,
     if_match: Annotated[str | None, Header()] = None,
@@ -63,18 +63,11 @@ async def put_backup(
 
 
 async def read_upload(request: Request) -> SerializedUpload:
-    """Validate the body and keep only the payload's bytes.
-
-    FastAPI would parse a body parameter before authentication, and hold the parsed objects, many
-    times the body's size, while the request waits for the write lock.
-    """
+    """Replace a body parameter, which FastAPI would decode whole and before authentication."""
     try:
-        body = await request.body()
-        # from_json also rejects nesting deeper than 200 levels.
-        upload = BackupUpload.model_validate(from_json(body, allow_inf_nan=False))
-    except (ValueError, ClientDisconnect):
+        return parse_upload(await request.body())
+    except ClientDisconnect:
         raise ApiError(ErrorCode.INVALID_REQUEST) from None
-    return SerializedUpload(to_json(upload.payload, inf_nan_mode="null"), upload.schema_version)
 
 
 def serialize_backup(backup: Backup) -> bytes:

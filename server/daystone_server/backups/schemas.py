@@ -5,10 +5,12 @@ from pydantic import Field
 
 from daystone_server.schemas import ApiModel
 
+MAX_SCHEMA_VERSION = 2**31 - 1
+
 
 class BackupUpload(ApiModel):
     payload: dict[str, Any]
-    schema_version: Annotated[int, Field(strict=True, ge=0, lt=2**31)]
+    schema_version: Annotated[int, Field(strict=True, ge=0, le=MAX_SCHEMA_VERSION)]
 
 
 class BackupReceipt(ApiModel):

@@ -6,15 +6,10 @@ from sqlalchemy import insert, select, update
 from daystone_server.auth.sessions import SessionClaims, require_stored_session
 from daystone_server.backups.models import Backup
 from daystone_server.backups.schemas import BackupReceipt
+from daystone_server.backups.uploads import SerializedUpload
 from daystone_server.clock import get_now
 from daystone_server.database import Database
 from daystone_server.errors import ApiError, ErrorCode
-
-
-@dataclass(frozen=True)
-class SerializedUpload:
-    payload_json: bytes
-    schema_version: int
 
 
 @dataclass(frozen=True)
@@ -34,9 +29,10 @@ def format_etag(revision: str) -> str:
     return f'"{revision}"'
 
 
-def load_backup(database: Database, user_id: str) -> Backup:
+def load_backup(database: Database, session: SessionClaims) -> Backup:
     with database.read() as transaction:
-        backup = transaction.get(Backup, user_id)
+        require_stored_session(transaction, session)
+        backup = transaction.get(Backup, session.user_id)
     if backup is None:
         raise ApiError(ErrorCode.BACKUP_NOT_FOUND)
     return backup
@@ -62,7 +58,6 @@ def store_backup(
         "payload_json": upload.payload_json,
     }
     with database.write() as transaction:
-        # The session can be revoked, or the account deleted, while the body is uploading.
         require_stored_session(transaction, session)
         stored = transaction.execute(
             select(Backup.revision, Backup.schema_version).where(is_own_backup)
