@@ -23,6 +23,7 @@ import {
 } from '../../test/puzzleFixtures';
 import { captureScene } from '../support/captureScene';
 import { openApp, type OpenAppOptions } from '../support/openApp';
+import { pressControl } from '../support/openBoard';
 import { expect, test } from '../support/test';
 
 const START_TIME = Date.UTC(2027, 0, 14, 12);
@@ -51,25 +52,21 @@ async function openScene(page: Page, options: SceneOptions = {}): Promise<void> 
   await expect(page.getByTestId('board')).toBeVisible();
 }
 
-async function click(page: Page, testId: string): Promise<void> {
-  await page.getByTestId(testId).click();
-}
-
 test('board and hints', async ({ page }) => {
   await openScene(page);
   await captureScene(page, 'puzzle');
-  await click(page, 'hint-look');
+  await pressControl(page, 'hint-look');
   await captureScene(page, 'puzzle-look');
-  await click(page, 'hint-explain');
+  await pressControl(page, 'hint-explain');
   await captureScene(page, 'puzzle-explain');
-  await click(page, 'hint-reveal');
+  await pressControl(page, 'hint-reveal');
   await captureScene(page, 'puzzle-reveal');
 });
 
 for (const locale of ['en', 'de'] as const) {
   test(`explanation of several pages in ${locale}`, async ({ page }) => {
     await openScene(page, { locale, session: findMultiPageSession() });
-    await click(page, 'hint-explain');
+    await pressControl(page, 'hint-explain');
     await expect(page.getByTestId('hint-next')).toBeVisible();
     await captureScene(page, `puzzle-explain-pages-${locale}`);
   });
@@ -78,27 +75,27 @@ for (const locale of ['en', 'de'] as const) {
 test('hint sheet', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openScene(page);
-  await click(page, 'hint-menu');
+  await pressControl(page, 'hint-menu');
   await captureScene(page, 'puzzle-hint-sheet');
 });
 
 test('wrong Seal and wrong entries', async ({ page }) => {
   await openScene(page, { session: fillWithOneError(createStartedSession()) });
-  await click(page, 'seal-button');
+  await pressControl(page, 'seal-button');
   await captureScene(page, 'puzzle-wrong-seal');
-  await click(page, 'hint-look');
+  await pressControl(page, 'hint-look');
   await captureScene(page, 'puzzle-wrong-entries');
 });
 
 test('unfinished board', async ({ page }) => {
   await openScene(page);
-  await click(page, 'seal-button');
+  await pressControl(page, 'seal-button');
   await captureScene(page, 'puzzle-unfinished');
 });
 
 test('ready to Seal', async ({ page }) => {
   await openScene(page, { session: fillCorrectly(createStartedSession()) });
-  await click(page, 'hint-look');
+  await pressControl(page, 'hint-look');
   await captureScene(page, 'puzzle-ready');
 });
 
@@ -136,7 +133,7 @@ test('keystone', async ({ page }) => {
   const session = fillCorrectly(createKeystoneSession(4));
   await openScene(page, { source: getSource(KEYSTONE_PIECE), session });
   await captureScene(page, 'puzzle-keystone');
-  await click(page, 'seal-button');
+  await pressControl(page, 'seal-button');
   await page.waitForTimeout(GILDING_DURATION_MS);
   await page.screenshot({ path: 'screenshots/390x844-dark/puzzle-layer-sealed.png' });
   await expect(page.getByTestId('keystone-carry')).toBeVisible();
@@ -170,7 +167,7 @@ test('unavailable daily', async ({ page }) => {
 test('tablet', async ({ page }) => {
   await page.setViewportSize(TABLET_VIEWPORT);
   await openScene(page);
-  await click(page, 'hint-explain');
+  await pressControl(page, 'hint-explain');
   await expect(page.getByTestId('hint-card')).toHaveCSS('opacity', '1');
   await page.screenshot({ path: 'screenshots/tablet/puzzle-explain.png' });
 });

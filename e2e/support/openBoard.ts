@@ -18,7 +18,16 @@ export async function openBoard(
   await openRoute(page, { name: 'Puzzle', params: { source } });
   await page.getByTestId('board').waitFor();
   if (pressedTestId === undefined) return;
-  await page.getByTestId(pressedTestId).click();
+  await pressControl(page, pressedTestId);
   const confirmButton = page.getByTestId('seal-confirm');
   if (await confirmButton.isVisible()) await confirmButton.click();
+}
+
+/** Presses a control of the Puzzle screen, through the hint sheet if the hint tray is collapsed. */
+export async function pressControl(page: Page, testId: string): Promise<void> {
+  const control = page.getByTestId(testId);
+  const hintMenu = page.getByTestId('hint-menu');
+  await control.or(hintMenu).first().waitFor();
+  if (!(await control.isVisible())) await hintMenu.click();
+  await control.click();
 }
