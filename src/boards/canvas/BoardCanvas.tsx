@@ -24,6 +24,8 @@ export interface CanvasProps {
   readonly formatNote?: NoteFormatter;
   /** For empty cells with printed content, which a hint's "?" would cover. */
   readonly hidesQuestionMarks?: boolean;
+  /** For boards on which a lesson's subject extends beyond the bounding box of its frames. */
+  readonly hidesLessonFade?: boolean;
   /** Returns native views that lie over the drawing, such as a wheel with its own gesture. */
   readonly renderOverlay?: (scale: number) => ReactNode;
 }
@@ -47,6 +49,7 @@ export function BoardCanvas({
   getClueLabel,
   formatNote,
   hidesQuestionMarks,
+  hidesLessonFade,
   renderOverlay,
   selectedFrame,
   relatedFrames = [],
@@ -64,7 +67,7 @@ export function BoardCanvas({
           <Path d={getFramesPath(relatedFrames)} fill={boardColors.selection} fillOpacity={0.14} />
         )}
         {highlights.markers && <MarkerOverlay markers={highlights.markers} layout={layout} />}
-        <HintOverlay {...{ board, layout, formatNote, hidesQuestionMarks }} />
+        <HintOverlay {...{ board, layout, formatNote, hidesQuestionMarks, hidesLessonFade }} />
         <ErrorOverlay highlights={highlights} layout={layout} />
         {selectedFrame && !isGilding && (
           <Path

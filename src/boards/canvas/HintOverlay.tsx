@@ -28,6 +28,7 @@ interface HintOverlayProps {
   readonly layout: BoardLayout;
   readonly formatNote?: NoteFormatter;
   readonly hidesQuestionMarks?: boolean;
+  readonly hidesLessonFade?: boolean;
 }
 
 /** A straight run of frames becomes one band; any other region keeps its frames. */
@@ -45,6 +46,7 @@ export function HintOverlay({
   layout,
   formatNote = String,
   hidesQuestionMarks = false,
+  hidesLessonFade = false,
 }: HintOverlayProps): ReactElement {
   const { colors } = useTheme();
   const { highlights, model, values } = board;
@@ -70,7 +72,7 @@ export function HintOverlay({
 
   return (
     <>
-      {isLesson && focusFrames.length > 0 && (
+      {isLesson && !hidesLessonFade && focusFrames.length > 0 && (
         <Path
           d={getFramesPath([
             { x: 0, y: 0, width, height, radius: 0 },

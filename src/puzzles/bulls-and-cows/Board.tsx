@@ -45,8 +45,8 @@ export function Board(board: BoardProps<EmblemGivens>): ReactElement {
       : getPartMark(board, part),
   );
 
-  // The canvas would cover the parts with notes, and a lesson would veil copies that it cites.
-  const canvasHighlights = { ...highlights, notes: undefined, isLesson: false };
+  // The canvas would cover the parts with notes.
+  const canvasHighlights = { ...highlights, notes: undefined };
 
   function tapTarget(target: number): void {
     if (target >= slotCount) input?.makeMove(createPartMarkMove(board, target - slotCount));
@@ -83,6 +83,7 @@ export function Board(board: BoardProps<EmblemGivens>): ReactElement {
           ? []
           : layout.copySlotFrames.map((frames) => frames[selectedSlot])
       }
+      hidesLessonFade
       hidesQuestionMarks
     >
       <Monument layout={layout} />

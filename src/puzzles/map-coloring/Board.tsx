@@ -86,12 +86,9 @@ export function Board(board: BoardProps<MapGivens>): ReactElement {
   return (
     <BoardCanvas
       layout={layout}
-      // The canvas's notes and region tint would cover the borders and pencil marks, and the
-      // opening of its lesson veil is a rectangle that cuts across the highlighted districts.
-      board={{
-        ...board,
-        highlights: { ...highlights, notes: [], regionCells: [], isLesson: false },
-      }}
+      // The canvas's notes and region tint would cover the borders and pencil marks.
+      board={{ ...board, highlights: { ...highlights, notes: [], regionCells: [] } }}
+      hidesLessonFade
       hidesQuestionMarks
       targets={listCellTargets(board, layout, getCellLabel)}
       interaction={{ onTap: paintDistrict, findTarget: findDistrict }}

@@ -88,9 +88,8 @@ export function Board(board: BoardProps<RingGivens>): ReactElement {
   });
   return (
     <BoardCanvas
-      {...{ layout, getClueLabel }}
-      // The lesson veil's opening bounds the plate and the tag, so it would dim most of the ring.
-      board={{ ...board, highlights: { ...highlights, isLesson: false } }}
+      {...{ board, layout, getClueLabel }}
+      hidesLessonFade
       hidesQuestionMarks
       targets={listCellTargets(board, layout, getCellLabel)}
       interaction={{
