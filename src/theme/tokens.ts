@@ -38,6 +38,9 @@ export const MIN_TOUCH_TARGET = 44;
 /** Content is centred at this width on tablets. */
 export const MAX_CONTENT_WIDTH = 560;
 
+/** The content width of a screen that has a layout of its own for tablets. */
+export const WIDE_CONTENT_WIDTH = 760;
+
 /** Gold marks what the player has earned: solved days and the Seal button. */
 export const goldRamp = {
   light: '#FFE9A8',

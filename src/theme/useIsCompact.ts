@@ -5,6 +5,7 @@ import { spacing } from './tokens';
 const NARROW_WIDTH = 360;
 const SHORT_HEIGHT = 700;
 const MIN_SCALED_WIDTH = 270;
+const WIDE_SCALED_WIDTH = 640;
 
 /** True below 360 pt of width. */
 export function useIsNarrow(): boolean {
@@ -21,6 +22,12 @@ export function useIsCompact(): boolean {
 export function useIsTextLarge(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_SCALED_WIDTH;
+}
+
+/** True on a tablet, unless the system font is too large for text in several columns. */
+export function useIsWide(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / Math.max(1, fontScale) >= WIDE_SCALED_WIDTH;
 }
 
 /** The horizontal margin of screen content. */
