@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { RootStackParamList } from './routes';
 import { SCREEN_LOADERS } from './screenLoaders';
+import { ScreenStoreProvider } from './ScreenStoreProvider';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -13,7 +14,13 @@ const DRAG_SCREEN_OPTIONS = { gestureEnabled: false };
 export function RootNavigator(): ReactElement {
   const animation = useReducedMotion() ? 'fade' : 'default';
   return (
-    <Stack.Navigator initialRouteName="Wheel" screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator
+      initialRouteName="Wheel"
+      screenOptions={{ headerShown: false, animation }}
+      screenLayout={({ navigation, children }) => (
+        <ScreenStoreProvider navigation={navigation}>{children}</ScreenStoreProvider>
+      )}
+    >
       <Stack.Screen
         name="Wheel"
         getComponent={SCREEN_LOADERS.Wheel}
