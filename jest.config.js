@@ -33,12 +33,14 @@ const logicProject = {
   },
 };
 
+/** Runs the component tests, except those named for the other platform: `*.android.test.tsx`. */
 function createPlatformProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots,
     testMatch: ['**/*.test.tsx'],
+    testPathIgnorePatterns: [`\\.${platform === 'ios' ? 'android' : 'ios'}\\.test\\.tsx$`],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setUpComponentTests.ts'],

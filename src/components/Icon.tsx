@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 
 import type { Art } from '../art/art';
 import { ArtIcon } from '../art/ArtIcon';
@@ -14,10 +14,10 @@ interface IconProps {
 }
 
 /** A decorative icon, hidden from screen readers. */
-export function Icon({ icon, size, color }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ icon, size, color }: IconProps): ReactElement {
   return typeof icon === 'string' ? (
     <Ionicons name={icon} size={size} color={color} aria-hidden />
   ) : (
     <ArtIcon art={icon} size={size} color={color} />
   );
-}
+});

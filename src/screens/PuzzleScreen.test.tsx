@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Dimensions } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   createKeystoneSession,
@@ -27,6 +27,7 @@ import {
   waitForRoute,
 } from '../../test/puzzleHelpers';
 import { renderApp } from '../../test/renderApp';
+import { setWindowSize } from '../../test/setWindowSize';
 import { EMPTY } from '../engine/model';
 import { selectPieceState } from '../progress/selectors';
 import { createSolvedPiece } from '../progress/solvedPiecesSlice';
@@ -201,9 +202,7 @@ describe('a keystone', () => {
 });
 
 describe('at 320 by 568', () => {
-  const initialWindow = Dimensions.get('window');
-  beforeAll(() => Dimensions.set({ window: { ...initialWindow, width: 320, height: 568 } }));
-  afterAll(() => Dimensions.set({ window: initialWindow }));
+  setWindowSize(320, 568);
 
   test('the hints open from one button', async () => {
     await renderPuzzle();

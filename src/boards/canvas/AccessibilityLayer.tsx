@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useStableCallback } from '../../components/useStableCallback';
 import type { Message } from '../../engine/message';
+import { usePuzzleTranslator } from '../../i18n/usePuzzleTranslator';
 import type { BoardProps } from '../boardProps';
 import { selectFrames, type BoardLayout, type Frame } from '../geometry';
 import { AccessibleElement, type ElementStatus } from './AccessibleElement';
@@ -10,7 +11,6 @@ import type { BoardInteraction, BoardTarget } from './boardInteraction';
 interface AccessibilityLayerProps {
   readonly board: BoardProps;
   readonly layout: BoardLayout;
-  readonly scale: number;
   readonly targets: readonly (BoardTarget | undefined)[];
   readonly getClueLabel?: (clue: number) => Message | undefined;
   readonly interaction?: BoardInteraction;
@@ -20,13 +20,17 @@ interface AccessibilityLayerProps {
 export function AccessibilityLayer({
   board,
   layout,
-  scale,
   targets,
   getClueLabel,
   interaction,
 }: AccessibilityLayerProps): ReactElement {
   const { typeId, highlights, completedClues, input } = board;
-  const tapTarget = useStableCallback((target: number) => interaction?.onTap(target));
+  const translate = usePuzzleTranslator(typeId);
+  const sharedProps = { translate, boardWidth: layout.width, boardHeight: layout.height };
+  const tapTarget = useStableCallback((target: number) => input && interaction?.onTap(target));
+  // A Seal removes `input`. The targets keep their props then, so that it does not render them all.
+  const [hadInputOnMount] = useState(input !== undefined);
+  const hasActions = interaction !== undefined && (input !== undefined || hadInputOnMount);
 
   const errorFrames = selectFrames(layout.cellFrames, highlights.errorCells);
   const hintedFrames = selectFrames(layout.cellFrames, highlights.targetCells);
@@ -48,7 +52,8 @@ export function AccessibilityLayer({
         return (
           <AccessibleElement
             key={clue}
-            {...{ typeId, frame, scale, label }}
+            {...sharedProps}
+            {...{ frame, label }}
             testID={`clue-${clue}`}
             index={clue}
             status={getClueStatus(clue)}
@@ -60,13 +65,14 @@ export function AccessibilityLayer({
           target && (
             <AccessibleElement
               key={index}
-              {...{ typeId, index, scale }}
+              {...sharedProps}
+              index={index}
               testID={`target-${index}`}
               frame={target.frame}
               label={target.label}
               status={getTargetStatus(target.frame)}
               isSelected={input?.selection.target === index}
-              onActivate={input && interaction && tapTarget}
+              onActivate={hasActions ? tapTarget : undefined}
             />
           ),
       )}

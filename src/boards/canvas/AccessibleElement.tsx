@@ -1,22 +1,23 @@
 import isEqual from 'fast-deep-equal/react';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Message } from '../../engine/message';
-import { usePuzzleTranslator } from '../../i18n/usePuzzleTranslator';
+import type { PuzzleTranslator } from '../../i18n/puzzleTranslator';
 import { formatPlainMessage } from '../../puzzles/formatMessage';
 import type { Frame } from '../geometry';
-import { getFrameStyle } from './frameStyle';
+import { getRelativeFrameStyle } from './frameStyle';
 
 export type ElementStatus = 'wrong' | 'hinted' | 'completed' | 'unmet';
 
 interface AccessibleElementProps {
-  readonly typeId: string;
+  /** A prop, because a translation hook in each of a board's elements slows its first render. */
+  readonly translate: PuzzleTranslator;
   readonly testID: string;
   readonly index: number;
   readonly frame: Frame;
-  readonly scale: number;
+  readonly boardWidth: number;
+  readonly boardHeight: number;
   readonly label: Message;
   readonly status?: ElementStatus;
   readonly isSelected?: boolean;
@@ -27,18 +28,17 @@ const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
 /** An invisible view that presents one target or clue of a board to screen readers. */
 export const AccessibleElement = memo(function AccessibleElement({
-  typeId,
+  translate,
   testID,
   index,
   frame,
-  scale,
+  boardWidth,
+  boardHeight,
   label,
   status,
   isSelected,
   onActivate,
 }: AccessibleElementProps): ReactElement {
-  const translate = usePuzzleTranslator(typeId);
-  const { t } = useTranslation('boards');
   const activateElement = onActivate && ((): void => onActivate(index));
   return (
     <View
@@ -48,11 +48,11 @@ export const AccessibleElement = memo(function AccessibleElement({
       accessibilityLabel={formatPlainMessage(translate, label)}
       aria-selected={isSelected}
       // Android drops the label of a view whose value text becomes undefined.
-      aria-valuetext={status ? t(`status.${status}`) : ''}
+      aria-valuetext={status ? translate(`boards:status.${status}`) : ''}
       accessibilityActions={onActivate && ACTIVATE_ACTIONS}
       onAccessibilityAction={activateElement}
       onAccessibilityTap={activateElement}
-      style={getFrameStyle(frame, scale)}
+      style={getRelativeFrameStyle(frame, boardWidth, boardHeight)}
     />
   );
 }, isEqual);

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { Message } from '../../engine/message';
@@ -13,6 +13,9 @@ import { GildingWave } from './GildingWave';
 import { HintOverlay, type NoteFormatter } from './HintOverlay';
 import { MarkerOverlay } from './MarkerOverlay';
 import { TouchSurface } from './TouchSurface';
+
+/** A drag that starts within this distance of a screen edge is Android's back gesture by default. */
+export const BACK_GESTURE_WIDTH = 24;
 
 /** The props that every kind of board passes on to the canvas. */
 export interface CanvasProps {
@@ -56,7 +59,12 @@ export function BoardCanvas({
   children,
 }: BoardCanvasProps): ReactElement {
   const { highlights, input, maxWidth, maxHeight, isGilding } = board;
-  const scale = Math.min(maxWidth / layout.width, maxHeight / layout.height);
+  const windowWidth = useWindowDimensions().width;
+  const avoidsEdges = Platform.OS === 'android' && interaction.onDragEnd !== undefined;
+  const widthLimit = avoidsEdges
+    ? Math.min(maxWidth, windowWidth - 2 * BACK_GESTURE_WIDTH)
+    : maxWidth;
+  const scale = Math.min(widthLimit / layout.width, maxHeight / layout.height);
   const size = { width: layout.width * scale, height: layout.height * scale };
   const isHintShown = highlights.regionCells !== undefined;
   return (
@@ -79,7 +87,7 @@ export function BoardCanvas({
           />
         )}
       </Svg>
-      <AccessibilityLayer {...{ board, layout, scale, targets, getClueLabel, interaction }} />
+      <AccessibilityLayer {...{ board, layout, targets, getClueLabel, interaction }} />
       {input && <TouchSurface {...{ targets, interaction, input, scale }} />}
       {renderOverlay?.(scale)}
       {isGilding && (

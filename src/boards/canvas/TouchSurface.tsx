@@ -7,6 +7,7 @@ import type { BoardInput } from '../boardProps';
 import { findNearestFrame, type Point } from '../geometry';
 import type { BoardInteraction, BoardTarget } from './boardInteraction';
 import { PressIndicator } from './PressIndicator';
+import { useBackSuppression } from './useBackSuppression';
 import { usePointerGesture } from './usePointerGesture';
 
 /** How far outside a target a touch still hits it, in board units. */
@@ -34,6 +35,7 @@ export function TouchSurface({
   scale,
 }: TouchSurfaceProps): ReactElement {
   const haptics = useHaptics();
+  const suppressBackEvent = useBackSuppression();
   const view = useRef<View>(null);
   const touch = useRef<Touch>({ point: { x: 0, y: 0 }, path: [] });
   const [pressedTarget, setPressedTarget] = useState<number>();
@@ -92,7 +94,12 @@ export function TouchSurface({
       if (path.length === 1) interaction.onTap(path[0]);
       else interaction.onDragEnd?.(path);
     },
-    onCancel: clearTouch,
+    onCancel(cause) {
+      clearTouch();
+      // A player can widen Android's back gesture until it covers the board's outer targets.
+      const isDragLost = interaction.onDragEnd !== undefined && touch.current.path.length > 0;
+      if (cause === 'system' && isDragLost) suppressBackEvent();
+    },
   });
 
   useEffect(() => {

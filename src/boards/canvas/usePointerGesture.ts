@@ -3,13 +3,14 @@ import { Gesture, State, type PanGesture } from 'react-native-gesture-handler';
 
 import type { Point } from '../geometry';
 
+export type CancelCause = 'secondPointer' | 'system';
+
 /** Points are relative to the view that has the gesture. */
 export interface PointerHandlers {
   onPress(point: Point): void;
   onMove(point: Point): void;
   onRelease(): void;
-  /** A second finger landed, or the system took the touch. */
-  onCancel(): void;
+  onCancel(cause: CancelCause): void;
 }
 
 /**
@@ -33,10 +34,10 @@ class PointerTracker {
     if (this.isTracking) this.handlers?.onMove(point);
   }
 
-  stop(isCancelled: boolean): void {
+  stop(cancelCause?: CancelCause): void {
     if (!this.isTracking) return;
     this.isTracking = false;
-    if (isCancelled) this.handlers?.onCancel();
+    if (cancelCause) this.handlers?.onCancel(cancelCause);
     else this.handlers?.onRelease();
   }
 }
@@ -49,11 +50,11 @@ function createPointerGesture(testID: string, tracker: PointerTracker): PanGestu
       .minDistance(1)
       .onBegin(({ x, y }) => tracker.start({ x, y }))
       .onTouchesDown(({ numberOfTouches }) => {
-        if (numberOfTouches > 1) tracker.stop(true);
+        if (numberOfTouches > 1) tracker.stop('secondPointer');
       })
       .onUpdate(({ x, y }) => tracker.move({ x, y }))
       // A stationary tap never activates the pan, so it finalizes as FAILED.
-      .onFinalize(({ state }) => tracker.stop(state === State.CANCELLED))
+      .onFinalize(({ state }) => tracker.stop(state === State.CANCELLED ? 'system' : undefined))
   );
 }
 

@@ -1,8 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
-import { State, type PanGesture } from 'react-native-gesture-handler';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 
+import { getTargetCenter, sendGestureEvent, startDrag } from '../../../test/boardGestures';
 import { createDailySession, getSceneSource } from '../../../test/boardScenes';
 import { pressTestId, renderPuzzle } from '../../../test/puzzleHelpers';
 import { EMPTY } from '../../engine/model';
@@ -15,23 +14,6 @@ function renderBoard(typeId: string, tier: 1 | 4 = 1) {
   });
 }
 
-function getTargetCenter(target: number) {
-  const { left, top, width, height } = StyleSheet.flatten(
-    screen.getByTestId(`target-${target}`).props.style,
-  );
-  return { x: left + width / 2, y: top + height / 2 };
-}
-
-async function sendEvent(name: keyof PanGesture['handlers'], event: object) {
-  const { handlers } = getByGestureTestId('board-gesture') as PanGesture;
-  await act(async () => (handlers[name] as (event: object) => void)(event));
-}
-
-async function startDrag(from: number, to: number) {
-  await sendEvent('onBegin', getTargetCenter(from));
-  await sendEvent('onUpdate', getTargetCenter(to));
-}
-
 const tapTarget = (target: number) =>
   fireEvent(screen.getByTestId(`target-${target}`), 'accessibilityTap');
 
@@ -40,7 +22,7 @@ describe('a paint board', () => {
     const puzzle = await renderBoard('nonogram');
 
     await startDrag(0, 3);
-    await sendEvent('onFinalize', { state: State.END });
+    await sendGestureEvent('onFinalize', { state: State.END });
 
     expect(puzzle.getSession()).toMatchObject({ undoStack: [{ values: { length: 4 } }] });
   });
@@ -48,8 +30,8 @@ describe('a paint board', () => {
   it('commits a stationary touch as a tap', async () => {
     const puzzle = await renderBoard('nonogram');
 
-    await sendEvent('onBegin', getTargetCenter(2));
-    await sendEvent('onFinalize', { state: State.FAILED });
+    await sendGestureEvent('onBegin', getTargetCenter(2));
+    await sendGestureEvent('onFinalize', { state: State.FAILED });
 
     expect(puzzle.getSession().values[2]).toBe(1);
   });
@@ -67,8 +49,8 @@ describe('a paint board', () => {
     const puzzle = await renderBoard('nonogram');
 
     await startDrag(0, 3);
-    await sendEvent('onTouchesDown', { numberOfTouches: 2 });
-    await sendEvent('onFinalize', { state: State.END });
+    await sendGestureEvent('onTouchesDown', { numberOfTouches: 2 });
+    await sendGestureEvent('onFinalize', { state: State.END });
 
     expect(puzzle.getSession().undoStack).toEqual([]);
   });
@@ -77,7 +59,7 @@ describe('a paint board', () => {
     const puzzle = await renderBoard('nonogram');
 
     await startDrag(0, 3);
-    await sendEvent('onFinalize', { state: State.CANCELLED });
+    await sendGestureEvent('onFinalize', { state: State.CANCELLED });
 
     expect(puzzle.getSession().undoStack).toEqual([]);
   });
