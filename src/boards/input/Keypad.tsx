@@ -10,6 +10,7 @@ import { Numeral } from '../shapes/Numeral';
 import { toolIcons } from '../shapes/toolIcons';
 import { FACE_CENTER, FACE_SIZE, FaceCanvas, Key, KeyRow, MAX_KEYS_PER_ROW } from './Key';
 import { PencilKey } from './PencilKey';
+import { useAreKeysHidden } from './useAreKeysHidden';
 import { createEraseMove, createValueMove, isEditable } from './valueMoves';
 
 interface KeypadProps {
@@ -34,8 +35,9 @@ export function Keypad({
   copyCount = Infinity,
   getKeyLabel = String,
   renderFace = renderNumeralFace,
-}: KeypadProps): ReactElement {
+}: KeypadProps): ReactElement | null {
   const { t } = useTranslation('boards');
+  const areKeysHidden = useAreKeysHidden(controls);
   const { input, model } = controls;
   const { target, tool, isPencilMode } = input.selection;
   const editableCell = target !== undefined && isEditable(controls, target) ? target : undefined;
@@ -75,6 +77,7 @@ export function Keypad({
   }
 
   const rowCount = Math.ceil(keys.length / MAX_KEYS_PER_ROW);
+  if (rowCount > 1 && areKeysHidden) return null;
   return (
     <View style={styles.keypad}>
       {splitIntoRows(keys, Math.ceil(keys.length / rowCount)).map((row, index) => (

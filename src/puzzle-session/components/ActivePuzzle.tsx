@@ -1,4 +1,11 @@
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useBoardInput } from '../../boards/useBoardInput';
@@ -71,6 +78,13 @@ export function ActivePuzzle({
   const isCompact = useIsCompact();
   const [hasTrayOverflowed, reportTrayOverflow] = useTrayOverflow();
   const layout = getPuzzleLayout({ guidance, isCompact, hasTrayOverflowed });
+
+  // On a compact screen an explanation starts without a selection, which hides a tall keypad.
+  const { updateSelection } = input;
+  const { hint } = guidanceState;
+  useLayoutEffect(() => {
+    if (isCompact && hint?.kind === 'explain') updateSelection({ target: undefined });
+  }, [hint, isCompact, updateSelection]);
 
   function renderBelowBoard(stageHeight: number): ReactNode {
     if (!layout.hasBoardNotes) return null;

@@ -1,0 +1,12 @@
+import { useIsCompact } from '../../theme';
+import type { ControlsProps } from '../boardProps';
+
+/**
+ * Whether a keypad of several rows gives its height to the board: on a compact screen, from the
+ * opening of an explanation until the player selects a cell. A lesson always needs the keys.
+ */
+export function useAreKeysHidden({ highlights, input }: ControlsProps): boolean {
+  const { target, tool } = input.selection;
+  const isExplanationOpen = highlights.targetCells !== undefined && !highlights.isLesson;
+  return useIsCompact() && isExplanationOpen && target === undefined && tool === undefined;
+}
