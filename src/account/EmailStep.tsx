@@ -42,6 +42,7 @@ export function EmailStep({ form }: { form: SignInForm }): ReactElement {
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.primary}
           keyboardAppearance={scheme}
+          maxFontSizeMultiplier={1.5}
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"

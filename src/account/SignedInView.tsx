@@ -14,8 +14,9 @@ import { GlowingWheel } from './GlowingWheel';
 import { Notice } from './Notice';
 import { signOut } from './session';
 
-const MAX_WHEEL_SIZE = 280;
-const MIN_WHEEL_SIZE = 112;
+const MAX_WHEEL_SIZE = 480;
+const MIN_WHEEL_SIZE = 96;
+const WHEEL_WIDTH_SHARE = 0.8;
 
 interface SignedInViewProps {
   profile: Profile;
@@ -29,7 +30,10 @@ export function SignedInView({ profile, header, onDeleteData }: SignedInViewProp
   const isBackupBlocked = useAppSelector(selectIsBackupBlocked);
   const { height } = useWindowDimensions();
   const [signOutFailure, setSignOutFailure] = useState<AccountFailure | null>(null);
-  const [freeHeight, setFreeHeight] = useState(MIN_WHEEL_SIZE);
+  const [freeSpace, setFreeSpace] = useState({ width: 0, height: 0 });
+  const wheelSize = Math.floor(
+    Math.min(MAX_WHEEL_SIZE, freeSpace.width * WHEEL_WIDTH_SHARE, freeSpace.height - spacing.md),
+  );
 
   return (
     <Screen
@@ -58,12 +62,9 @@ export function SignedInView({ profile, header, onDeleteData }: SignedInViewProp
           testID="delete-data"
         />
       </ListGroup>
-      <View
-        style={styles.freeSpace}
-        onLayout={(event) => setFreeHeight(event.nativeEvent.layout.height)}
-      >
+      <View style={styles.freeSpace} onLayout={(event) => setFreeSpace(event.nativeEvent.layout)}>
         <View style={[StyleSheet.absoluteFill, styles.illustration]}>
-          <GlowingWheel size={Math.min(MAX_WHEEL_SIZE, Math.floor(freeHeight) - spacing.md)} />
+          {wheelSize >= MIN_WHEEL_SIZE && <GlowingWheel size={wheelSize} />}
         </View>
       </View>
       {!isBackupBlocked && (
@@ -77,6 +78,6 @@ export function SignedInView({ profile, header, onDeleteData }: SignedInViewProp
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  freeSpace: { flexGrow: 1, minHeight: MIN_WHEEL_SIZE },
+  freeSpace: { flexGrow: 1 },
   illustration: { justifyContent: 'center' },
 });

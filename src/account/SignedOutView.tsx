@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, Backdrop, Screen, TextButton } from '../components';
 import { useAppSelector } from '../state/hooks';
-import { spacing, useIsCompact } from '../theme';
+import { spacing, useIsCompact, useIsTextLarge } from '../theme';
 import { selectSignOutReason } from './accountSlice';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
@@ -42,17 +42,19 @@ export function SignedOutView({ header, onDeleteData }: SignedOutViewProps): Rea
   const horizonY = insets.top + wheelSize + (isCompact ? COMPACT_HORIZON_OFFSET : HORIZON_OFFSET);
   // The introduction gives way, so that the field, its error and its button fit above the keyboard.
   const hasIntroduction = !useIsKeyboardVisible();
+  const isTextLarge = useIsTextLarge();
+  const hasWheel = hasIntroduction && !(isCompact && isTextLarge);
   const isEnteringEmail = form.codeRecipient === null;
 
   return (
     <Screen
       header={header}
-      backdrop={hasIntroduction && <Backdrop horizonY={horizonY} />}
+      backdrop={hasWheel && <Backdrop horizonY={horizonY} />}
       testID="account-screen"
     >
       {hasIntroduction && (
         <View style={[styles.introduction, isCompact && styles.compactIntroduction]}>
-          <GlowingWheel size={wheelSize} hasCloudBadge />
+          {hasWheel && <GlowingWheel size={wheelSize} hasCloudBadge />}
           <AppText
             variant={isCompact ? 'heading' : 'title'}
             align="center"

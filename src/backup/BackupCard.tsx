@@ -67,6 +67,7 @@ export function BackupCard({ title }: { title: string }): ReactElement {
           <AppText
             variant="caption"
             color="textMuted"
+            maxFontSizeMultiplier={1.4}
             accessibilityLiveRegion="polite"
             testID="backup-status"
           >
