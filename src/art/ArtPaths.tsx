@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import type { Art } from './art';
@@ -11,7 +11,7 @@ interface ArtPathsProps {
 }
 
 /** The elements of `art` in its own coordinates, for use inside an `Svg`. */
-export function ArtPaths({ art, color }: ArtPathsProps): ReactElement {
+export const ArtPaths = memo(function ArtPaths({ art, color }: ArtPathsProps): ReactElement {
   const idPrefix = useSvgIdPrefix();
   const resolvePaint = (paint: string | undefined): string | undefined =>
     paint?.replace('url(#', `url(#${idPrefix}`) ?? color;
@@ -31,4 +31,4 @@ export function ArtPaths({ art, color }: ArtPathsProps): ReactElement {
       ))}
     </>
   );
-}
+});

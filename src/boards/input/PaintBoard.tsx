@@ -1,11 +1,12 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { applyPlacements } from '../../engine/boardChecks';
 import type { Message } from '../../engine/message';
 import { EMPTY, type Placement } from '../../engine/model';
 import { BoardCanvas, type CanvasProps } from '../canvas/BoardCanvas';
 import { listCellTargets } from '../canvas/cellTargets';
 import { DragBubble } from '../shapes/DragBubble';
+import { listTogglePlacements } from './linkInput';
+import { useDragPreview } from './useDragPreview';
 import { isEditable } from './valueMoves';
 
 interface PaintBoardProps extends CanvasProps {
@@ -27,21 +28,17 @@ export function PaintBoard({
 }: PaintBoardProps): ReactElement {
   const { board, layout } = canvasProps;
   const { input, values } = board;
-  const [dragPath, setDragPath] = useState<readonly number[]>();
   const tool = input?.selection.tool ?? initialTool;
 
   function listPlacements(path: readonly number[]): Placement[] {
     const cells = [...new Set(getPaintedCells(path))].filter((cell) => isEditable(board, cell));
-    if (values[cells[0]] === tool && tool !== EMPTY) {
-      return cells.filter((cell) => values[cell] === tool).map((cell) => ({ cell, value: EMPTY }));
-    }
     // A drag from an empty cell keeps the entries that it passes over.
     const keepsEntries = tool !== EMPTY && values[cells[0]] === EMPTY;
-    return cells
-      .filter((cell) => !keepsEntries || values[cell] === EMPTY)
-      .map((cell) => ({ cell, value: tool }));
+    const paintedCells = cells.filter((cell) => !keepsEntries || values[cell] === EMPTY);
+    return listTogglePlacements(values, paintedCells, tool);
   }
 
+  const { dragPath, shownValues, onDragChange } = useDragPreview(values, listPlacements);
   const paintPath = (path: readonly number[]): void =>
     input?.makeMove({ placements: listPlacements(path) });
   const fingerFrame = dragPath && layout.cellFrames[dragPath[dragPath.length - 1]];
@@ -51,11 +48,11 @@ export function PaintBoard({
       targets={listCellTargets(board, layout, getCellLabel)}
       interaction={{
         onTap: (cell) => paintPath([cell]),
-        onDragChange: setDragPath,
+        onDragChange,
         onDragEnd: paintPath,
       }}
     >
-      {children(dragPath ? applyPlacements(values, listPlacements(dragPath)) : values)}
+      {children(shownValues)}
       {dragPath && fingerFrame && (
         <DragBubble
           frame={fingerFrame}

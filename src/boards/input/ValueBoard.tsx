@@ -4,7 +4,7 @@ import type { Message } from '../../engine/message';
 import { BoardCanvas, type CanvasProps } from '../canvas/BoardCanvas';
 import { listCellTargets } from '../canvas/cellTargets';
 import { selectFrames } from '../geometry';
-import { createValueMove, getPeerCells, isEditable } from './valueMoves';
+import { getPeerCells, tapValueCell } from './valueMoves';
 
 interface ValueBoardProps extends CanvasProps {
   readonly getCellLabel: (cell: number) => Message;
@@ -21,23 +21,14 @@ export function ValueBoard({
 }: ValueBoardProps): ReactElement {
   const { board, layout } = canvasProps;
   const { input, model } = board;
-  const { target, tool, isPencilMode } = input?.selection ?? {};
-
-  function tapCell(cell: number): void {
-    if (tool === undefined) {
-      input?.updateSelection({ target: cell === target ? undefined : cell });
-    } else if (isEditable(board, cell) && model.domains[cell].includes(tool)) {
-      input?.makeMove(createValueMove(board, cell, tool, isPencilMode));
-    }
-  }
-
+  const target = input?.selection.target;
   const relatedCells =
     target === undefined ? [] : (getRelatedCells?.(target) ?? getPeerCells(model, target));
   return (
     <BoardCanvas
       {...canvasProps}
       targets={listCellTargets(board, layout, getCellLabel)}
-      interaction={{ onTap: tapCell }}
+      interaction={{ onTap: (cell) => tapValueCell(board, cell) }}
       selectedFrame={target === undefined ? undefined : layout.cellFrames[target]}
       relatedFrames={selectFrames(layout.cellFrames, relatedCells)}
     />

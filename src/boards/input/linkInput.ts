@@ -1,8 +1,10 @@
 import { getOtherNode, isHorizontalLink, type LinkGraph } from '../../engine/linkGraph';
-import type { MessageParams } from '../../engine/message';
+import type { MessageParams, MessageValue } from '../../engine/message';
 import { EMPTY, type Placement } from '../../engine/model';
 import { PRESENT } from '../../engine/techniques/presence';
 import type { BoardProps } from '../boardProps';
+
+const MISSING_LINK = { key: 'links.missing' };
 
 /** Returns the active tool of a `PresencePalette`. */
 export function getPresenceTool({ input }: BoardProps): number {
@@ -37,20 +39,18 @@ export function getNodeLabelParams(
   getLinkState: (link: number) => string | number,
 ): MessageParams {
   const { row, column } = graph.positions[node];
-  const missing = { key: 'links.missing' };
-  const linkEntries = graph.linksByNode[node].map((link) => [
-    getLinkDirection(graph, link, node),
-    { key: `links.${getLinkState(link)}` },
-  ]);
-  return {
+  const params: Record<string, MessageValue> = {
     row: row + 1,
     column: column + 1,
-    up: missing,
-    down: missing,
-    left: missing,
-    right: missing,
-    ...Object.fromEntries(linkEntries),
+    up: MISSING_LINK,
+    down: MISSING_LINK,
+    left: MISSING_LINK,
+    right: MISSING_LINK,
   };
+  for (const link of graph.linksByNode[node]) {
+    params[getLinkDirection(graph, link, node)] = { key: `links.${getLinkState(link)}` };
+  }
+  return params;
 }
 
 /** Names the value of a cell that holds a piece, a cross or nothing. */

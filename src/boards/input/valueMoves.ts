@@ -1,6 +1,6 @@
 import { getSortedUnique } from '../../engine/arrays';
 import { EMPTY, type PuzzleModel } from '../../engine/model';
-import type { BoardState, Move } from '../boardProps';
+import type { BoardProps, BoardState, Move } from '../boardProps';
 
 /** Returns the cells that cannot hold the same value as `cell`. */
 export function getPeerCells(model: PuzzleModel, cell: number): number[] {
@@ -46,4 +46,16 @@ export function createValueMove(
       : [];
   });
   return { placements: [{ cell, value }], pencilChanges };
+}
+
+/** Enters the key that was chosen first in `cell`. Without such a key, toggles its selection. */
+export function tapValueCell(board: BoardProps, cell: number): void {
+  const { input, model } = board;
+  if (!input) return;
+  const { target, tool, isPencilMode } = input.selection;
+  if (tool === undefined) {
+    input.updateSelection({ target: cell === target ? undefined : cell });
+  } else if (isEditable(board, cell) && model.domains[cell].includes(tool)) {
+    input.makeMove(createValueMove(board, cell, tool, isPencilMode));
+  }
 }

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import isEqual from 'fast-deep-equal/react';
+import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { boardColors } from '../../theme';
@@ -8,9 +9,13 @@ import { getCrossPath } from './markPaths';
 const MAX_CROSS_SIZE = 13;
 
 /** Draws a cross in each of `frames` as one native view. */
-export function CrossMarks({ frames }: { readonly frames: readonly Frame[] }): ReactElement {
+export const CrossMarks = memo(function CrossMarks({
+  frames,
+}: {
+  readonly frames: readonly Frame[];
+}): ReactElement {
   const path = frames
     .map((frame) => getCrossPath(getCenter(frame), Math.min(MAX_CROSS_SIZE, 0.34 * frame.width)))
     .join('');
   return <Path d={path} stroke={boardColors.pencil} strokeWidth={1.7} strokeLinecap="round" />;
-}
+}, isEqual);

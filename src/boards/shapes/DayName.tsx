@@ -1,18 +1,9 @@
 import type { ReactElement } from 'react';
-import { G } from 'react-native-svg';
 
 import { getDaySignName } from '../../calendar/tzolkin';
-import { getSum } from '../../engine/arrays';
-import { boardColors } from '../../theme';
-import { BoardText } from './BoardText';
+import { CondensedText } from './CondensedText';
 
 const FONT_SIZE = 13.5;
-
-/** Returns the approximate advance of `character` in the bold sans font, in ems. */
-function getCharacterWidth(character: string): number {
-  if (/[Iil’']/.test(character)) return 0.25;
-  return /[Mmw]/.test(character) ? 0.78 : 0.51;
-}
 
 interface DayNameProps {
   readonly signIndex: number;
@@ -24,20 +15,10 @@ interface DayNameProps {
 }
 
 /** The name of a day sign. A name wider than `maxWidth` is condensed and keeps its height. */
-export function DayName({ signIndex, x, y, maxWidth, isEntry }: DayNameProps): ReactElement {
-  const name = getDaySignName(signIndex);
-  const width = FONT_SIZE * getSum([...name].map(getCharacterWidth));
+export function DayName({ signIndex, ...textProps }: DayNameProps): ReactElement {
   return (
-    <G transform={`translate(${x} ${y}) scale(${Math.min(1, maxWidth / width)} 1)`}>
-      <BoardText
-        x={0}
-        y={0}
-        size={FONT_SIZE}
-        color={isEntry ? boardColors.entry : boardColors.given}
-        font={isEntry ? 'sansBoldItalic' : 'sansBold'}
-      >
-        {name}
-      </BoardText>
-    </G>
+    <CondensedText {...textProps} size={FONT_SIZE}>
+      {getDaySignName(signIndex)}
+    </CondensedText>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import type { CountedLine } from '../../puzzles/lineCounts';
@@ -17,7 +17,7 @@ interface LineCountCluesProps {
 }
 
 /** The numeral of each row and column, dimmed and ticked while its count is met. */
-export function LineCountClues({
+export const LineCountClues = memo(function LineCountClues({
   layout,
   lines,
   completedClues,
@@ -41,4 +41,4 @@ export function LineCountClues({
       <Path d={checksPath} fill="none" stroke={boardColors.pencil} strokeWidth={1.4} />
     </>
   );
-}
+});
