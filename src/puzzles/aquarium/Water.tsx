@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { ArtShape } from '../../art/ArtShape';
@@ -39,7 +39,7 @@ interface WaterProps {
 }
 
 /** The water cells, darker with depth, with waves and lilies on top and fish below. */
-export function Water({ layout, map, values }: WaterProps): ReactElement {
+export const Water = memo(function Water({ layout, map, values }: WaterProps): ReactElement {
   const { pitch, tileFrames } = layout;
   function getDepth(cell: number): number {
     const basin = map.basins[map.basinByCell[cell]];
@@ -98,4 +98,4 @@ export function Water({ layout, map, values }: WaterProps): ReactElement {
       ))}
     </>
   );
-}
+});

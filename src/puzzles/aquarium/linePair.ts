@@ -1,47 +1,20 @@
-import { getSum } from '../../engine/arrays';
 import type { Deduction, SolverState, Technique } from '../../engine/model';
 import { getOpenCells, listPlacements, memoizeByScope } from '../../engine/solverState';
-import { listAssignments } from '../../engine/techniques/assignments';
 import type { CountedLine } from '../lineCounts';
+import { listFillings, listFloodedCells, type Filling } from './fillings';
 import { DRY, isFloodedBy, WATER, type BasinMap } from './givens';
+import { findLinePairReason } from './linePairReasons';
 import { countMissingWater } from './lineTechniques';
 
 const FILLING_LIMIT = 6;
 
-/** One way to complete the open cells of a line. */
-interface Filling {
-  readonly wetCells: readonly number[];
-  readonly dryCells: readonly number[];
-}
-
 /** Returns the ways to meet the count of `line` with level water; none above FILLING_LIMIT. */
-function listFillings(state: SolverState, map: BasinMap, line: CountedLine): Filling[] {
-  const openCells = getOpenCells(state, line.cells);
-  const missingCount = countMissingWater(state, line);
-  function isValidPrefix(values: readonly number[]): boolean {
-    const waterCount = getSum(values);
-    const remainingCount = openCells.length - values.length;
-    if (waterCount > missingCount || waterCount + remainingCount < missingCount) return false;
-    const last = values.length - 1;
-    return values.every((value, index) => {
-      if (value === values[last]) return true;
-      return value === WATER
-        ? !isFloodedBy(map, openCells[last], openCells[index])
-        : !isFloodedBy(map, openCells[index], openCells[last]);
-    });
-  }
-
-  const assignments = listAssignments(
-    state.candidates,
-    openCells,
-    isValidPrefix,
-    FILLING_LIMIT + 1,
-  );
-  if (assignments.length > FILLING_LIMIT) return [];
-  return assignments.map((values) => ({
-    wetCells: openCells.filter((_, index) => values[index] === WATER),
-    dryCells: openCells.filter((_, index) => values[index] === DRY),
-  }));
+function listLineFillings(state: SolverState, map: BasinMap, line: CountedLine): Filling[] {
+  const fillings = listFillings(state, map, getOpenCells(state, line.cells), {
+    waterCount: countMissingWater(state, line),
+    limit: FILLING_LIMIT + 1,
+  });
+  return fillings.length > FILLING_LIMIT ? [] : fillings;
 }
 
 /** Finds a cell whose opposite value always gives `adjacentLine` too much, or always too little. */
@@ -55,9 +28,8 @@ function findLinePairDeduction(
   const otherMissingCount = countMissingWater(state, adjacentLine);
   const outcomes = fillings.map(({ wetCells, dryCells }) => ({
     wetCells,
-    minimumGain: adjacentCells.filter((cell) =>
-      wetCells.some((wetCell) => isFloodedBy(map, cell, wetCell)),
-    ).length,
+    dryCells,
+    minimumGain: listFloodedCells(map, adjacentCells, wetCells).length,
     maximumGain: adjacentCells.filter((cell) =>
       dryCells.every((dryCell) => !isFloodedBy(map, dryCell, cell)),
     ).length,
@@ -81,14 +53,21 @@ function findLinePairDeduction(
       const levelCells = line.cells.filter(
         (other) => isFloodedBy(map, other, cell) && isFloodedBy(map, cell, other),
       );
+      const reason = findLinePairReason(state, map, {
+        ...{ line, adjacentLine, cell, value },
+        opposedFillings: opposed,
+        conflict: isExcess ? 'excess' : 'shortfall',
+      });
       return {
         placements: listPlacements(state, levelCells, value),
         regionCells: [...line.cells, ...adjacentLine.cells],
+        evidenceCells: reason.evidenceCells,
         evidenceClues: [line.clue, adjacentLine.clue],
         explanation: {
-          key: `hints.linePair.${value === WATER ? 'water' : 'dry'}.${isExcess ? 'excess' : 'shortfall'}`,
+          key: `hints.linePair.${value === WATER ? 'water' : 'dry'}.${reason.textKey}`,
           params: {
             ...line.params,
+            ...reason.params,
             missingCount: countMissingWater(state, line),
             otherLine: adjacentLine.params.line,
             otherMissingCount,
@@ -107,7 +86,7 @@ export function createLinePairs(
   line: CountedLine,
   adjacentLines: readonly CountedLine[],
 ): Technique[] {
-  const getFillings = memoizeByScope(line.cells, (state) => listFillings(state, map, line));
+  const getFillings = memoizeByScope(line.cells, (state) => listLineFillings(state, map, line));
   return adjacentLines.map((adjacentLine) => ({
     key: 'linePair',
     difficulty: 4,
