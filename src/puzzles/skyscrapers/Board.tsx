@@ -12,6 +12,7 @@ import {
   getArrowheadPath,
   getCheckPath,
 } from '../../boards/shapes/markPaths';
+import { ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
 import { boardColors } from '../../theme';
@@ -117,20 +118,24 @@ export function Board(board: BoardProps<SkyscrapersGivens>): ReactElement {
   return (
     <ValueBoard {...{ board, layout, getCellLabel, getClueLabel }}>
       <Grounds layout={layout} />
-      {cluedLines.map(({ clue, side, visibleCount }) => {
-        const frame = layout.clueFrames[clue];
-        const isCompleted = completedClues.has(clue);
-        return frame && <SideClue key={clue} {...{ frame, side, visibleCount, isCompleted }} />;
-      })}
-      {layout.cellFrames.map((frame, cell) => (
-        <Plot
-          key={cell}
-          frame={frame}
-          kind={getCellKind(board, cell)}
-          height={values[cell]}
-          pencilMarks={pencilMarks[cell]}
-        />
-      ))}
+      <ShapeList>
+        {cluedLines.map(({ clue, side, visibleCount }) => {
+          const frame = layout.clueFrames[clue];
+          const isCompleted = completedClues.has(clue);
+          return frame && <SideClue key={clue} {...{ frame, side, visibleCount, isCompleted }} />;
+        })}
+      </ShapeList>
+      <ShapeList>
+        {layout.cellFrames.map((frame, cell) => (
+          <Plot
+            key={cell}
+            frame={frame}
+            kind={getCellKind(board, cell)}
+            height={values[cell]}
+            pencilMarks={pencilMarks[cell]}
+          />
+        ))}
+      </ShapeList>
     </ValueBoard>
   );
 }

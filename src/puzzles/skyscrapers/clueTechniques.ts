@@ -106,6 +106,13 @@ export function createHeightBound({ clue, side, cells, visibleCount }: CluedSigh
   };
 }
 
+/** The input of the diagram: the heights of each possible order, from the nearest plot. */
+export interface OrdersDiagram {
+  readonly kind: 'orders';
+  readonly orders: readonly (readonly number[])[];
+  readonly markedPositions: readonly number[];
+}
+
 /** Lists the few orders of a line that meet its clue, or both of its clues. */
 export function createLineOrders(near: CluedSightLine, far?: CluedSightLine): Technique {
   const { cells } = near;
@@ -126,6 +133,8 @@ export function createLineOrders(near: CluedSightLine, far?: CluedSightLine): Te
       if (orders.length > CASE_LIMIT) return undefined;
       const eliminations = listUnsupportedCandidates(state, cells, orders);
       if (eliminations.length === 0) return undefined;
+      const markedPositions = eliminations.map(({ cell }) => cells.indexOf(cell));
+      const diagram: OrdersDiagram = { kind: 'orders', orders, markedPositions };
       return {
         eliminations,
         regionCells: cells,
@@ -139,9 +148,9 @@ export function createLineOrders(near: CluedSightLine, far?: CluedSightLine): Te
             side: getSideName(near.side),
             nearCount: near.visibleCount,
             farCount: far?.visibleCount ?? 0,
-            orders: orders.map((heights) => heights.join('·')),
           },
         },
+        diagram,
       };
     },
   };

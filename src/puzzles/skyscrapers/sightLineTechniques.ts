@@ -14,6 +14,7 @@ import {
   memoizeByScope,
 } from '../../engine/solverState';
 import { getSideName, type CluedSightLine } from './givens';
+import { findSightLineReason } from './sightLineReasons';
 import { getCountMasks, getHighestCount, getLowestCount, type CountMask } from './visibility';
 
 /** Up to this many open plots, a player sees the possible orders at a glance. */
@@ -21,6 +22,7 @@ const SHORT_LINE_OPEN_COUNT = 3;
 
 /** The input of the diagram: a line that misses its clue. */
 export interface SightLineDiagram {
+  readonly kind: 'sightLine';
   /** The candidates from the nearest plot, with the refuted height as the only one of its plot. */
   readonly candidates: Candidates;
   readonly position: number;
@@ -78,27 +80,40 @@ function createDeduction(
     cell: cells[position],
     values: [height],
   }));
+  const heights = [...new Set(refutations.map(({ height }) => height))];
   const params: MessageParams = {
     side: getSideName(side),
     visibleCount,
     closestCount: closest.closestCount,
-    heights: [...new Set(refutations.map(({ height }) => height))],
+    heights,
+    size: cells.length,
   };
+  const candidates = cells.map((cell) => state.candidates[cell]);
   const diagram: SightLineDiagram = {
-    candidates: cells.map((cell, position) =>
-      position === closest.position ? [closest.height] : state.candidates[cell],
+    kind: 'sightLine',
+    candidates: candidates.map((others, position) =>
+      position === closest.position ? [closest.height] : others,
     ),
     position: closest.position,
     visibleCount: closest.closestCount,
   };
-  const plots = subject === 'height' && refutations.length > 1 ? 'severalPlots' : 'onePlot';
+  const reason =
+    subject === 'height' && refutations.length > 1
+      ? 'severalPlots'
+      : findSightLineReason({
+          candidates,
+          position: closest.position,
+          heights,
+          direction,
+          visibleCount,
+        });
   return {
     eliminations,
     regionCells: cells,
     evidenceCells: getPlacedCells(state, cells),
     evidenceClues: [clue],
     candidateCells: cells,
-    explanation: { key: `hints.sightLine.${direction}.${plots}`, params },
+    explanation: { key: `hints.sightLine.${direction}.${reason}`, params },
     diagram,
   };
 }
