@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import type { BoardProps } from '../../boards/boardProps';
 import { BoardCanvas } from '../../boards/canvas/BoardCanvas';
 import { listCellTargets } from '../../boards/canvas/cellTargets';
-import { createValueMove } from '../../boards/input/valueMoves';
+import { tapValueCell } from '../../boards/input/valueMoves';
 import { applyPlacements } from '../../engine/boardChecks';
 import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
@@ -13,7 +13,7 @@ import { usePuzzleText } from '../usePuzzleText';
 import { DiscStone, RingBand, RingMarks, SpokeRod } from './Disc';
 import { countMarks, getStopName, listSpokes, STOPS, type RingGivens } from './givens';
 import { createLayout, getRingRadius } from './layout';
-import { INSPECTION_COLORS, StopPlate } from './StopPlate';
+import { INSPECTION_COLORS, InspectionDots, StopPlate } from './StopPlate';
 import { findTarget, getDragPlacement, getTargetRing, getTargetSpoke } from './touchTargets';
 
 export function Board(board: BoardProps<RingGivens>): ReactElement {
@@ -23,7 +23,7 @@ export function Board(board: BoardProps<RingGivens>): ReactElement {
   const layout = useMemo(() => createLayout(givens), [givens]);
   const [dragPath, setDragPath] = useState<readonly number[]>();
   const [selectedSlots, setSelectedSlots] = useState<readonly number[]>([]);
-  const { target: selectedRing, tool, isPencilMode } = input?.selection ?? {};
+  const selectedRing = input?.selection.target;
   const dragPlacement = dragPath && getDragPlacement(values, dragPath);
   const stops = dragPlacement ? applyPlacements(values, [dragPlacement]) : values;
   const inspectedSlots = highlights.evidenceClues?.length
@@ -41,13 +41,8 @@ export function Board(board: BoardProps<RingGivens>): ReactElement {
   function tapTarget(target: number): void {
     const ring = getTargetRing(target);
     const slot = getTargetSpoke(target);
-    if (ring === undefined) {
-      if (slot !== undefined && spokes[slot] !== null) toggleSpoke(slot);
-    } else if (tool === undefined) {
-      input?.updateSelection({ target: ring === selectedRing ? undefined : ring });
-    } else {
-      input?.makeMove(createValueMove(board, ring, tool, isPencilMode));
-    }
+    if (ring !== undefined) tapValueCell(board, ring);
+    else if (slot !== undefined && spokes[slot] !== null) toggleSpoke(slot);
   }
 
   function finishDrag(path: readonly number[]): void {
@@ -115,15 +110,18 @@ export function Board(board: BoardProps<RingGivens>): ReactElement {
       {rings.map((pattern, ring) => (
         <RingMarks key={ring} {...getBand(ring)} pattern={pattern} stop={stops[ring]} />
       ))}
-      {rings.map((pattern, ring) => (
+      {rings.map((_, ring) => (
         <StopPlate
           key={ring}
-          {...{ ring, pattern, inspectedSlots }}
+          ring={ring}
           frame={layout.plateFrames[ring]}
           stopRowFrame={layout.cellFrames[ring]}
           currentStop={stops[ring]}
           crossedStops={pencilMarks[ring]}
         />
+      ))}
+      {inspectedSlots.map((slot, row) => (
+        <InspectionDots key={slot} {...{ rings, layout, slot, row }} />
       ))}
     </BoardCanvas>
   );

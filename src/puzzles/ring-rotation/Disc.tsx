@@ -12,6 +12,7 @@ import {
 } from '../../boards/geometry';
 import { BoardText } from '../../boards/shapes/BoardText';
 import { COMPLETED_CLUE_OPACITY } from '../../boards/shapes/markPaths';
+import { MemoizedShapes } from '../../boards/shapes/MemoizedShapes';
 import { Numeral } from '../../boards/shapes/Numeral';
 import { Tablet } from '../../boards/shapes/Tablet';
 import { createRange } from '../../engine/arrays';
@@ -89,8 +90,10 @@ export const RingBand = memo(function RingBand({
   );
   return (
     <G fill="none">
-      <Circle {...CENTER_PROPS} r={radius} stroke={RING_COLORS[ring]} strokeWidth={width - 1.6} />
-      <Path d={joints.join('')} stroke={boardColors.base} strokeOpacity={0.35} />
+      <MemoizedShapes>
+        <Circle {...CENTER_PROPS} r={radius} stroke={RING_COLORS[ring]} strokeWidth={width - 1.6} />
+        <Path d={joints.join('')} stroke={boardColors.base} strokeOpacity={0.35} />
+      </MemoizedShapes>
       {outlineColor && (
         <Path
           d={getFramesPath([inner, outer].map((edge) => createCircleFrame(DISC_CENTER, edge)))}

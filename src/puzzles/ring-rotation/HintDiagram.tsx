@@ -1,35 +1,46 @@
 import type { ReactElement } from 'react';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { createCircleFrame, getFramePath, getFramesPath } from '../../boards/geometry';
 import { BoardText } from '../../boards/shapes/BoardText';
 import { boardColors } from '../../theme';
+import { formatAmount, type SpokeDiagram } from './explanations';
 import { countMarks, getStopName, STOPS } from './givens';
 import { INSPECTION_COLORS } from './StopPlate';
-import type { SpokeDiagram } from './techniques';
 
 const HEIGHT = 72;
 const HEADER_HEIGHT = 14;
 const LABEL_WIDTH = 14;
-const TABLE_WIDTH = 53;
-const COLUMN_WIDTH = 11.5;
+const AMOUNT_WIDTH = 24;
+const DOT_PITCH = 8;
+const COLUMN_PADDING = 4.5;
 
-/** One table per spoke, in its colour. A row is a ring; a remaining stop is solid if it marks it. */
+/**
+ * A row per ring. Each remaining stop has a dot per spoke, solid if the stop marks it. With two
+ * spokes, the last column shows the least or the most that each other ring adds.
+ */
 export function HintDiagram({ diagram }: { readonly diagram: unknown }): ReactElement {
-  const { rings, spokes, candidates, targetRing } = diagram as SpokeDiagram;
-  const width = LABEL_WIDTH + spokes.length * TABLE_WIDTH;
+  const { rings, spokes, candidates, targetRing, bound, amounts } = diagram as SpokeDiagram;
+  const hasAmounts = spokes.length > 1;
+  const columnWidth = spokes.length * DOT_PITCH + COLUMN_PADDING;
+  const getLeft = (stop: number): number => LABEL_WIDTH + stop * columnWidth;
+  const width = getLeft(STOPS.length) + (hasAmounts ? AMOUNT_WIDTH : 2);
+  const amountX = width - AMOUNT_WIDTH / 2;
   const rowHeight = (HEIGHT - HEADER_HEIGHT - 2) / rings.length;
   const getY = (ring: number): number => HEADER_HEIGHT + (ring + 0.5) * rowHeight;
-  const getX = (table: number, stop: number): number =>
-    LABEL_WIDTH + table * TABLE_WIDTH + (stop + 0.7) * COLUMN_WIDTH;
-  const getDotsPath = (table: number, markCount: number, radius: number): string =>
-    getFramesPath(
+  const getDotsPath = (spokeIndex: number, markCount: number, radius: number): string => {
+    const offset = COLUMN_PADDING / 2 + (spokeIndex + 0.5) * DOT_PITCH;
+    return getFramesPath(
       rings.flatMap((pattern, ring) =>
         candidates[ring]
-          .filter((stop) => countMarks(pattern, stop, spokes[table].slot) === markCount)
-          .map((stop) => createCircleFrame({ x: getX(table, stop), y: getY(ring) }, radius)),
+          .filter((stop) => countMarks(pattern, stop, spokes[spokeIndex].slot) === markCount)
+          .map((stop) => createCircleFrame({ x: getLeft(stop) + offset, y: getY(ring) }, radius)),
       ),
     );
+  };
+  const dividersPath = (hasAmounts ? [...STOPS, STOPS.length] : [0])
+    .map((stop) => `M${getLeft(stop)} 2v${HEIGHT - 4}`)
+    .join('');
   return (
     <Svg width={width} height={HEIGHT} aria-hidden>
       <Path
@@ -46,23 +57,37 @@ export function HintDiagram({ diagram }: { readonly diagram: unknown }): ReactEl
         fill={boardColors.hint}
         fillOpacity={0.55}
       />
+      <Path d={dividersPath} stroke={boardColors.line} />
+      {STOPS.map((stop) => (
+        <BoardText key={stop} x={getLeft(stop) + columnWidth / 2} y={8} size={12}>
+          {getStopName(stop)}
+        </BoardText>
+      ))}
       {rings.map((_, ring) => (
         <BoardText key={ring} x={8} y={getY(ring)} size={12}>
           {ring + 1}
         </BoardText>
       ))}
-      {spokes.map(({ slot }, table) => (
-        <G key={slot}>
-          <Path d={`M${getX(table, 0) - 8} 2v${HEIGHT - 4}`} stroke={boardColors.line} />
-          {STOPS.map((stop) => (
-            <BoardText key={stop} x={getX(table, stop)} y={8} size={12}>
-              {getStopName(stop)}
+      <Path
+        d={spokes.map((_, index) => getDotsPath(index, 0, 2)).join('')}
+        fill="none"
+        stroke={boardColors.pencil}
+      />
+      {spokes.map(({ slot }, index) => (
+        <Path key={slot} d={getDotsPath(index, 1, 3.7)} fill={INSPECTION_COLORS[index]} />
+      ))}
+      {hasAmounts && (
+        <>
+          <BoardText x={amountX} y={8} size={13}>
+            {bound === 'upper' ? '≥' : '≤'}
+          </BoardText>
+          {amounts.map((amount, ring) => (
+            <BoardText key={ring} x={amountX} y={getY(ring)} size={12}>
+              {ring === targetRing ? '?' : formatAmount(amount)}
             </BoardText>
           ))}
-          <Path d={getDotsPath(table, 1, 4)} fill={INSPECTION_COLORS[table]} />
-          <Path d={getDotsPath(table, 0, 2.6)} fill="none" stroke={boardColors.pencil} />
-        </G>
-      ))}
+        </>
+      )}
     </Svg>
   );
 }

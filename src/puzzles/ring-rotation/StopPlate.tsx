@@ -1,7 +1,13 @@
 import { memo, type ReactElement } from 'react';
-import { Circle, G, Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
-import { getCenter, getFramePath, type Frame } from '../../boards/geometry';
+import {
+  createCircleFrame,
+  getCenter,
+  getFramePath,
+  getFramesPath,
+  type Frame,
+} from '../../boards/geometry';
 import { BoardText } from '../../boards/shapes/BoardText';
 import { CellFace } from '../../boards/shapes/CellFace';
 import { getCrossPath } from '../../boards/shapes/markPaths';
@@ -9,35 +15,36 @@ import { boardColors } from '../../theme';
 import { usePuzzleText } from '../usePuzzleText';
 import { RING_COLORS } from './Disc';
 import { countMarks, getStopName, STOPS } from './givens';
+import type { RingLayout } from './layout';
 
 /** The colours of the spokes that can be inspected at once, and of their dots. */
 export const INSPECTION_COLORS = [boardColors.evidence, boardColors.given];
 
 const DOT_ROW_OFFSETS = [45.5, 53];
+const DOT_RADIUS = 3.4;
+
+function getStopFrame(stopRowFrame: Frame, stop: number): Frame {
+  const width = stopRowFrame.width / STOPS.length;
+  return { ...stopRowFrame, x: stopRowFrame.x + stop * width, width };
+}
 
 interface StopPlateProps {
   readonly ring: number;
-  readonly pattern: string;
   readonly frame: Frame;
   readonly stopRowFrame: Frame;
   readonly currentStop: number;
   readonly crossedStops?: readonly number[];
-  /** Each of these spokes gets a row of dots, under the stops that put a mark on it. */
-  readonly inspectedSlots: readonly number[];
 }
 
 /** The four stops of one ring. */
 export const StopPlate = memo(function StopPlate({
   ring,
-  pattern,
   frame,
   stopRowFrame,
   currentStop,
   crossedStops = [],
-  inspectedSlots,
 }: StopPlateProps): ReactElement {
   const { getText } = usePuzzleText('ring-rotation');
-  const stopWidth = stopRowFrame.width / STOPS.length;
   return (
     <>
       <Path d={getFramePath({ ...frame, y: frame.y + 3 })} fill={boardColors.base} />
@@ -46,11 +53,7 @@ export const StopPlate = memo(function StopPlate({
         {getText('board.ring', { ring: ring + 1 })}
       </BoardText>
       {STOPS.map((stop) => {
-        const stopFrame = {
-          ...stopRowFrame,
-          x: stopRowFrame.x + stop * stopWidth,
-          width: stopWidth,
-        };
+        const stopFrame = getStopFrame(stopRowFrame, stop);
         const center = getCenter(stopFrame);
         const isCurrent = stop === currentStop;
         const isCrossed = !isCurrent && crossedStops.includes(stop);
@@ -69,21 +72,34 @@ export const StopPlate = memo(function StopPlate({
             {isCrossed && (
               <Path d={getCrossPath(center, 12)} stroke={boardColors.pencil} strokeWidth={1.8} />
             )}
-            {inspectedSlots.map(
-              (slot, row) =>
-                countMarks(pattern, stop, slot) > 0 && (
-                  <Circle
-                    key={slot}
-                    cx={center.x}
-                    cy={frame.y + DOT_ROW_OFFSETS[row]}
-                    r={3.4}
-                    fill={INSPECTION_COLORS[row]}
-                  />
-                ),
-            )}
           </G>
         );
       })}
     </>
   );
+});
+
+interface InspectionDotsProps {
+  readonly rings: readonly string[];
+  readonly layout: RingLayout;
+  readonly slot: number;
+  /** The index of the spoke among the inspected ones. */
+  readonly row: number;
+}
+
+/** A dot on every plate, under each stop that puts a mark on the spoke at `slot`. */
+export const InspectionDots = memo(function InspectionDots({
+  rings,
+  layout,
+  slot,
+  row,
+}: InspectionDotsProps): ReactElement {
+  const dots = rings.flatMap((pattern, ring) =>
+    STOPS.filter((stop) => countMarks(pattern, stop, slot) > 0).map((stop) => {
+      const { x } = getCenter(getStopFrame(layout.cellFrames[ring], stop));
+      const y = layout.plateFrames[ring].y + DOT_ROW_OFFSETS[row];
+      return createCircleFrame({ x, y }, DOT_RADIUS);
+    }),
+  );
+  return <Path d={getFramesPath(dots)} fill={INSPECTION_COLORS[row]} />;
 });

@@ -1,8 +1,6 @@
 import { createRange } from '../../engine/arrays';
-import type { MessageParams } from '../../engine/message';
 import {
   EMPTY,
-  type Candidates,
   type Deduction,
   type Difficulty,
   type SolverState,
@@ -10,15 +8,8 @@ import {
 } from '../../engine/model';
 import { memoizeByScope } from '../../engine/solverState';
 import { narrowCell } from '../../engine/techniques/cellNarrowing';
-import { countMarks, getStopName, STOPS, type Spoke } from './givens';
-
-/** The input of `HintDiagram`: per spoke, which remaining stops put a mark on it. */
-export interface SpokeDiagram {
-  readonly rings: readonly string[];
-  readonly spokes: readonly Spoke[];
-  readonly candidates: Candidates;
-  readonly targetRing: number;
-}
+import { createExplanation, type SpokeDiagram, type TechniqueKey } from './explanations';
+import { countMarks, STOPS, type Spoke } from './givens';
 
 /** What each ring adds to a total at each stop. */
 type Contributions = readonly (readonly number[])[];
@@ -59,7 +50,7 @@ function combineEquations(first: Equation, second: Equation, sign: 1 | -1): Equa
 }
 
 interface BoundOptions {
-  readonly key: string;
+  readonly key: TechniqueKey;
   readonly difficulty: Difficulty;
   /** `upper`: the other rings' minimum caps this ring. `lower`: their maximum leaves a deficit. */
   readonly bound: 'upper' | 'lower';
@@ -116,22 +107,18 @@ function narrowRing(
   const isKept = (stop: number): boolean =>
     bound === 'upper' ? contributions[ring][stop] <= limit : contributions[ring][stop] >= limit;
   if (state.candidates[ring].every(isKept)) return undefined;
-  const params: MessageParams = {
-    context: getTotalContext(total, limit),
-    ring: ring + 1,
-    total,
-    firstTotal: spokes[0].total,
-    secondTotal: spokes[spokes.length - 1].total,
-    othersAmount: formatAmount(othersAmount),
-    limit: formatAmount(limit),
-    stops: state.candidates[ring].filter(isKept).map(getStopName),
+  const amounts = rings.map((_, other) => getExtreme(state, contributions, other, options));
+  const diagram: SpokeDiagram = {
+    ...{ rings, spokes, bound, amounts },
+    candidates: state.candidates,
+    targetRing: ring,
   };
-  const diagram: SpokeDiagram = { rings, spokes, candidates: state.candidates, targetRing: ring };
+  const keptStops = state.candidates[ring].filter(isKept);
   return {
     ...narrowCell(state, ring, isKept)?.changes,
     regionCells: [ring],
     evidenceClues: spokes.map(({ slot }) => slot),
-    explanation: { key: `hints.${key}.${bound}`, params },
+    explanation: createExplanation(key, diagram, { total, limit, keptStops }),
     diagram,
   };
 }
@@ -152,15 +139,6 @@ function createRingTechniques(scope: readonly number[], spokeBound: SpokeBound):
       return narrowRing(state, spokeBound, ring, extremeSum);
     },
   }));
-}
-
-function getTotalContext(total: number, limit: number): string {
-  if (total === 0) return 'zeroTotal';
-  return limit === 0 ? 'zeroLimit' : 'plain';
-}
-
-function formatAmount(amount: number): string {
-  return String(amount).replace('-', '−');
 }
 
 const SINGLE_SPOKE_BOUNDS: BoundOptions[] = [
