@@ -6,14 +6,15 @@ import { createCircleFrame, getCenter, getFramesPath, selectFrames } from '../..
 import { PaintBoard } from '../../boards/input/PaintBoard';
 import { createSinglePieceDrag } from '../../boards/input/singlePieceDrag';
 import { HighlightHalo } from '../../boards/shapes/HighlightHalo';
+import { ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
 import { ABSENT, PRESENT } from '../../engine/techniques/presence';
 import { boardColors } from '../../theme';
 import { BLANK_PILLAR, createFloorPlan, type AkariGivens } from './givens';
 import { createLayout } from './layout';
-import { isCellLit } from './logic';
-import { Palace } from './Palace';
+import { findLitCells } from './logic';
+import { Palace, VaultGlow } from './Palace';
 import { Pillar } from './Pillar';
 import { Torchlight } from './Torchlight';
 
@@ -23,7 +24,7 @@ export function Board(board: BoardProps<AkariGivens>): ReactElement {
   const { givens, values, highlights, completedClues } = board;
   const plan = useMemo(() => createFloorPlan(givens), [givens]);
   const layout = useMemo(() => createLayout(plan), [plan]);
-  const litCells = plan.floorCells.filter((cell) => isCellLit(plan, values, cell));
+  const litCells = useMemo(() => findLitCells(plan, values), [plan, values]);
   // The canvas draws a hint's crosses in dark blue, which needs a pale ground.
   const noteDiscs = selectFrames(
     layout.cellFrames,
@@ -33,7 +34,7 @@ export function Board(board: BoardProps<AkariGivens>): ReactElement {
   // A 0 is met from the start, but it informs the player while a cell beside it is dark and unmarked.
   const activeZeros = plan.pillars.filter(
     ({ total, cells }) =>
-      total === 0 && cells.some((cell) => values[cell] !== ABSENT && !litCells.includes(cell)),
+      total === 0 && cells.some((cell) => values[cell] !== ABSENT && !litCells.has(cell)),
   );
   const isDimmed = (clue: number): boolean =>
     completedClues.has(clue) && activeZeros.every((pillar) => pillar.clue !== clue);
@@ -41,7 +42,7 @@ export function Board(board: BoardProps<AkariGivens>): ReactElement {
   function getCellLabel(cell: number): Message {
     const params = getPositionParams(plan.size, cell);
     if (values[cell] === PRESENT) return { key: 'labels.torch', params };
-    const context = litCells.includes(cell) ? 'lit' : 'dark';
+    const context = litCells.has(cell) ? 'lit' : 'dark';
     const key = values[cell] === ABSENT ? 'labels.cross' : 'labels.floor';
     return { key, params: { ...params, context } };
   }
@@ -59,20 +60,26 @@ export function Board(board: BoardProps<AkariGivens>): ReactElement {
     >
       {(shownValues) => (
         <>
-          <Palace layout={layout} litShare={litCells.length / plan.floorCells.length} />
+          <Palace layout={layout} />
+          <VaultGlow litShare={litCells.size / plan.floorCells.length} />
           <Torchlight {...{ plan, layout }} values={shownValues} />
-          {layout.clueFrames.map(
-            (frame, clue) =>
-              frame && (
+          <ShapeList>
+            {layout.clueFrames.flatMap((frame, clue) =>
+              frame ? (
                 <Pillar
                   key={clue}
                   frame={frame}
                   symbol={plan.symbols[clue]}
                   isCompleted={isDimmed(clue)}
                 />
+              ) : (
+                []
               ),
+            )}
+          </ShapeList>
+          {noteDiscs.length > 0 && (
+            <Path d={getFramesPath(noteDiscs)} fill={boardColors.tile} fillOpacity={0.8} />
           )}
-          <Path d={getFramesPath(noteDiscs)} fill={boardColors.tile} fillOpacity={0.8} />
           <HighlightHalo {...{ highlights, layout }} />
         </>
       )}

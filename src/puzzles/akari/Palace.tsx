@@ -67,9 +67,24 @@ function getFloorCarvingsPath({ cellFrames, pitch }: AkariLayout): string {
     .join('');
 }
 
-const Floor = memo(function Floor({ layout }: { readonly layout: AkariLayout }): ReactElement {
+/** The facade, cut away to show the unlit floor. */
+export const Palace = memo(function Palace({
+  layout,
+}: {
+  readonly layout: AkariLayout;
+}): ReactElement {
   return (
     <>
+      <Tablet width={layout.width} height={layout.height} outline={OUTLINE} />
+      <Path d={FRIEZE} fill={boardColors.clay} />
+      <Path d={VAULTS_PATH} fill={NIGHT_COLOR} stroke={boardColors.board} strokeWidth={1.6} />
+      <Path d={LATTICE_PATH} fill="none" stroke={boardColors.board} strokeWidth={1.3} />
+      <Path
+        d={getSteppedFretPath({ x: 146, y: 3, width: 74, height: 7.5 }) + JOINTS_PATH}
+        fill="none"
+        stroke={boardColors.edge}
+        strokeWidth={0.9}
+      />
       <Path d={getFramePath(insetFrame(FLOOR_FRAME, -1))} fill={NIGHT_COLOR} />
       {FLAGSTONE_COLORS.map((color, parity) => (
         <Path key={color} d={getFlagstonesPath(layout, parity)} fill={color} />
@@ -79,28 +94,11 @@ const Floor = memo(function Floor({ layout }: { readonly layout: AkariLayout }):
   );
 });
 
-interface PalaceProps {
-  readonly layout: AkariLayout;
-  /** How much of the floor is lit, from 0 to 1. The vaults of the facade light up with it. */
+/** Lights the vaults of the facade. `litShare` is how much of the floor is lit, from 0 to 1. */
+export const VaultGlow = memo(function VaultGlow({
+  litShare,
+}: {
   readonly litShare: number;
-}
-
-/** The facade, cut away to show the unlit floor. */
-export const Palace = memo(function Palace({ layout, litShare }: PalaceProps): ReactElement {
-  return (
-    <>
-      <Tablet width={layout.width} height={layout.height} outline={OUTLINE} />
-      <Path d={FRIEZE} fill={boardColors.clay} />
-      <Path d={VAULTS_PATH} fill={NIGHT_COLOR} stroke={boardColors.board} strokeWidth={1.6} />
-      <Path d={VAULTS_PATH} fill="#F6B94E" fillOpacity={litShare ** 2} />
-      <Path d={LATTICE_PATH} fill="none" stroke={boardColors.board} strokeWidth={1.3} />
-      <Path
-        d={getSteppedFretPath({ x: 146, y: 3, width: 74, height: 7.5 }) + JOINTS_PATH}
-        fill="none"
-        stroke={boardColors.edge}
-        strokeWidth={0.9}
-      />
-      <Floor layout={layout} />
-    </>
-  );
+}): ReactElement {
+  return <Path d={VAULTS_PATH} fill="#F6B94E" fillOpacity={litShare ** 2} />;
 });

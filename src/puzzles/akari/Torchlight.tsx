@@ -14,11 +14,12 @@ import {
   type Frame,
 } from '../../boards/geometry';
 import { getCrossPath } from '../../boards/shapes/markPaths';
+import { MemoizedShapes } from '../../boards/shapes/MemoizedShapes';
 import { ABSENT, PRESENT } from '../../engine/techniques/presence';
 import { boardColors } from '../../theme';
 import type { FloorPlan } from './givens';
 import type { AkariLayout } from './layout';
-import { isCellLit } from './logic';
+import { findLitCells } from './logic';
 
 const LIT_FLOOR_COLOR = '#D9973F';
 const BEAM_COLOR = '#FFDF8E';
@@ -51,12 +52,16 @@ interface TorchlightProps {
 }
 
 /** The torches, the floor that they light, and the player's crosses. */
-export function Torchlight({ plan, layout, values }: TorchlightProps): ReactElement {
+export const Torchlight = memo(function Torchlight({
+  plan,
+  layout,
+  values,
+}: TorchlightProps): ReactElement {
   const glowId = `${useSvgIdPrefix()}glow`;
-  const { gridFrames, pitch } = layout;
+  const { gridFrames, gridPaths, pitch } = layout;
   const listTorches = (cells: readonly number[]): number[] =>
     cells.filter((cell) => values[cell] === PRESENT);
-  const litCells = plan.floorCells.filter((cell) => isCellLit(plan, values, cell));
+  const litCells = findLitCells(plan, values);
   const beamFrames = plan.galleries
     .filter((cells) => cells.length > 1 && listTorches(cells).length > 0)
     .map((cells) => ({
@@ -70,37 +75,46 @@ export function Torchlight({ plan, layout, values }: TorchlightProps): ReactElem
     .join('');
   const getCrossesPath = (isLit: boolean): string =>
     plan.floorCells
-      .filter((cell) => values[cell] === ABSENT && litCells.includes(cell) === isLit)
+      .filter((cell) => values[cell] === ABSENT && litCells.has(cell) === isLit)
       .map((cell) => getCrossPath(getCenter(gridFrames[cell]), 0.24 * pitch))
       .join('');
 
   return (
     <>
-      <Defs>
-        <RadialGradient id={glowId} cx="50%" cy="50%" r="50%">
-          <Stop offset="0.35" stopColor="#FFF8DF" />
-          <Stop offset="1" stopColor={BEAM_COLOR} stopOpacity={0} />
-        </RadialGradient>
-      </Defs>
-      <Path d={getFramesPath(selectFrames(gridFrames, litCells))} fill={LIT_FLOOR_COLOR} />
+      <MemoizedShapes>
+        <Defs>
+          <RadialGradient id={glowId} cx="50%" cy="50%" r="50%">
+            <Stop offset="0.35" stopColor="#FFF8DF" />
+            <Stop offset="1" stopColor={BEAM_COLOR} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+      </MemoizedShapes>
+      <Path d={[...litCells].map((cell) => gridPaths[cell]).join('')} fill={LIT_FLOOR_COLOR} />
       <Path d={getFramesPath(beamFrames)} fill={BEAM_COLOR} fillOpacity={0.42} />
-      <Path d={getCrossesPath(true)} stroke={HANDLE_COLOR} strokeWidth={2} strokeLinecap="round" />
-      <Path
-        d={getCrossesPath(false)}
-        stroke={boardColors.board}
-        strokeWidth={2}
-        strokeLinecap="round"
-      />
-      <Path
-        d={conflictsPath}
-        fill="none"
-        stroke={boardColors.error}
-        strokeWidth={4}
-        strokeDasharray="5 3"
-      />
+      <MemoizedShapes>
+        <Path
+          d={getCrossesPath(true)}
+          stroke={HANDLE_COLOR}
+          strokeWidth={2}
+          strokeLinecap="round"
+        />
+        <Path
+          d={getCrossesPath(false)}
+          stroke={boardColors.board}
+          strokeWidth={2}
+          strokeLinecap="round"
+        />
+        <Path
+          d={conflictsPath}
+          fill="none"
+          stroke={boardColors.error}
+          strokeWidth={4}
+          strokeDasharray="5 3"
+        />
+      </MemoizedShapes>
       {listTorches(plan.floorCells).map((cell) => (
         <Torch key={cell} frame={gridFrames[cell]} glowId={glowId} />
       ))}
     </>
   );
-}
+});

@@ -1,4 +1,10 @@
-import { BOARD_WIDTH, createGridFrames, type BoardLayout, type Frame } from '../../boards/geometry';
+import {
+  BOARD_WIDTH,
+  createGridFrames,
+  getFramePath,
+  type BoardLayout,
+  type Frame,
+} from '../../boards/geometry';
 import { TABLET_BASE_HEIGHT } from '../../boards/shapes/Tablet';
 import { FLOOR, type FloorPlan } from './givens';
 
@@ -19,6 +25,8 @@ export const FACE_HEIGHT = ROOF_HEIGHT + FLOOR_SIDE + PLINTH_HEIGHT;
 export interface AkariLayout extends BoardLayout {
   /** The frame of every grid cell, floor or pillar. */
   readonly gridFrames: readonly Frame[];
+  /** The path data of each of `gridFrames`. */
+  readonly gridPaths: readonly string[];
   readonly pitch: number;
 }
 
@@ -34,6 +42,7 @@ export function createLayout({ size, symbols }: FloorPlan): AkariLayout {
     cellFrames: gridFrames.map((frame, cell) => (symbols[cell] === FLOOR ? frame : undefined)),
     clueFrames: gridFrames.map((frame, cell) => (symbols[cell] === FLOOR ? undefined : frame)),
     gridFrames,
+    gridPaths: gridFrames.map(getFramePath),
     pitch,
   };
 }

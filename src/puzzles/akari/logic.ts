@@ -20,8 +20,9 @@ import {
 } from './givens';
 import { createTechniques } from './techniques';
 
-export function isCellLit(plan: FloorPlan, values: readonly number[], cell: number): boolean {
-  return listLightSources(plan, cell).some((source) => values[source] === PRESENT);
+export function findLitCells(plan: FloorPlan, values: readonly number[]): Set<number> {
+  const torchCells = plan.floorCells.filter((cell) => values[cell] === PRESENT);
+  return new Set(torchCells.flatMap((cell) => [cell, ...plan.visibleCells[cell]]));
 }
 
 function createLightRule(plan: FloorPlan, cell: number): Rule {
@@ -51,7 +52,7 @@ function createModel(givens: AkariGivens): PuzzleModel {
         (count) => createCountCompletion(count, ABSENT),
       ),
     createTechniques: () => createTechniques(plan),
-    isVisiblyUnfinished: (values) => plan.floorCells.some((cell) => !isCellLit(plan, values, cell)),
+    isVisiblyUnfinished: (values) => findLitCells(plan, values).size < plan.floorCells.length,
   };
 }
 
