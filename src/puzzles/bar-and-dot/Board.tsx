@@ -7,6 +7,7 @@ import { getCenter, type Frame, type Point } from '../../boards/geometry';
 import { PaintBoard } from '../../boards/input/PaintBoard';
 import { BoardText } from '../../boards/shapes/BoardText';
 import { CellFace, getCellKind, type CellKind } from '../../boards/shapes/CellFace';
+import { ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { Tablet } from '../../boards/shapes/Tablet';
 import { getGridSize, getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
@@ -118,26 +119,30 @@ export function Board(board: BoardProps<BarAndDotGivens>): ReactElement {
             x={getCenter(layout.clueFrames[0]).x}
             y={getCenter(layout.clueFrames[lines.length - 1]).y}
           />
-          {layout.cellFrames.map((frame, cell) => (
-            <CounterCell
-              key={cell}
-              frame={frame}
-              kind={getCellKind({ ...board, values }, cell)}
-              counter={values[cell]}
-              hasDigit={hasDigit}
-            />
-          ))}
-          {lines.map((line) => (
-            <LineNumeral
-              key={line.clue}
-              frame={layout.clueFrames[line.clue]}
-              total={line.total}
-              placedBarCount={getPlacedCount(line, values, BAR)}
-              placedDotCount={getPlacedCount(line, values, DOT)}
-              isCompleted={completedClues.has(line.clue)}
-              hasDigit={hasDigit}
-            />
-          ))}
+          <ShapeList>
+            {layout.cellFrames.map((frame, cell) => (
+              <CounterCell
+                key={cell}
+                frame={frame}
+                kind={getCellKind({ ...board, values }, cell)}
+                counter={values[cell]}
+                hasDigit={hasDigit}
+              />
+            ))}
+          </ShapeList>
+          <ShapeList>
+            {lines.map((line) => (
+              <LineNumeral
+                key={line.clue}
+                frame={layout.clueFrames[line.clue]}
+                total={line.total}
+                placedBarCount={getPlacedCount(line, values, BAR)}
+                placedDotCount={getPlacedCount(line, values, DOT)}
+                isCompleted={completedClues.has(line.clue)}
+                hasDigit={hasDigit}
+              />
+            ))}
+          </ShapeList>
         </>
       )}
     </PaintBoard>
