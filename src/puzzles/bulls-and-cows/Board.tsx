@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { G, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import type { BoardProps } from '../../boards/boardProps';
 import { BoardCanvas } from '../../boards/canvas/BoardCanvas';
@@ -7,9 +7,10 @@ import type { BoardTarget } from '../../boards/canvas/boardInteraction';
 import { getFramePath, insetFrame } from '../../boards/geometry';
 import { BlockBadge } from '../../boards/glyphs/BlockBadge';
 import { GlyphSlot } from '../../boards/glyphs/GlyphSlot';
-import { createValueMove } from '../../boards/input/valueMoves';
+import { tapValueCell } from '../../boards/input/valueMoves';
 import { getCellKind } from '../../boards/shapes/CellFace';
 import { COMPLETED_CLUE_OPACITY } from '../../boards/shapes/markPaths';
+import { MemoizedShapes, ShapeList } from '../../boards/shapes/MemoizedShapes';
 import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
 import { boardColors } from '../../theme';
@@ -36,7 +37,7 @@ export function Board(board: BoardProps<EmblemGivens>): ReactElement {
   const { givens, values, pencilMarks, completedClues, highlights, input } = board;
   const layout = useMemo(() => createLayout(givens), [givens]);
   const slotCount = getSlotCount(givens);
-  const { target: selectedSlot, tool, isPencilMode } = input?.selection ?? {};
+  const selectedSlot = input?.selection.target;
 
   // A hint ignores the player's marks, so its own conclusions replace them while it is shown.
   const marks = PARTS.map((_, part) =>
@@ -50,9 +51,7 @@ export function Board(board: BoardProps<EmblemGivens>): ReactElement {
 
   function tapTarget(target: number): void {
     if (target >= slotCount) input?.makeMove(createPartMarkMove(board, target - slotCount));
-    else if (tool !== undefined)
-      input?.makeMove(createValueMove(board, target, tool, isPencilMode));
-    else input?.updateSelection({ target: target === selectedSlot ? undefined : target });
+    else tapValueCell(board, target);
   }
 
   const slotTargets = layout.slotFrames.map((frame, slot): BoardTarget => {
@@ -90,7 +89,7 @@ export function Board(board: BoardProps<EmblemGivens>): ReactElement {
       {layout.slotFrames.map((frame, slot) => {
         const candidates = values[slot] === EMPTY ? pencilMarks[slot] : undefined;
         return (
-          <G key={slot}>
+          <MemoizedShapes key={slot}>
             <GlyphSlot
               frame={frame}
               kind={getCellKind(board, slot)}
@@ -98,17 +97,19 @@ export function Board(board: BoardProps<EmblemGivens>): ReactElement {
               number={candidates ? undefined : slot + 1}
             />
             {candidates && <PartCandidates frame={frame} parts={candidates} />}
-          </G>
+          </MemoizedShapes>
         );
       })}
-      {layout.partFrames.map((frame, part) => (
-        <MarkedPart key={part} {...{ frame, part }} mark={marks[part]} />
-      ))}
+      <ShapeList>
+        {layout.partFrames.map((frame, part) => (
+          <MarkedPart key={part} {...{ frame, part }} mark={marks[part]} />
+        ))}
+      </ShapeList>
       {givens.copies.map((copy, clue) => {
         const frame = layout.clueFrames[clue];
         const slotFrames = layout.copySlotFrames[clue];
         return (
-          <G key={clue}>
+          <MemoizedShapes key={clue}>
             <CopyShard {...{ copy, clue, frame, slotFrames }} />
             {copy.parts.map((part, slot) => (
               <MarkedPart key={part} frame={slotFrames[slot]} part={part} mark={marks[part]} />
@@ -125,7 +126,7 @@ export function Board(board: BoardProps<EmblemGivens>): ReactElement {
               y={frame.y + frame.height - 12}
               name={getIndexLetter(clue)}
             />
-          </G>
+          </MemoizedShapes>
         );
       })}
     </BoardCanvas>

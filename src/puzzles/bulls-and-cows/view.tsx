@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 
 import type { ControlsProps, PuzzleView } from '../../boards/boardProps';
 import { createCenteredFrame } from '../../boards/geometry';
@@ -12,17 +12,23 @@ import { PARTS, type EmblemGivens } from './givens';
 
 const KEY_SIGN_FRAME = createCenteredFrame(FACE_CENTER, 32);
 
+function renderPartFace(part: number, color: string): ReactNode {
+  return <GlyphSign sign={PARTS[part].sign} frame={KEY_SIGN_FRAME} color={color} />;
+}
+
 function Controls(controls: ControlsProps<EmblemGivens>): ReactElement {
   const { getText } = usePuzzleText(controls.typeId);
+  const getKeyLabel = useCallback(
+    (part: number) => getText(`parts.${PARTS[part].name}`),
+    [getText],
+  );
   return (
     <Keypad
       controls={controls}
       values={createRange(PARTS.length)}
       copyCount={1}
-      getKeyLabel={(part) => getText(`parts.${PARTS[part].name}`)}
-      renderFace={(part, color) => (
-        <GlyphSign sign={PARTS[part].sign} frame={KEY_SIGN_FRAME} color={color} />
-      )}
+      getKeyLabel={getKeyLabel}
+      renderFace={renderPartFace}
     />
   );
 }
