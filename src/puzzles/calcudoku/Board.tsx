@@ -4,6 +4,7 @@ import type { BoardProps } from '../../boards/boardProps';
 import { ValueBoard } from '../../boards/input/ValueBoard';
 import { getCellKind } from '../../boards/shapes/CellFace';
 import { LargeDigitCell } from '../../boards/shapes/LargeDigitCell';
+import { ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { getGridSize, getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
 import { selectShowsArabicDigits } from '../../settings/settingsSlice';
@@ -42,23 +43,27 @@ export function Board(board: BoardProps<CalcudokuGivens>): ReactElement {
   return (
     <ValueBoard {...{ board, layout, getCellLabel, getClueLabel }}>
       <Stall layout={layout} />
-      {layout.cellFrames.map((frame, cell) => (
-        <LargeDigitCell
-          key={cell}
-          frame={frame}
-          kind={getCellKind(board, cell)}
-          value={values[cell]}
-          pencilMarks={pencilMarks[cell]}
-        />
-      ))}
-      {cages.map(({ clue, operation, total }) => (
-        <CageTag
-          key={clue}
-          frame={layout.clueFrames[clue]}
-          isCompleted={completedClues.has(clue)}
-          {...{ operation, total, hasDigit }}
-        />
-      ))}
+      <ShapeList>
+        {layout.cellFrames.map((frame, cell) => (
+          <LargeDigitCell
+            key={cell}
+            frame={frame}
+            kind={getCellKind(board, cell)}
+            value={values[cell]}
+            pencilMarks={pencilMarks[cell]}
+          />
+        ))}
+      </ShapeList>
+      <ShapeList>
+        {cages.map(({ clue, operation, total }) => (
+          <CageTag
+            key={clue}
+            frame={layout.clueFrames[clue]}
+            isCompleted={completedClues.has(clue)}
+            {...{ operation, total, hasDigit }}
+          />
+        ))}
+      </ShapeList>
     </ValueBoard>
   );
 }
