@@ -1,7 +1,7 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 
 import type { BoardProps, Move } from '../../boards/boardProps';
-import { getCenter } from '../../boards/geometry';
+import { getCenter, type Frame } from '../../boards/geometry';
 import { getConnectedPath } from '../../boards/input/dragPaths';
 import { EdgeBoard } from '../../boards/input/EdgeBoard';
 import {
@@ -10,6 +10,7 @@ import {
   getPresenceTool,
 } from '../../boards/input/linkInput';
 import { HighlightHalo } from '../../boards/shapes/HighlightHalo';
+import { ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { Numeral } from '../../boards/shapes/Numeral';
 import { findLink, listPathLinks } from '../../engine/linkGraph';
 import type { Message } from '../../engine/message';
@@ -26,6 +27,21 @@ import {
 import { createLayout } from './layout';
 import { listCounterPlacements } from './moves';
 import { TallyEntry } from './TallyEntry';
+
+interface NumeralsProps {
+  readonly frames: readonly Frame[];
+  readonly numerals: readonly number[];
+}
+
+const Numerals = memo(function Numerals({ frames, numerals }: NumeralsProps): ReactElement {
+  return (
+    <>
+      {frames.map((frame, square) => (
+        <Numeral key={square} {...getCenter(frame)} size={frame.width} value={numerals[square]} />
+      ))}
+    </>
+  );
+});
 
 export function Board(board: BoardProps<DominosaGivens>): ReactElement {
   const { givens, values, highlights } = board;
@@ -77,22 +93,17 @@ export function Board(board: BoardProps<DominosaGivens>): ReactElement {
       <Cloth layout={layout} />
       <Counters {...{ grid, layout, values }} />
       <HighlightHalo {...{ highlights, layout }} />
-      {layout.squareFrames.map((frame, square) => (
-        <Numeral
-          key={square}
-          {...getCenter(frame)}
-          size={frame.width}
-          value={grid.numerals[square]}
-        />
-      ))}
-      {grid.dominoes.map((domino) => (
-        <TallyEntry
-          key={domino.clue}
-          frame={layout.clueFrames[domino.clue]}
-          name={getDominoName(domino)}
-          useCount={countUses(domino)}
-        />
-      ))}
+      <Numerals frames={layout.squareFrames} numerals={grid.numerals} />
+      <ShapeList>
+        {grid.dominoes.map((domino) => (
+          <TallyEntry
+            key={domino.clue}
+            frame={layout.clueFrames[domino.clue]}
+            name={getDominoName(domino)}
+            useCount={countUses(domino)}
+          />
+        ))}
+      </ShapeList>
     </EdgeBoard>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { getCenter, getFramesPath, insetFrame, type Frame } from '../../boards/geometry';
@@ -29,7 +29,11 @@ interface CountersProps {
 }
 
 /** Raised jade counters under the joined numerals, and a stick between free ones marked apart. */
-export function Counters({ grid, layout, values }: CountersProps): ReactElement {
+export const Counters = memo(function Counters({
+  grid,
+  layout,
+  values,
+}: CountersProps): ReactElement {
   const counters = layout.cellFrames.filter((_, link) => values[link] === PRESENT);
   const sticks = layout.cellFrames.filter(
     (_, link) => values[link] === ABSENT && !overlapsCounter(grid, values, link),
@@ -60,4 +64,4 @@ export function Counters({ grid, layout, values }: CountersProps): ReactElement 
       />
     </>
   );
-}
+});
