@@ -14,6 +14,7 @@ import {
 } from '../../boards/geometry';
 import { CandidateList } from '../../boards/shapes/CandidateList';
 import { getCellKind } from '../../boards/shapes/CellFace';
+import { MemoizedShapes, ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { Numeral } from '../../boards/shapes/Numeral';
 import { getGridSize, getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
@@ -40,7 +41,7 @@ export function Board(props: BoardProps<FillominoGivens>): ReactElement {
     [grid],
   );
   const layout = { width: BOARD_WIDTH, height: getBoardHeight(grid), cellFrames, clueFrames: [] };
-  const plots = listPlots(field, values);
+  const plots = useMemo(() => listPlots(field, values), [field, values]);
   const findPlot = (cell: number): Plot | undefined =>
     plots.find(({ cells }) => cells.includes(cell));
   const finishedCells = plots.filter(isPlotFinished).flatMap(({ cells }) => cells);
@@ -90,8 +91,10 @@ export function Board(props: BoardProps<FillominoGivens>): ReactElement {
     >
       <Farmland grid={grid} />
       <PlotBeds {...{ grid, cellFrames, plots }} />
-      <Path d={entryTilesPath} fill={boardColors.tile} fillOpacity={0.75} />
-      {field.cells.map(renderCell)}
+      <MemoizedShapes>
+        <Path d={entryTilesPath} fill={boardColors.tile} fillOpacity={0.75} />
+      </MemoizedShapes>
+      <ShapeList>{field.cells.map(renderCell)}</ShapeList>
       <Harvest {...{ grid, cellFrames, plots }} />
     </BoardCanvas>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { ArtShape } from '../../art/ArtShape';
@@ -27,7 +27,11 @@ function getSproutPath(frame: Frame): string {
 }
 
 /** Outlines each plot: dashed while it is short, planted when finished, red when too large. */
-export function PlotBeds({ grid, cellFrames, plots }: PlotBedsProps): ReactElement {
+export const PlotBeds = memo(function PlotBeds({
+  grid,
+  cellFrames,
+  plots,
+}: PlotBedsProps): ReactElement {
   const getBedsPath = (beds: readonly Plot[]): string =>
     beds.map(({ cells }) => getCellGroupPath(grid, cells, BED_INSET, BED_RADIUS)).join('');
   const finishedPlots = plots.filter(isPlotFinished);
@@ -68,10 +72,14 @@ export function PlotBeds({ grid, cellFrames, plots }: PlotBedsProps): ReactEleme
       />
     </>
   );
-}
+});
 
 /** An ear of maize in the corner of each finished plot. */
-export function Harvest({ grid, cellFrames, plots }: PlotBedsProps): ReactElement {
+export const Harvest = memo(function Harvest({
+  grid,
+  cellFrames,
+  plots,
+}: PlotBedsProps): ReactElement {
   return (
     <>
       {plots.filter(isPlotFinished).map(({ cells }) => {
@@ -90,4 +98,4 @@ export function Harvest({ grid, cellFrames, plots }: PlotBedsProps): ReactElemen
       })}
     </>
   );
-}
+});

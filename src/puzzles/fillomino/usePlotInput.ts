@@ -1,34 +1,18 @@
-import { useState } from 'react';
-
 import type { BoardProps } from '../../boards/boardProps';
-import type { BoardInteraction } from '../../boards/canvas/boardInteraction';
-import { createValueMove, isEditable } from '../../boards/input/valueMoves';
-import { applyPlacements } from '../../engine/boardChecks';
+import { useDragPreview, type PreviewedInput } from '../../boards/input/useDragPreview';
+import { tapValueCell } from '../../boards/input/valueMoves';
 import type { Placement } from '../../engine/model';
 import type { NeighborTable } from '../../engine/techniques/regionGrowth';
 import { listDragPlacements } from './plotMoves';
 
-interface PlotInput {
-  readonly interaction: BoardInteraction;
-  /** The board's values with the preview of a drag. */
-  readonly shownValues: readonly number[];
-}
-
 /** Taps work with the keypad, and a drag from a numeral extends its plot. */
-export function usePlotInput(board: BoardProps, neighborTable: NeighborTable): PlotInput {
+export function usePlotInput(board: BoardProps, neighborTable: NeighborTable): PreviewedInput {
   const { input, values } = board;
-  const { target, tool, isPencilMode } = input?.selection ?? {};
-  const [dragPath, setDragPath] = useState<readonly number[]>();
 
   const listPlacements = (path: readonly number[]): Placement[] =>
-    isPencilMode ? [] : listDragPlacements(neighborTable, values, path);
-
-  function tapCell(cell: number): void {
-    if (tool === undefined) input?.updateSelection({ target: cell === target ? undefined : cell });
-    else if (isEditable(board, cell)) {
-      input?.makeMove(createValueMove(board, cell, tool, isPencilMode));
-    }
-  }
+    input?.selection.isPencilMode ? [] : listDragPlacements(neighborTable, values, path);
+  const { shownValues, onDragChange } = useDragPreview(values, listPlacements);
+  const tapCell = (cell: number): void => tapValueCell(board, cell);
 
   function finishDrag(path: readonly number[]): void {
     const placements = listPlacements(path);
@@ -39,7 +23,7 @@ export function usePlotInput(board: BoardProps, neighborTable: NeighborTable): P
   }
 
   return {
-    interaction: { onTap: tapCell, onDragChange: setDragPath, onDragEnd: finishDrag },
-    shownValues: dragPath ? applyPlacements(values, listPlacements(dragPath)) : values,
+    interaction: { onTap: tapCell, onDragChange, onDragEnd: finishDrag },
+    shownValues,
   };
 }
