@@ -4,13 +4,14 @@ import type { BoardProps, Move } from '../../boards/boardProps';
 import { EdgeBoard } from '../../boards/input/EdgeBoard';
 import { getNodeLabelParams, getPresenceTool } from '../../boards/input/linkInput';
 import { HighlightHalo } from '../../boards/shapes/HighlightHalo';
+import { ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { Tablet } from '../../boards/shapes/Tablet';
 import { applyPlacements } from '../../engine/boardChecks';
 import { findLink, listPathLinks } from '../../engine/linkGraph';
 import { EMPTY } from '../../engine/model';
 import { ABSENT } from '../../engine/techniques/presence';
 import { boardColors } from '../../theme';
-import { City } from './City';
+import { City, getCityState } from './City';
 import { Forest } from './Forest';
 import { createCityMap, type HashiGivens } from './givens';
 import { createLayout } from './layout';
@@ -57,15 +58,17 @@ export function Board(board: BoardProps<HashiGivens>): ReactElement {
       <Tablet width={layout.width} height={layout.height} />
       <Forest layout={layout} />
       <Roads {...{ map, layout, values }} />
-      {map.totals.map((total, city) => (
-        <City
-          key={city}
-          center={layout.cityCenters[city]}
-          size={layout.citySize}
-          total={total}
-          missingCount={countMissingRoads(map, values, city)}
-        />
-      ))}
+      <ShapeList>
+        {map.totals.map((total, city) => (
+          <City
+            key={city}
+            center={layout.cityCenters[city]}
+            size={layout.citySize}
+            total={total}
+            state={getCityState(countMissingRoads(map, values, city))}
+          />
+        ))}
+      </ShapeList>
       <HighlightHalo
         {...{ highlights, layout }}
         selectedFrame={selectedCity === undefined ? undefined : layout.clueFrames[selectedCity]}

@@ -21,28 +21,31 @@ const CITY_ART = {
   ],
 };
 
+/** Whether a city has fewer roads than its numeral, exactly as many, or more. */
+type CityState = 'open' | 'complete' | 'exceeded';
+
+export function getCityState(missingRoadCount: number): CityState {
+  if (missingRoadCount === 0) return 'complete';
+  return missingRoadCount > 0 ? 'open' : 'exceeded';
+}
+
 interface CityProps {
   readonly center: Point;
   readonly size: number;
   readonly total: number;
-  /** Negative when the city has too many roads. */
-  readonly missingCount: number;
+  readonly state: CityState;
 }
 
 /** A pyramid with its numeral. A badge appears once it has all its roads, or too many. */
-export const City = memo(function City({
-  center,
-  size,
-  total,
-  missingCount,
-}: CityProps): ReactElement {
-  const isComplete = missingCount === 0;
+export const City = memo(function City({ center, size, total, state }: CityProps): ReactElement {
+  const isComplete = state === 'complete';
   const badge = { x: center.x + 0.36 * size, y: center.y - 0.32 * size };
   const badgeRadius = Math.max(5.5, 0.13 * size);
   const exclamationPath = `M${badge.x} ${badge.y - 3}v3m0 3v0.1`;
   return (
     <>
       <ArtShape art={CITY_ART} {...center} size={size} />
+
       <Numeral
         x={center.x}
         y={center.y + 0.17 * size}
@@ -50,7 +53,7 @@ export const City = memo(function City({
         value={total}
         opacity={isComplete ? COMPLETED_CLUE_OPACITY : 1}
       />
-      {missingCount <= 0 && (
+      {state !== 'open' && (
         <>
           <Circle
             cx={badge.x}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import {
@@ -10,6 +10,7 @@ import {
 } from '../../boards/geometry';
 import { BoardText } from '../../boards/shapes/BoardText';
 import { getCrossPath } from '../../boards/shapes/markPaths';
+import { MemoizedShapes } from '../../boards/shapes/MemoizedShapes';
 import { isHorizontalLink } from '../../engine/linkGraph';
 import { boardColors } from '../../theme';
 import { FOREST_SHADOW } from './Forest';
@@ -28,7 +29,7 @@ interface RoadsProps {
 }
 
 /** Raised causeways of white slabs. */
-export function Roads({ map, layout, values }: RoadsProps): ReactElement {
+export const Roads = memo(function Roads({ map, layout, values }: RoadsProps): ReactElement {
   const { cityCenters, roadWidth } = layout;
   const path = map.links
     .flatMap((cities, link) =>
@@ -58,41 +59,40 @@ export function Roads({ map, layout, values }: RoadsProps): ReactElement {
       />
     </>
   );
-}
+});
 
 /** A cross on each closed route, and a tag on each that is limited to one road while that matters. */
 export function RouteMarks({ map, layout, values }: RoadsProps): ReactElement {
-  const marks = map.links.map((_, link) => ({
-    center: getCenter(layout.routeFrames[link]),
-    state: getRouteState(values, link),
-    isCrossed: isRouteCrossed(map, values, link),
-    hasCompleteCity: map.links[link].some((city) => countMissingRoads(map, values, city) === 0),
-  }));
+  const states = map.links.map((_, link) => getRouteState(values, link));
   // A mark on a route that a road crosses would seem to belong to that road.
-  const visibleMarks = marks.filter(({ isCrossed }) => !isCrossed);
-  const crossesPath = visibleMarks
-    .filter(({ state }) => state === 'closed')
-    .map(({ center }) => getCrossPath(center, 9))
+  const listMarkCenters = (isMarked: (link: number) => boolean): Point[] =>
+    layout.routeFrames
+      .filter((_, link) => isMarked(link) && !isRouteCrossed(map, values, link))
+      .map(getCenter);
+  const hasCompleteCity = (link: number): boolean =>
+    map.links[link].some((city) => countMissingRoads(map, values, city) === 0);
+  const crossesPath = listMarkCenters((link) => states[link] === 'closed')
+    .map((center) => getCrossPath(center, 9))
     .join('');
-  const limits = visibleMarks.filter(
-    ({ state, hasCompleteCity }) =>
-      state === 'atMostOne' || (state === 'exactlyOne' && !hasCompleteCity),
+  const limitCenters = listMarkCenters(
+    (link) =>
+      states[link] === 'atMostOne' || (states[link] === 'exactlyOne' && !hasCompleteCity(link)),
   );
   return (
-    <>
+    <MemoizedShapes>
       <Path d={crossesPath} stroke={FOREST_SHADOW} strokeWidth={6} strokeLinecap="round" />
       <Path d={crossesPath} stroke={boardColors.tile} strokeWidth={2.4} strokeLinecap="round" />
       <Path
-        d={getFramesPath(limits.map(({ center }) => createCenteredFrame(center, 20, 15)))}
+        d={getFramesPath(limitCenters.map((center) => createCenteredFrame(center, 20, 15)))}
         fill={FOREST_SHADOW}
         stroke={boardColors.tile}
         strokeWidth={0.8}
       />
-      {limits.map(({ center }, index) => (
+      {limitCenters.map((center, index) => (
         <BoardText key={index} {...center} size={13} color={boardColors.tile}>
           ≤1
         </BoardText>
       ))}
-    </>
+    </MemoizedShapes>
   );
 }
