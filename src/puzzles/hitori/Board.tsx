@@ -5,6 +5,7 @@ import type { BoardProps } from '../../boards/boardProps';
 import { BOARD_WIDTH, createGridFrames, getFramesPath } from '../../boards/geometry';
 import { PaintBoard } from '../../boards/input/PaintBoard';
 import { createSinglePieceDrag } from '../../boards/input/singlePieceDrag';
+import { ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { getDaySignName } from '../../calendar/tzolkin';
 import { getGridSize, getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
@@ -60,10 +61,14 @@ export function Board(props: BoardProps<HitoriGivens>): ReactElement {
       {(values) => (
         <>
           <Codex grid={grid} />
-          {cellFrames.map((frame, cell) => (
-            <SignCell key={cell} frame={frame} signIndex={signs[cell]} value={values[cell]} />
-          ))}
-          <Path d={getFramesPath(fadedFrames)} fill={PAPER_COLOR} fillOpacity={0.6} />
+          <ShapeList>
+            {cellFrames.map((frame, cell) => (
+              <SignCell key={cell} frame={frame} signIndex={signs[cell]} value={values[cell]} />
+            ))}
+          </ShapeList>
+          {isExplaining && (
+            <Path d={getFramesPath(fadedFrames)} fill={PAPER_COLOR} fillOpacity={0.6} />
+          )}
         </>
       )}
     </PaintBoard>
