@@ -8,6 +8,7 @@ import { ValueBoard } from '../../boards/input/ValueBoard';
 import { getCellKind } from '../../boards/shapes/CellFace';
 import { LargeDigitNumeral } from '../../boards/shapes/LargeDigitNumeral';
 import { LargeDigitCell } from '../../boards/shapes/LargeDigitCell';
+import { ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { getGridSize, getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
 import { listGridIndexes, listRuns, type KakuroGivens, type Run } from './givens';
@@ -76,24 +77,32 @@ export function Board(board: BoardProps<KakuroGivens>): ReactElement {
   return (
     <ValueBoard {...{ board, layout, getCellLabel, getClueLabel }}>
       <Storeroom layout={layout} />
-      {layout.cellFrames.map((frame, cell) => {
-        const kind = getCellKind(board, cell);
-        const value = values[cell];
-        return kind === 'entry' ? (
-          <Sack key={cell} frame={frame} value={value} />
-        ) : (
-          <LargeDigitCell key={cell} {...{ frame, kind, value }} pencilMarks={pencilMarks[cell]} />
-        );
-      })}
-      {runs.map((run) => (
-        <RunTag
-          key={run.clue}
-          frame={layout.clueFrames[run.clue]}
-          direction={run.direction}
-          total={run.total}
-          state={getTagState(run)}
-        />
-      ))}
+      <ShapeList>
+        {layout.cellFrames.map((frame, cell) => {
+          const kind = getCellKind(board, cell);
+          const value = values[cell];
+          return kind === 'entry' ? (
+            <Sack key={cell} frame={frame} value={value} />
+          ) : (
+            <LargeDigitCell
+              key={cell}
+              {...{ frame, kind, value }}
+              pencilMarks={pencilMarks[cell]}
+            />
+          );
+        })}
+      </ShapeList>
+      <ShapeList>
+        {runs.map((run) => (
+          <RunTag
+            key={run.clue}
+            frame={layout.clueFrames[run.clue]}
+            direction={run.direction}
+            total={run.total}
+            state={getTagState(run)}
+          />
+        ))}
+      </ShapeList>
     </ValueBoard>
   );
 }
