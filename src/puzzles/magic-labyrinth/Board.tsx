@@ -5,6 +5,7 @@ import { getCenter, insetFrame, type Frame } from '../../boards/geometry';
 import { ValueBoard } from '../../boards/input/ValueBoard';
 import { CandidateList } from '../../boards/shapes/CandidateList';
 import { CellFace, getCellKind, type CellKind } from '../../boards/shapes/CellFace';
+import { ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { getGridSize, getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
 import { boardColors } from '../../theme';
@@ -82,15 +83,17 @@ export function Board(board: BoardProps<LabyrinthGivens>): ReactElement {
   return (
     <ValueBoard {...{ board, layout, getCellLabel, getRelatedCells }} formatNote={formatValue}>
       <Labyrinth layout={layout} formatDayCount={formatDayCount} />
-      {layout.cellFrames.map((frame, square) => (
-        <Square
-          key={square}
-          frame={frame}
-          kind={getCellKind(board, square)}
-          value={values[square]}
-          pencilMarks={pencilMarks[square]}
-        />
-      ))}
+      <ShapeList>
+        {layout.cellFrames.map((frame, square) => (
+          <Square
+            key={square}
+            frame={frame}
+            kind={getCellKind(board, square)}
+            value={values[square]}
+            pencilMarks={pencilMarks[square]}
+          />
+        ))}
+      </ShapeList>
     </ValueBoard>
   );
 }
