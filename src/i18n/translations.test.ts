@@ -1,8 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { join, relative } from 'node:path';
+import { basename, dirname, join, relative } from 'node:path';
 
 import { findTranslationProblems } from '../../test/findTranslationProblems';
 import { LOCALES, type Locale } from './locales';
+import { isWordPuzzle } from './puzzleTranslator';
 
 const SOURCE_DIRECTORY = join(__dirname, '..');
 
@@ -10,13 +11,14 @@ const localeDirectories = readdirSync(SOURCE_DIRECTORY, { recursive: true, withF
   .filter((entry) => entry.isDirectory() && entry.name === 'locales')
   .map((entry) => relative(SOURCE_DIRECTORY, join(entry.parentPath, entry.name)));
 
-function readTranslations(directory: string, locale: Locale): object {
+function readTranslations(directory: string, locale: Locale): Record<string, unknown> {
   return JSON.parse(readFileSync(join(SOURCE_DIRECTORY, directory, `${locale}.json`), 'utf8'));
 }
 
 describe.each(localeDirectories)('%s', (directory) => {
   it.each(LOCALES)('has the keys, plural forms and placeholders of English in %s', (locale) => {
     const english = readTranslations(directory, 'en');
+    if (locale !== 'en' && isWordPuzzle(basename(dirname(directory)))) delete english.hints;
 
     expect(findTranslationProblems(english, readTranslations(directory, locale))).toEqual([]);
   });
