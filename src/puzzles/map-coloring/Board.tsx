@@ -1,22 +1,15 @@
 import { useMemo, type ReactElement } from 'react';
-import { Path } from 'react-native-svg';
 
 import type { BoardInput, BoardProps } from '../../boards/boardProps';
 import { BoardCanvas } from '../../boards/canvas/BoardCanvas';
 import { listCellTargets } from '../../boards/canvas/cellTargets';
-import {
-  getCenter,
-  getFramesPath,
-  selectFrames,
-  type Frame,
-  type Point,
-} from '../../boards/geometry';
+import { getCenter, selectFrames, type Frame, type Point } from '../../boards/geometry';
 import { createEraseMove, createValueMove, isEditable } from '../../boards/input/valueMoves';
 import { BoardText } from '../../boards/shapes/BoardText';
 import { getCellKind } from '../../boards/shapes/CellFace';
 import { DIRECTION_COLORS } from '../../boards/shapes/directionColors';
-import { getTreePath } from '../../boards/shapes/foliagePaths';
 import { HighlightHalo } from '../../boards/shapes/HighlightHalo';
+import { ShapeList } from '../../boards/shapes/MemoizedShapes';
 import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
 import { boardColors } from '../../theme';
@@ -26,20 +19,14 @@ import { isInsidePolygon } from './districtShapes';
 import { createDistrictNeighbors, getDirectionName, type MapGivens } from './givens';
 import { createLayout } from './layout';
 import { Seascape } from './Seascape';
+import { Borders, Districts, Groves } from './Terrain';
 
 const FOREST_COLOR = '#B7C796';
 const TARGET_COLOR = '#DDF1F8';
 const REGION_COLOR = '#9CD0E0';
-const TREE_COLOR = '#8FAA78';
-const BORDER_COLOR = '#3A2E1F';
 
 export function getActiveTool(input: BoardInput): number {
   return input.selection.tool ?? BEARERS[0];
-}
-
-function getGrovePath(frame: Frame): string {
-  const { x, y } = getCenter(frame);
-  return getTreePath({ x: x - 6, y: y - 2 }, 15) + getTreePath({ x: x + 7, y: y + 3 }, 12);
 }
 
 export function Board(board: BoardProps<MapGivens>): ReactElement {
@@ -72,8 +59,8 @@ export function Board(board: BoardProps<MapGivens>): ReactElement {
       neighbors: neighbors[district].map((other) => other + 1),
     },
   });
-  const getDistrictsPath = (value: number): string =>
-    getFramesPath(cellFrames.filter((_, district) => values[district] === value));
+  const selectDistricts = (value: number): Frame[] =>
+    cellFrames.filter((_, district) => values[district] === value);
   const getMarks = (district: number): readonly number[] | undefined =>
     highlights.notes?.find(({ cell }) => cell === district)?.values ?? pencilMarks[district];
   const { regionCells = [], targetCells = [] } = highlights;
@@ -94,31 +81,27 @@ export function Board(board: BoardProps<MapGivens>): ReactElement {
       interaction={{ onTap: paintDistrict, findTarget: findDistrict }}
     >
       <Seascape layout={layout} />
-      <Path d={getDistrictsPath(EMPTY)} fill={FOREST_COLOR} />
-      <Path d={getFramesPath(selectFrames(cellFrames, regionCells))} fill={REGION_COLOR} />
-      <Path d={getFramesPath(selectFrames(cellFrames, targetCells))} fill={TARGET_COLOR} />
-      <Path d={groveFrames.map(getGrovePath).join('')} fill={TREE_COLOR} />
+      <Districts frames={selectDistricts(EMPTY)} color={FOREST_COLOR} />
+      <Districts frames={selectFrames(cellFrames, regionCells)} color={REGION_COLOR} />
+      <Districts frames={selectFrames(cellFrames, targetCells)} color={TARGET_COLOR} />
+      <Groves frames={groveFrames} />
       {BEARERS.map((direction) => (
-        <Path
+        <Districts
           key={direction}
-          d={getDistrictsPath(direction)}
-          fill={DIRECTION_COLORS[direction].fill}
+          frames={selectDistricts(direction)}
+          color={DIRECTION_COLORS[direction].fill}
         />
       ))}
-      <Path
-        d={getFramesPath(cellFrames)}
-        fill="none"
-        stroke={BORDER_COLOR}
-        strokeWidth={1.6}
-        strokeLinejoin="round"
-      />
-      {cellFrames.map((frame, district) => {
-        const kind = getCellKind(board, district);
-        const directions = getMarks(district);
-        if (kind === 'empty')
-          return directions && <PencilMarks key={district} {...{ frame, directions }} />;
-        return <DistrictSign key={district} {...{ frame, kind }} direction={values[district]} />;
-      })}
+      <Borders frames={cellFrames} />
+      <ShapeList>
+        {cellFrames.map((frame, district) => {
+          const kind = getCellKind(board, district);
+          const directions = getMarks(district);
+          if (kind === 'empty')
+            return directions && <PencilMarks key={district} {...{ frame, directions }} />;
+          return <DistrictSign key={district} {...{ frame, kind }} direction={values[district]} />;
+        })}
+      </ShapeList>
       {targetCells.filter(isBlank).map((district) => (
         <BoardText
           key={district}
