@@ -8,6 +8,7 @@ import { CrossMarks } from '../../boards/shapes/CrossMarks';
 import { HighlightHalo } from '../../boards/shapes/HighlightHalo';
 import { LargeDigitNumeral } from '../../boards/shapes/LargeDigitNumeral';
 import { COMPLETED_CLUE_OPACITY } from '../../boards/shapes/markPaths';
+import { ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
@@ -52,17 +53,19 @@ export function Board(board: BoardProps<NonogramGivens>): ReactElement {
       {(values) => (
         <>
           <Cartouche layout={layout} />
-          {clueParams.map(({ run }, clue) => (
-            <LargeDigitNumeral
-              key={clue}
-              {...getCenter(clueFrames[clue])}
-              strokesWidth={0.57 * numeralSize}
-              maxHeight={0.78 * numeralSize}
-              digitSize={Math.max(MIN_DIGIT_SIZE, 0.48 * numeralSize)}
-              value={run}
-              opacity={completedClues.has(clue) ? COMPLETED_CLUE_OPACITY : 1}
-            />
-          ))}
+          <ShapeList>
+            {clueParams.map(({ run }, clue) => (
+              <LargeDigitNumeral
+                key={clue}
+                {...getCenter(clueFrames[clue])}
+                strokesWidth={0.57 * numeralSize}
+                maxHeight={0.78 * numeralSize}
+                digitSize={Math.max(MIN_DIGIT_SIZE, 0.48 * numeralSize)}
+                value={run}
+                opacity={completedClues.has(clue) ? COMPLETED_CLUE_OPACITY : 1}
+              />
+            ))}
+          </ShapeList>
           <CrossMarks frames={cellFrames.filter((_, cell) => values[cell] === BLANK)} />
           <JadeInlay layout={layout} values={values} />
           <HighlightHalo highlights={board.highlights} layout={layout} />

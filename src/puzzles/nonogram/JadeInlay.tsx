@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { createGridFrames, getFramesPath, insetFrame, type Frame } from '../../boards/geometry';
@@ -48,7 +48,7 @@ interface JadeInlayProps {
 }
 
 /** The filled cells as a raised mosaic, and their miniature in the corner. */
-export function JadeInlay({ layout, values }: JadeInlayProps): ReactElement {
+export const JadeInlay = memo(function JadeInlay({ layout, values }: JadeInlayProps): ReactElement {
   const { size, cellFrames, thumbnailFrame } = layout;
   const filledCells = values.flatMap((value, cell) => (value === FILLED ? cell : []));
   const getPiecesPath = (cells: readonly number[]): string =>
@@ -86,4 +86,4 @@ export function JadeInlay({ layout, values }: JadeInlayProps): ReactElement {
       />
     </>
   );
-}
+});
