@@ -3,6 +3,7 @@ import type { Guidance } from './guidance';
 interface LayoutConditions {
   guidance: Guidance | undefined;
   isCompact: boolean;
+  isTextLarge: boolean;
   hasTrayOverflowed: boolean;
 }
 
@@ -26,6 +27,7 @@ function isTallCard(guidance: Guidance | undefined): boolean {
 export function getPuzzleLayout({
   guidance,
   isCompact,
+  isTextLarge,
   hasTrayOverflowed,
 }: LayoutConditions): PuzzleLayout {
   const hasCard = guidance !== undefined && guidance.kind !== 'reveal';
@@ -35,7 +37,7 @@ export function getPuzzleLayout({
     hasHintTray: !hasHintButton && !hasTallCard,
     hasHintButton,
     hasActionBar: !(isCompact && hasTallCard),
-    hasBoardNotes: !(isCompact && hasCard),
+    hasBoardNotes: !((isCompact || isTextLarge) && hasCard),
     referenceShare: hasCard ? 0.32 : 0.45,
   };
 }

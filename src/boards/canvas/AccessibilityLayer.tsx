@@ -5,6 +5,7 @@ import type { Message } from '../../engine/message';
 import { usePuzzleTranslator } from '../../i18n/usePuzzleTranslator';
 import type { BoardProps } from '../boardProps';
 import { selectFrames, type BoardLayout, type Frame } from '../geometry';
+import { ShapeList } from '../shapes/MemoizedShapes';
 import { AccessibleElement, type ElementStatus } from './AccessibleElement';
 import type { BoardInteraction, BoardTarget } from './boardInteraction';
 
@@ -46,36 +47,40 @@ export function AccessibilityLayer({
 
   return (
     <>
-      {layout.clueFrames.map((frame, clue) => {
-        const label = frame && getClueLabel?.(clue);
-        if (!frame || !label) return null;
-        return (
-          <AccessibleElement
-            key={clue}
-            {...sharedProps}
-            {...{ frame, label }}
-            testID={`clue-${clue}`}
-            index={clue}
-            status={getClueStatus(clue)}
-          />
-        );
-      })}
-      {targets.map(
-        (target, index) =>
-          target && (
+      <ShapeList>
+        {layout.clueFrames.map((frame, clue) => {
+          const label = frame && getClueLabel?.(clue);
+          if (!frame || !label) return null;
+          return (
             <AccessibleElement
-              key={index}
+              key={clue}
               {...sharedProps}
-              index={index}
-              testID={`target-${index}`}
-              frame={target.frame}
-              label={target.label}
-              status={getTargetStatus(target.frame)}
-              isSelected={input?.selection.target === index}
-              onActivate={hasActions ? tapTarget : undefined}
+              {...{ frame, label }}
+              testID={`clue-${clue}`}
+              index={clue}
+              status={getClueStatus(clue)}
             />
-          ),
-      )}
+          );
+        })}
+      </ShapeList>
+      <ShapeList>
+        {targets.map(
+          (target, index) =>
+            target && (
+              <AccessibleElement
+                key={index}
+                {...sharedProps}
+                index={index}
+                testID={`target-${index}`}
+                frame={target.frame}
+                label={target.label}
+                status={getTargetStatus(target.frame)}
+                isSelected={input?.selection.target === index}
+                onActivate={hasActions ? tapTarget : undefined}
+              />
+            ),
+        )}
+      </ShapeList>
     </>
   );
 }

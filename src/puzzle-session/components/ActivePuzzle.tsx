@@ -12,7 +12,7 @@ import { useBoardInput } from '../../boards/useBoardInput';
 import { useBoardState } from '../../boards/useBoardState';
 import { useLocale } from '../../i18n/useLocale';
 import { getPuzzleType } from '../../puzzles/registry';
-import { MAX_CONTENT_WIDTH, spacing, useIsCompact } from '../../theme';
+import { MAX_CONTENT_WIDTH, spacing, useIsCompact, useIsTextLarge } from '../../theme';
 import { findGuidance, getBoardHighlights } from '../guidance';
 import { isBoardUntouched } from '../moves';
 import { getActiveLayer, getLayers } from '../playableLayer';
@@ -76,8 +76,9 @@ export function ActivePuzzle({
   const boardInput = isGilding ? undefined : input;
 
   const isCompact = useIsCompact();
+  const isTextLarge = useIsTextLarge();
   const [hasTrayOverflowed, reportTrayOverflow] = useTrayOverflow();
-  const layout = getPuzzleLayout({ guidance, isCompact, hasTrayOverflowed });
+  const layout = getPuzzleLayout({ guidance, isCompact, isTextLarge, hasTrayOverflowed });
 
   // On a compact screen an explanation starts without a selection, which hides a tall keypad.
   const { updateSelection } = input;

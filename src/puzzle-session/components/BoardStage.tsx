@@ -8,6 +8,8 @@ export const PUZZLE_MARGIN = 12;
 export const PUZZLE_MAX_WIDTH = 680;
 
 const MIN_BOARD_HEIGHT = 80;
+/** Two rows of 44 pt targets never scroll. */
+const MIN_REFERENCE_HEIGHT = 96;
 
 export interface BoardArea {
   maxWidth: number;
@@ -40,6 +42,7 @@ export function BoardStage({
   const [aboveHeight, setAboveHeight] = useState(0);
   const [belowHeight, setBelowHeight] = useState(0);
   const freeHeight = Math.floor(size.height - aboveHeight - belowHeight);
+  const referenceHeight = Math.max(MIN_REFERENCE_HEIGHT, Math.floor(size.height * referenceShare));
 
   return (
     <View
@@ -60,7 +63,7 @@ export function BoardStage({
           <ScrollView
             alwaysBounceVertical={false}
             persistentScrollbar
-            style={[styles.reference, { maxHeight: Math.floor(size.height * referenceShare) }]}
+            style={[styles.reference, { maxHeight: referenceHeight }]}
           >
             {reference}
           </ScrollView>

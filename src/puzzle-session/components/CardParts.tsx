@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { AppText, EnterView, IconButton, RichText } from '../../components';
+import { AppText, EnterView, IconButton, RichText, textStyles } from '../../components';
 import {
   createThemedStyles,
   MIN_TOUCH_TARGET,
@@ -15,6 +15,14 @@ import {
 // The parts of the cards that sit between the board and its controls.
 
 export const CARD_MAX_FONT_SCALE = 1.3;
+const BODY_MAX_FONT_SCALE = 1.5;
+const BODY_MAX_HEIGHT = 150;
+const COMPACT_BODY_MAX_HEIGHT = 112;
+
+/** Returns the largest height within `limit` that cuts a line in half, which shows that it scrolls. */
+function getScrollingHeight(limit: number, lineHeight: number): number {
+  return (Math.round(limit / lineHeight) - 0.5) * lineHeight;
+}
 
 interface CardFrameProps {
   color: ColorName;
@@ -63,7 +71,7 @@ export function CardTitle({
 interface CardBodyProps {
   text: string;
   boldColor: ColorName;
-  /** Beside the text, or below it on a compact screen. */
+  /** Beside the text, and smaller on a compact screen. */
   diagram?: ReactNode;
 }
 
@@ -71,15 +79,26 @@ interface CardBodyProps {
 export function CardBody({ text, boldColor, diagram }: CardBodyProps): ReactElement {
   const styles = useStyles();
   const isCompact = useIsCompact();
+  const variant = isCompact ? 'caption' : 'body';
+  const fontScale = Math.min(useWindowDimensions().fontScale, BODY_MAX_FONT_SCALE);
+  const maxHeight = getScrollingHeight(
+    isCompact ? COMPACT_BODY_MAX_HEIGHT : BODY_MAX_HEIGHT,
+    textStyles[variant].lineHeight * fontScale,
+  );
   return (
     <ScrollView
       key={text}
       alwaysBounceVertical={false}
       persistentScrollbar
-      style={isCompact ? styles.compactBody : styles.body}
+      style={[styles.body, { maxHeight }]}
       contentContainerStyle={styles.bodyContent}
     >
-      <RichText variant={isCompact ? 'caption' : 'body'} boldColor={boldColor} style={styles.fill}>
+      <RichText
+        variant={variant}
+        boldColor={boldColor}
+        maxFontSizeMultiplier={BODY_MAX_FONT_SCALE}
+        style={styles.fill}
+      >
         {text}
       </RichText>
       {diagram ? (
@@ -164,11 +183,9 @@ const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
   title: { flexShrink: 1, lineHeight: 23 },
   compactTitle: { fontSize: 16, lineHeight: 19 },
-  // Each height cuts a line in half, which shows that there is more to scroll to.
-  body: { flexGrow: 0, maxHeight: 137 },
-  compactBody: { flexGrow: 0, maxHeight: 108 },
+  body: { flexGrow: 0 },
   bodyContent: { flexDirection: 'row', gap: spacing.sm, paddingRight: 10 },
-  diagram: { alignSelf: 'center' },
+  diagram: { alignSelf: 'flex-start' },
   // The margins give back the room that the scale frees in a diagram of 120 by 72 points.
   compactDiagram: { transform: [{ scale: 0.7 }], marginHorizontal: -18, marginVertical: -10 },
   pillTarget: {

@@ -56,7 +56,7 @@ export const SealButton = memo(function SealButton({
           variant="heading"
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={hasIcon ? 1.2 : 1}
           style={[styles.label, isNarrow && styles.narrowLabel]}
         >
           {label}
