@@ -6,6 +6,7 @@ import { getCenter, getFramePath, getFramesPath, type Frame } from '../../boards
 import { ValueBoard } from '../../boards/input/ValueBoard';
 import { getCellKind } from '../../boards/shapes/CellFace';
 import { LargeDigitCell } from '../../boards/shapes/LargeDigitCell';
+import { MemoizedShapes, ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { getSortedUnique } from '../../engine/arrays';
 import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
@@ -81,28 +82,38 @@ export function Board(board: BoardProps<NumberPyramidGivens>): ReactElement {
   return (
     <ValueBoard {...{ board, layout, getCellLabel, getRelatedCells }}>
       <Facade terraces={layout.terraceFrames} paintedRows={givens.paintedRows} />
-      {layout.cellFrames.map((frame, cell) => (
-        <LargeDigitCell
-          key={cell}
-          frame={frame}
-          kind={getCellKind(board, cell)}
-          value={values[cell]}
-          pencilMarks={pencilMarks[cell]}
-        />
-      ))}
-      {washedFrames.length > 0 && (
-        <Path d={getFramesPath(washedFrames)} fill={boardColors.clay} fillOpacity={PAINT_OPACITY} />
-      )}
-      {triangles.map(
-        ([top, left, right]) =>
-          isTriangleComplete([top, left, right]) && (
-            <Joint
-              key={top}
-              frame={layout.clueFrames[top]}
-              isSum={values[top] === values[left] + values[right]}
-            />
-          ),
-      )}
+      <ShapeList>
+        {layout.cellFrames.map((frame, cell) => (
+          <LargeDigitCell
+            key={cell}
+            frame={frame}
+            kind={getCellKind(board, cell)}
+            value={values[cell]}
+            pencilMarks={pencilMarks[cell]}
+          />
+        ))}
+      </ShapeList>
+      <MemoizedShapes>
+        {washedFrames.length > 0 && (
+          <Path
+            d={getFramesPath(washedFrames)}
+            fill={boardColors.clay}
+            fillOpacity={PAINT_OPACITY}
+          />
+        )}
+      </MemoizedShapes>
+      <ShapeList>
+        {triangles.map(
+          ([top, left, right]) =>
+            isTriangleComplete([top, left, right]) && (
+              <Joint
+                key={top}
+                frame={layout.clueFrames[top]}
+                isSum={values[top] === values[left] + values[right]}
+              />
+            ),
+        )}
+      </ShapeList>
     </ValueBoard>
   );
 }
