@@ -5,6 +5,7 @@ import { BOARD_WIDTH, createGridFrames, getCenter } from '../../boards/geometry'
 import { PaintBoard } from '../../boards/input/PaintBoard';
 import { HighlightHalo } from '../../boards/shapes/HighlightHalo';
 import { COMPLETED_CLUE_OPACITY } from '../../boards/shapes/markPaths';
+import { MemoizedShapes, ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { Numeral } from '../../boards/shapes/Numeral';
 import { getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
@@ -59,23 +60,27 @@ export function Board(board: BoardProps<NurikabeGivens>): ReactElement {
     return (
       <>
         <Sinkhole grid={grid} />
-        <Water {...{ grid, cellFrames }} cells={cells.filter((cell) => values[cell] === WATER)} />
-        <Rock
-          {...{ grid, cellFrames }}
-          cells={rockCells}
-          bareCells={rockCells.filter((cell) => numerals[cell] === 0)}
-        />
-        <HighlightHalo highlights={haloHighlights} layout={layout} />
-        {clues.map((clue) => (
-          <Numeral
-            key={clue}
-            x={getCenter(cellFrames[clue]).x}
-            y={getCenter(cellFrames[clue]).y - 1.5}
-            size={Math.min(MAX_NUMERAL_SIZE, grid.pitch - 2)}
-            value={numerals[clue]}
-            opacity={completedClues.has(clue) ? COMPLETED_CLUE_OPACITY : 1}
+        <MemoizedShapes>
+          <Water {...{ grid, cellFrames }} cells={cells.filter((cell) => values[cell] === WATER)} />
+          <Rock
+            {...{ grid, cellFrames }}
+            cells={rockCells}
+            bareCells={rockCells.filter((cell) => numerals[cell] === 0)}
           />
-        ))}
+        </MemoizedShapes>
+        <HighlightHalo highlights={haloHighlights} layout={layout} />
+        <ShapeList>
+          {clues.map((clue) => (
+            <Numeral
+              key={clue}
+              x={getCenter(cellFrames[clue]).x}
+              y={getCenter(cellFrames[clue]).y - 1.5}
+              size={Math.min(MAX_NUMERAL_SIZE, grid.pitch - 2)}
+              value={numerals[clue]}
+              opacity={completedClues.has(clue) ? COMPLETED_CLUE_OPACITY : 1}
+            />
+          ))}
+        </ShapeList>
       </>
     );
   }
