@@ -13,6 +13,7 @@ import {
   type BoardLayout,
 } from '../../boards/geometry';
 import type { GridGeometry } from '../../boards/shapes/cellGroupPaths';
+import { MemoizedShapes } from '../../boards/shapes/MemoizedShapes';
 import { Numeral } from '../../boards/shapes/Numeral';
 import { getGridSize, getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
@@ -23,11 +24,11 @@ import { Facade } from './Facade';
 import { listClues, type ShikakuGivens } from './givens';
 import { createGrid, getBoardHeight, getStoneFrame } from './layout';
 import {
-  containsSquare,
   createRectangle,
   decodeRectangle,
   getArea,
   getDimensions,
+  listSquares,
 } from './rectangles';
 import { Stone } from './Stone';
 import { listLaidStones } from './stoneMoves';
@@ -81,6 +82,9 @@ export function Board(board: BoardProps<ShikakuGivens>): ReactElement {
     [givens, grid],
   );
   const stones = listLaidStones(size, values);
+  const stoneBySquare = new Map(
+    stones.flatMap((stone) => listSquares(size, stone.rectangle).map((square) => [square, stone])),
+  );
   const { interaction, preview } = useStoneInput(board, size, clues);
 
   const cellFrames = [
@@ -102,7 +106,7 @@ export function Board(board: BoardProps<ShikakuGivens>): ReactElement {
       context: areas[square] > 0 ? 'numeral' : 'plain',
       area: areas[square],
     };
-    const stone = stones.find(({ rectangle }) => containsSquare(size, rectangle, square));
+    const stone = stoneBySquare.get(square);
     if (!stone) return { key: 'labels.open', params };
     const stoneParams = { ...getDimensions(stone.rectangle), area: clues[stone.clue].area };
     return { key: 'labels.stone', params: { ...params, ...stoneParams } };
@@ -144,14 +148,16 @@ export function Board(board: BoardProps<ShikakuGivens>): ReactElement {
           fillOpacity={0.6}
         />
       )}
-      {clues.map(({ square, area }) => (
-        <Numeral
-          key={square}
-          {...getCenter(squareFrames[square])}
-          size={Math.min(MAX_NUMERAL_SIZE, grid.pitch - 1)}
-          value={area}
-        />
-      ))}
+      <MemoizedShapes>
+        {clues.map(({ square, area }) => (
+          <Numeral
+            key={square}
+            {...getCenter(squareFrames[square])}
+            size={Math.min(MAX_NUMERAL_SIZE, grid.pitch - 1)}
+            value={area}
+          />
+        ))}
+      </MemoizedShapes>
       {preview && (
         <StonePreview
           grid={grid}
