@@ -10,6 +10,7 @@ import {
   type Point,
 } from '../../boards/geometry';
 import { EdgeBoard } from '../../boards/input/EdgeBoard';
+import { MemoizedShapes, ShapeList } from '../../boards/shapes/MemoizedShapes';
 import type { Message, MessageValue } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
 import { boardColors } from '../../theme';
@@ -143,35 +144,41 @@ export function Board(board: BoardProps<SignpostGivens>): ReactElement {
       {reachableFrames.length > 0 && (
         <Path d={getFramesPath(reachableFrames)} fill={boardColors.selection} />
       )}
-      {graph.size <= MAX_SIZE_WITH_TRAILS ? (
-        <Footprints links={links} opacity={TRAIL_OPACITY} />
-      ) : (
-        <Path
-          d={links.map(getPolylinePath).join('')}
-          stroke={NIGHT_COLORS.base}
-          strokeOpacity={TRAIL_OPACITY}
-          strokeWidth={1.5}
-        />
-      )}
-      {stoneFrames.map((frame, stone) => (
-        <Stone
-          key={stone}
-          frame={frame}
-          arrow={getArrow(stone)}
-          lord={lords[stone]}
-          isEndpoint={stone === graph.start || stone === graph.end}
-          isClue={isClue(stone)}
-          isCompleted={completedClues.has(stone)}
-          hasSuccessor={successors[stone] !== EMPTY}
-          label={tags[stone]?.text}
-          labelColor={tags[stone]?.color}
-        />
-      ))}
+      <MemoizedShapes>
+        {graph.size <= MAX_SIZE_WITH_TRAILS ? (
+          <Footprints links={links} opacity={TRAIL_OPACITY} />
+        ) : (
+          <Path
+            d={links.map(getPolylinePath).join('')}
+            stroke={NIGHT_COLORS.base}
+            strokeOpacity={TRAIL_OPACITY}
+            strokeWidth={1.5}
+          />
+        )}
+      </MemoizedShapes>
+      <ShapeList>
+        {stoneFrames.map((frame, stone) => (
+          <Stone
+            key={stone}
+            frame={frame}
+            arrow={getArrow(stone)}
+            lord={lords[stone]}
+            isEndpoint={stone === graph.start || stone === graph.end}
+            isClue={isClue(stone)}
+            isCompleted={completedClues.has(stone)}
+            hasSuccessor={successors[stone] !== EMPTY}
+            label={tags[stone]?.text}
+            labelColor={tags[stone]?.color}
+          />
+        ))}
+      </ShapeList>
       <Footprints links={selectedLinks} opacity={0.9} />
-      {stoneFrames.map((frame, stone) => {
-        const tag = isClue(stone) && tags[stone];
-        return tag && <StoneTag key={stone} frame={frame} arrow={getArrow(stone)} {...tag} />;
-      })}
+      <ShapeList>
+        {stoneFrames.map((frame, stone) => {
+          const tag = isClue(stone) && tags[stone];
+          return tag && <StoneTag key={stone} frame={frame} arrow={getArrow(stone)} {...tag} />;
+        })}
+      </ShapeList>
     </EdgeBoard>
   );
 }

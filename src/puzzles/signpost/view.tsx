@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ArtIcon } from '../../art/ArtIcon';
@@ -15,31 +15,44 @@ import { createPosition } from './chains';
 import { createGraph, getLordName, NO_LORD, type SignpostGivens } from './givens';
 import { createUnlinkMove } from './linkMoves';
 
+interface LordStripProps {
+  readonly label: string;
+  readonly selectedLord: number;
+}
+
+const LordStrip = memo(function LordStrip({ label, selectedLord }: LordStripProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View accessible accessibilityLabel={label} style={styles.strip}>
+      {lords.map((art, index) => {
+        const isSelected = index + 1 === selectedLord;
+        const color = isSelected ? 'onPrimary' : 'text';
+        return (
+          <View key={index} style={[styles.lord, isSelected && styles.selectedLord]}>
+            <ArtIcon art={art} size={21} color={colors[color]} />
+            <AppText variant="smallBold" color={color} maxFontSizeMultiplier={1.2}>
+              {getLordName(index + 1)}
+            </AppText>
+          </View>
+        );
+      })}
+    </View>
+  );
+});
+
 /** The nine Lords in order, with that of the selected stone lit, and a key that unlinks it. */
 function Controls({ typeId, givens, values, input }: ControlsProps<SignpostGivens>): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   const { getText } = usePuzzleText(typeId);
-  const position = createPosition(createGraph(givens), values);
+  const graph = useMemo(() => createGraph(givens), [givens]);
+  const position = useMemo(() => createPosition(graph, values), [graph, values]);
   const { target } = input.selection;
   const selectedLord = target === undefined ? NO_LORD : position.lords[target];
   const unlinkMove = target === undefined ? undefined : createUnlinkMove(position, target);
   return (
     <View style={styles.row}>
-      <View accessible accessibilityLabel={getText('controls.lordOrder')} style={styles.strip}>
-        {lords.map((art, index) => {
-          const isSelected = index + 1 === selectedLord;
-          const color = isSelected ? 'onPrimary' : 'text';
-          return (
-            <View key={index} style={[styles.lord, isSelected && styles.selectedLord]}>
-              <ArtIcon art={art} size={21} color={colors[color]} />
-              <AppText variant="smallBold" color={color} maxFontSizeMultiplier={1.2}>
-                {getLordName(index + 1)}
-              </AppText>
-            </View>
-          );
-        })}
-      </View>
+      <LordStrip label={getText('controls.lordOrder')} selectedLord={selectedLord} />
       <View style={styles.unlinkKey}>
         <Key
           testID="key-eraser"
