@@ -9,6 +9,7 @@ import { getCenter, getFramesPath, selectFrames } from '../../boards/geometry';
 import { getNodeLabelParams, getPresenceState } from '../../boards/input/linkInput';
 import { HighlightHalo } from '../../boards/shapes/HighlightHalo';
 import { COMPLETED_CLUE_OPACITY } from '../../boards/shapes/markPaths';
+import { MemoizedShapes, ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { Numeral } from '../../boards/shapes/Numeral';
 import { getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
@@ -60,32 +61,36 @@ export function Board(board: BoardProps<SlitherlinkGivens>): ReactElement {
       getClueLabel={(clue) => (clue < grid.squares.length ? getClueLabel(clue) : undefined)}
     >
       <Clearing layout={layout} />
-      <Path
-        d={getFramesPath(selectFrames(layout.squareFrames, enclosedSquares))}
-        fill={boardColors.tile}
-      />
-      {enclosedSquares
-        .filter((clue) => !isNumbered(grid.squares[clue]))
-        .map((clue) => (
-          <ArtShape
-            key={clue}
-            art={boardPieces.temple3}
-            {...getCenter(layout.squareFrames[clue])}
-            size={0.55 * layout.pitch}
-            color={boardColors.line}
-          />
-        ))}
+      <MemoizedShapes>
+        <Path
+          d={getFramesPath(selectFrames(layout.squareFrames, enclosedSquares))}
+          fill={boardColors.tile}
+        />
+        {enclosedSquares
+          .filter((clue) => !isNumbered(grid.squares[clue]))
+          .map((clue) => (
+            <ArtShape
+              key={clue}
+              art={boardPieces.temple3}
+              {...getCenter(layout.squareFrames[clue])}
+              size={0.55 * layout.pitch}
+              color={boardColors.line}
+            />
+          ))}
+      </MemoizedShapes>
       <Masonry {...{ grid, layout }} values={shownValues} />
       <HighlightHalo highlights={board.highlights} layout={layout} />
-      {grid.squares.filter(isNumbered).map(({ clue, total }) => (
-        <Numeral
-          key={clue}
-          {...getCenter(layout.squareFrames[clue])}
-          size={0.8 * layout.pitch}
-          value={total}
-          opacity={isDimmed(clue) ? COMPLETED_CLUE_OPACITY : 1}
-        />
-      ))}
+      <ShapeList>
+        {grid.squares.filter(isNumbered).map(({ clue, total }) => (
+          <Numeral
+            key={clue}
+            {...getCenter(layout.squareFrames[clue])}
+            size={0.8 * layout.pitch}
+            value={total}
+            opacity={isDimmed(clue) ? COMPLETED_CLUE_OPACITY : 1}
+          />
+        ))}
+      </ShapeList>
     </BoardCanvas>
   );
 }

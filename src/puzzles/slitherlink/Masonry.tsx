@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import {
@@ -28,7 +28,7 @@ interface MasonryProps {
 }
 
 /** Masonry between the posts. A post is a stake until a wall reaches it, and then a tower. */
-export function Masonry({ grid, layout, values }: MasonryProps): ReactElement {
+export const Masonry = memo(function Masonry({ grid, layout, values }: MasonryProps): ReactElement {
   const { postCenters, cellFrames, wallWidth, pitch } = layout;
   const listEdges = (value: number): number[] =>
     createRange(values.length).filter((edge) => values[edge] === value);
@@ -67,4 +67,4 @@ export function Masonry({ grid, layout, values }: MasonryProps): ReactElement {
       <Path d={getTowersPath(0.5 * wallWidth)} fill={boardColors.clay} />
     </>
   );
-}
+});

@@ -1,30 +1,20 @@
-import { useState } from 'react';
-
 import type { BoardProps } from '../../boards/boardProps';
-import type { BoardInteraction } from '../../boards/canvas/boardInteraction';
 import { getConnectedPath } from '../../boards/input/dragPaths';
 import { getPresenceTool, listTogglePlacements } from '../../boards/input/linkInput';
-import { applyPlacements } from '../../engine/boardChecks';
+import { useDragPreview, type PreviewedInput } from '../../boards/input/useDragPreview';
 import { findLink, listPathLinks } from '../../engine/linkGraph';
 import type { Placement } from '../../engine/model';
 import type { WallGrid } from './givens';
 import type { SlitherlinkLayout } from './layout';
 import { findTouchTarget, listTargetPosts } from './touchTargets';
 
-interface WallInput {
-  readonly interaction: BoardInteraction;
-  /** The board's values with the preview of a drag. */
-  readonly shownValues: readonly number[];
-}
-
 /** Applies the tool to a tapped edge, along a drag, or between posts that are tapped in turn. */
 export function useWallInput(
   board: BoardProps,
   grid: WallGrid,
   layout: SlitherlinkLayout,
-): WallInput {
+): PreviewedInput {
   const { input, values } = board;
-  const [dragPath, setDragPath] = useState<readonly number[]>();
   const selectedPost = input?.selection.target;
 
   const areAdjacent = (from: number, to: number): boolean => findLink(grid, from, to) !== undefined;
@@ -36,6 +26,9 @@ export function useWallInput(
       listPathLinks(grid, getConnectedPath(posts, areAdjacent)),
       getPresenceTool(board),
     );
+  const { shownValues, onDragChange } = useDragPreview(values, (path) =>
+    listPlacements(listPathPosts(path)),
+  );
 
   function applyTool(posts: readonly number[], nextSelectedPost?: number): void {
     const placements = listPlacements(posts);
@@ -61,11 +54,9 @@ export function useWallInput(
     interaction: {
       findTarget: (point) => findTouchTarget(grid, layout, point),
       onTap: tapTarget,
-      onDragChange: setDragPath,
+      onDragChange,
       onDragEnd: finishDrag,
     },
-    shownValues: dragPath
-      ? applyPlacements(values, listPlacements(listPathPosts(dragPath)))
-      : values,
+    shownValues,
   };
 }
