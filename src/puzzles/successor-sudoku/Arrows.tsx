@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { memo, useMemo, type ReactElement } from 'react';
+import { Path } from 'react-native-svg';
 
 import { getCenter, getPolylinePath } from '../../boards/geometry';
+import { MemoizedShapes } from '../../boards/shapes/MemoizedShapes';
 import { boardColors } from '../../theme';
 import type { Arrow } from './givens';
 import type { SuccessorLayout } from './layout';
@@ -38,37 +38,29 @@ interface ArrowsProps {
   readonly arrows: readonly Arrow[];
   readonly layout: SuccessorLayout;
   readonly completedClues: ReadonlySet<number>;
-  readonly scale: number;
 }
 
-/** The arrows lie over the canvas, because a hint's notes would cover them. */
-export function Arrows({ arrows, layout, completedClues, scale }: ArrowsProps): ReactElement {
-  const { width, height } = layout;
-  return (
-    <View style={styles.overlay}>
-      <Svg
-        width={width * scale}
-        height={height * scale}
-        viewBox={`0 0 ${width} ${height}`}
-        aria-hidden
-      >
-        {[true, false].map((isCompleted) => (
-          <Path
-            key={String(isCompleted)}
-            d={arrows
-              .map((arrow, clue) =>
-                completedClues.has(clue) === isCompleted ? getArrowPath(layout, arrow, clue) : '',
-              )
-              .join('')}
-            fill={isCompleted ? boardColors.line : ARROW_COLOR}
-            stroke={boardColors.tile}
-            strokeWidth={1.1}
-            strokeLinejoin="round"
-          />
-        ))}
-      </Svg>
-    </View>
+export const Arrows = memo(function Arrows({
+  arrows,
+  layout,
+  completedClues,
+}: ArrowsProps): ReactElement {
+  const arrowPaths = useMemo(
+    () => arrows.map((arrow, clue) => getArrowPath(layout, arrow, clue)),
+    [arrows, layout],
   );
-}
-
-const styles = StyleSheet.create({ overlay: { position: 'absolute', pointerEvents: 'none' } });
+  return (
+    <MemoizedShapes>
+      {[true, false].map((isCompleted) => (
+        <Path
+          key={String(isCompleted)}
+          d={arrowPaths.filter((_, clue) => completedClues.has(clue) === isCompleted).join('')}
+          fill={isCompleted ? boardColors.line : ARROW_COLOR}
+          stroke={boardColors.tile}
+          strokeWidth={1.1}
+          strokeLinejoin="round"
+        />
+      ))}
+    </MemoizedShapes>
+  );
+});

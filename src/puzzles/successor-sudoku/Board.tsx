@@ -5,6 +5,8 @@ import type { Frame } from '../../boards/geometry';
 import { ValueBoard } from '../../boards/input/ValueBoard';
 import { CandidateList } from '../../boards/shapes/CandidateList';
 import { CellFace, getCellKind, type CellKind } from '../../boards/shapes/CellFace';
+import { ShapeList } from '../../boards/shapes/MemoizedShapes';
+import { TopLayer } from '../../boards/shapes/TopLayer';
 import { getGridSize, getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
 import { boardColors } from '../../theme';
@@ -63,20 +65,25 @@ export function Board(board: BoardProps<SuccessorGivens>): ReactElement {
   return (
     <ValueBoard
       {...{ board, layout, getCellLabel, getClueLabel }}
+      // A hint's notes would cover the arrows.
       renderOverlay={(scale) => (
-        <Arrows {...{ layout, completedClues, scale }} arrows={givens.arrows} />
+        <TopLayer {...{ layout, scale }}>
+          <Arrows {...{ layout, completedClues }} arrows={givens.arrows} />
+        </TopLayer>
       )}
     >
       <NightCourts layout={layout} />
-      {layout.cellFrames.map((frame, cell) => (
-        <LordCell
-          key={cell}
-          frame={frame}
-          kind={getCellKind(board, cell)}
-          lord={values[cell]}
-          pencilMarks={pencilMarks[cell]}
-        />
-      ))}
+      <ShapeList>
+        {layout.cellFrames.map((frame, cell) => (
+          <LordCell
+            key={cell}
+            frame={frame}
+            kind={getCellKind(board, cell)}
+            lord={values[cell]}
+            pencilMarks={pencilMarks[cell]}
+          />
+        ))}
+      </ShapeList>
     </ValueBoard>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 
 import type { ControlsProps, PuzzleView } from '../../boards/boardProps';
 import { FACE_SIZE } from '../../boards/input/Key';
@@ -17,12 +17,13 @@ function renderLordFace(lord: number, color: string): ReactNode {
 
 function Controls(controls: ControlsProps<SuccessorGivens>): ReactElement {
   const { getText } = usePuzzleText(controls.typeId);
+  const getKeyLabel = useCallback((lord: number) => getText('labels.key', { lord }), [getText]);
   return (
     <Keypad
       controls={controls}
       values={LORDS}
       copyCount={controls.values.length / LORD_COUNT}
-      getKeyLabel={(lord) => getText('labels.key', { lord })}
+      getKeyLabel={getKeyLabel}
       renderFace={renderLordFace}
     />
   );
