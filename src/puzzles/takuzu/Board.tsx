@@ -4,6 +4,7 @@ import type { BoardProps } from '../../boards/boardProps';
 import { getStraightRun } from '../../boards/input/dragPaths';
 import { PaintBoard } from '../../boards/input/PaintBoard';
 import { getCellKind } from '../../boards/shapes/CellFace';
+import { ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { getGridSize, getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
 import { Almanac } from './Almanac';
@@ -51,14 +52,16 @@ export function Board(board: BoardProps<TakuzuGivens>): ReactElement {
       {(values) => (
         <>
           <Almanac layout={layout} />
-          {layout.cellFrames.map((frame, cell) => (
-            <MoonCell
-              key={cell}
-              frame={frame}
-              kind={getCellKind({ ...board, values }, cell)}
-              value={values[cell]}
-            />
-          ))}
+          <ShapeList>
+            {layout.cellFrames.map((frame, cell) => (
+              <MoonCell
+                key={cell}
+                frame={frame}
+                kind={getCellKind({ ...board, values }, cell)}
+                value={values[cell]}
+              />
+            ))}
+          </ShapeList>
         </>
       )}
     </PaintBoard>

@@ -3,6 +3,7 @@ import { Path } from 'react-native-svg';
 
 import { getCenter, getFramesPath, insetFrame, type Frame } from '../../boards/geometry';
 import { COMPLETED_CLUE_OPACITY, getCrossPath } from '../../boards/shapes/markPaths';
+import { MemoizedShapes } from '../../boards/shapes/MemoizedShapes';
 import { TopLayer } from '../../boards/shapes/TopLayer';
 import { boardColors } from '../../theme';
 import type { Mark } from './givens';
@@ -56,14 +57,16 @@ interface MarkLayerProps {
 export function MarkLayer({ layout, marks, completedClues, scale }: MarkLayerProps): ReactElement {
   return (
     <TopLayer layout={layout} scale={scale}>
-      {[true, false].map((isCompleted) => (
-        <Badges
-          key={String(isCompleted)}
-          layout={layout}
-          marks={marks.filter(({ clue }) => completedClues.has(clue) === isCompleted)}
-          isCompleted={isCompleted}
-        />
-      ))}
+      <MemoizedShapes>
+        {[true, false].map((isCompleted) => (
+          <Badges
+            key={String(isCompleted)}
+            layout={layout}
+            marks={marks.filter(({ clue }) => completedClues.has(clue) === isCompleted)}
+            isCompleted={isCompleted}
+          />
+        ))}
+      </MemoizedShapes>
     </TopLayer>
   );
 }
