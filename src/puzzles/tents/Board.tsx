@@ -6,13 +6,13 @@ import { createSinglePieceDrag } from '../../boards/input/singlePieceDrag';
 import { createLineCountLayout } from '../../boards/lineCountLayout';
 import { CrossMarks } from '../../boards/shapes/CrossMarks';
 import { LineCountClues } from '../../boards/shapes/LineCountClues';
+import { ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
 import { getLineCountLabel, listCountedLines } from '../lineCounts';
 import { ALTAR, BLANK, createPlaza, STELA, type TentsGivens } from './givens';
 import { Altar, PairLinks, Stela } from './Monuments';
-import { findEvidentPairs } from './pairing';
 import { FOOTER_HEIGHT, HEADER_HEIGHT, Scenery } from './Scenery';
 
 const LAYOUT_OPTIONS = { headerHeight: HEADER_HEIGHT, footerHeight: FOOTER_HEIGHT, cellGap: 2 };
@@ -48,13 +48,15 @@ export function Board(board: BoardProps<TentsGivens>): ReactElement {
           <Scenery layout={layout} />
           <LineCountClues {...{ layout, lines, completedClues }} />
           <CrossMarks frames={cellFrames.filter((_, cell) => values[cell] === BLANK)} />
-          {plaza.stelaCells.map((cell) => (
-            <Stela key={cell} frame={cellFrames[cell]} />
-          ))}
+          <ShapeList>
+            {plaza.stelaCells.map((cell) => (
+              <Stela key={cell} frame={cellFrames[cell]} />
+            ))}
+          </ShapeList>
           {plaza.groundCells.map(
             (cell) => values[cell] === ALTAR && <Altar key={cell} frame={cellFrames[cell]} />,
           )}
-          <PairLinks cellFrames={cellFrames} pairing={findEvidentPairs(plaza, values)} />
+          <PairLinks {...{ plaza, cellFrames, values }} />
         </>
       )}
     </PaintBoard>

@@ -6,7 +6,8 @@ import { boardPieces } from '../../art/boardPieces';
 import { getCenter, getFramePath, getPolylinePath, type Frame } from '../../boards/geometry';
 import { CellFace } from '../../boards/shapes/CellFace';
 import { boardColors } from '../../theme';
-import type { Pairing } from './pairing';
+import type { Plaza } from './givens';
+import { findEvidentPairs } from './pairing';
 
 interface MonumentProps {
   readonly frame: Frame;
@@ -39,13 +40,18 @@ export const Altar = memo(function Altar({ frame }: MonumentProps): ReactElement
 });
 
 interface PairLinksProps {
+  readonly plaza: Plaza;
   readonly cellFrames: readonly Frame[];
-  readonly pairing: Pairing;
+  readonly values: readonly number[];
 }
 
 /** A short tie across the edge between each stela and the altar that evidently belongs to it. */
-export function PairLinks({ cellFrames, pairing }: PairLinksProps): ReactElement {
-  const path = [...pairing]
+export const PairLinks = memo(function PairLinks({
+  plaza,
+  cellFrames,
+  values,
+}: PairLinksProps): ReactElement {
+  const path = [...findEvidentPairs(plaza, values)]
     .filter(([first, second]) => first < second)
     .map((cells) => {
       const [from, to] = cells.map((cell) => getCenter(cellFrames[cell]));
@@ -63,4 +69,4 @@ export function PairLinks({ cellFrames, pairing }: PairLinksProps): ReactElement
       <Path d={path} stroke={boardColors.clay} strokeWidth={4} strokeLinecap="round" />
     </>
   );
-}
+});
