@@ -4,6 +4,7 @@ import { Path } from 'react-native-svg';
 import type { BoardProps } from '../../boards/boardProps';
 import { BoardCanvas } from '../../boards/canvas/BoardCanvas';
 import { getFramesPath, selectFrames } from '../../boards/geometry';
+import { ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { getTzolkinDate } from '../../calendar/tzolkin';
 import { boardColors } from '../../theme';
 import { usePuzzleText } from '../usePuzzleText';
@@ -37,10 +38,12 @@ export function Board(board: BoardProps<PathGivens>): ReactElement {
   const { getText } = usePuzzleText(typeId);
   const graph = useMemo(() => createPathGraph(givens), [givens]);
   const layout = useMemo(() => createLayout(graph), [graph]);
+  const stones = useMemo(() => listStones(graph), [graph]);
   const [dragSquares, setDragSquares] = useState<readonly number[]>();
-  const position = createPosition(
-    graph,
-    dragSquares ? applyDrag(graph, values, dragSquares).values : values,
+  const position = useMemo(
+    () =>
+      createPosition(graph, dragSquares ? applyDrag(graph, values, dragSquares).values : values),
+    [graph, values, dragSquares],
   );
   const { squareFrames } = layout;
   const errorFrames = selectFrames(layout.cellFrames, highlights.errorCells);
@@ -91,15 +94,17 @@ export function Board(board: BoardProps<PathGivens>): ReactElement {
       <Ground layout={layout} />
       <HintedLinks {...{ graph, layout }} targetCells={highlights.targetCells} />
       <Trail {...{ graph, layout, position }} />
-      {listStones(graph).map(([square, number, sign]) => (
-        <DayStone
-          key={square}
-          {...{ number, sign }}
-          frame={squareFrames[square]}
-          isLinked={position.links[square].length > 0}
-          isCompleted={completedClues.has(square)}
-        />
-      ))}
+      <ShapeList>
+        {stones.map(([square, number, sign]) => (
+          <DayStone
+            key={square}
+            {...{ number, sign }}
+            frame={squareFrames[square]}
+            isLinked={position.links[square].length > 0}
+            isCompleted={completedClues.has(square)}
+          />
+        ))}
+      </ShapeList>
       {errorFrames.length > 0 && <Path d={getFramesPath(errorFrames)} fill={boardColors.tile} />}
       <EndpointTag
         frame={squareFrames[graph.start]}

@@ -78,7 +78,12 @@ interface EndpointTagProps {
 }
 
 /** Names the first or the last square. */
-export function EndpointTag({ frame, text, color, isBelow }: EndpointTagProps): ReactElement {
+export const EndpointTag = memo(function EndpointTag({
+  frame,
+  text,
+  color,
+  isBelow,
+}: EndpointTagProps): ReactElement {
   const center = { x: getCenter(frame).x, y: isBelow ? frame.y + frame.height + 6 : frame.y - 6 };
   const tag = { ...createCenteredFrame(center, 12 + 6.2 * text.length, 14), radius: 7 };
   return (
@@ -89,4 +94,4 @@ export function EndpointTag({ frame, text, color, isBelow }: EndpointTagProps): 
       </BoardText>
     </>
   );
-}
+});

@@ -7,6 +7,7 @@ import { ArtShape } from '../../art/ArtShape';
 import { daySigns } from '../../art/daySigns';
 import type { ControlsProps } from '../../boards/boardProps';
 import { BoardText } from '../../boards/shapes/BoardText';
+import { ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { Numeral } from '../../boards/shapes/Numeral';
 import { formatTzolkinDate, getDaySignName, getTzolkinDate } from '../../calendar/tzolkin';
 import { AppText } from '../../components/AppText';
@@ -23,22 +24,25 @@ const DAY_HEIGHT = 58;
 const LEADING_DAY_COUNT = 1.4;
 
 interface StripDayProps {
+  readonly typeId: string;
   readonly step: number;
   readonly dayIndex: number;
-  readonly label: string;
   readonly isCurrent: boolean;
   readonly isWalked: boolean;
 }
 
 const StripDay = memo(function StripDay({
+  typeId,
   step,
   dayIndex,
-  label,
   isCurrent,
   isWalked,
 }: StripDayProps): ReactElement {
   const { colors } = useTheme();
-  const { number, signIndex } = getTzolkinDate(dayIndex);
+  const { getText } = usePuzzleText(typeId);
+  const date = getTzolkinDate(dayIndex);
+  const { number, signIndex } = date;
+  const label = getText('strip.day', { day: step + 1, date: formatTzolkinDate(date) });
   const restingColor = isWalked ? colors.primary : colors.text;
   const color = isCurrent ? colors.onPrimary : restingColor;
   const x = DAY_WIDTH / 2;
@@ -80,7 +84,7 @@ export function DayStrip({
   const isMotionReduced = useReducedMotion();
   const scrollView = useRef<ScrollView>(null);
   const graph = useMemo(() => createPathGraph(givens), [givens]);
-  const { segments, steps } = createPosition(graph, values);
+  const { segments, steps } = useMemo(() => createPosition(graph, values), [graph, values]);
   const walkedCount = segments[graph.start].length;
   const selectedSquare = input.selection.target;
 
@@ -127,19 +131,17 @@ export function DayStrip({
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={!isCompact && styles.days}
       >
-        {graph.squares.map((step) => (
-          <StripDay
-            key={step}
-            step={step}
-            dayIndex={givens.firstDay + step}
-            label={getText('strip.day', {
-              day: step + 1,
-              date: formatTzolkinDate(getTzolkinDate(givens.firstDay + step)),
-            })}
-            isCurrent={currentSteps.includes(step)}
-            isWalked={step < walkedCount}
-          />
-        ))}
+        <ShapeList>
+          {graph.squares.map((step) => (
+            <StripDay
+              key={step}
+              {...{ typeId, step }}
+              dayIndex={givens.firstDay + step}
+              isCurrent={currentSteps.includes(step)}
+              isWalked={step < walkedCount}
+            />
+          ))}
+        </ShapeList>
       </ScrollView>
     </View>
   );

@@ -110,7 +110,7 @@ interface TrailProps {
 }
 
 /** The drawn segments. One whose clues fix its days shows them, and footprints in its direction. */
-export function Trail({ graph, layout, position }: TrailProps): ReactElement {
+export const Trail = memo(function Trail({ graph, layout, position }: TrailProps): ReactElement {
   const { centers, pitch } = layout;
   const { links, steps } = position;
   const trailPath = links
@@ -162,7 +162,7 @@ export function Trail({ graph, layout, position }: TrailProps): ReactElement {
       ))}
     </>
   );
-}
+});
 
 interface HintedLinksProps extends Omit<TrailProps, 'position'> {
   readonly targetCells?: readonly number[];
