@@ -1,22 +1,25 @@
 import isEqual from 'fast-deep-equal/react';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { PressableBase } from '../../components/PressableBase';
 import { useStableCallback } from '../../components/useStableCallback';
-import { boardColors, durations, radii } from '../../theme';
+import { boardColors, durations, MIN_TOUCH_TARGET, radii, useIsCompact } from '../../theme';
 import type { WindowPoint } from '../boardProps';
 import { FACE_SIZE } from './Key';
+import { getSlotStyle } from './TrayGrid';
 
 const DRAG_THRESHOLD = 8;
+const TILE_DEPTH = 3;
 const CHOSEN_TILE_COLOR = '#C9EEDF';
 
 interface TrayTileProps {
   readonly testID: string;
   readonly label: string;
+  /** That of the `TrayGrid` around the tile. */
+  readonly slotsPerRow: number;
   readonly isChosen: boolean;
   readonly onPress: () => void;
   readonly onDrop: (point: WindowPoint) => void;
@@ -27,11 +30,13 @@ interface TrayTileProps {
 const DraggableTile = memo(function DraggableTile({
   testID,
   label,
+  slotsPerRow,
   isChosen,
   onPress,
   onDrop,
   children,
 }: TrayTileProps): ReactElement {
+  const height = useIsCompact() ? MIN_TOUCH_TARGET - TILE_DEPTH : FACE_SIZE + 2;
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({
@@ -55,18 +60,18 @@ const DraggableTile = memo(function DraggableTile({
 
   return (
     <GestureDetector gesture={dragGesture}>
-      <Animated.View style={[styles.tile, dragStyle]}>
+      <Animated.View style={[getSlotStyle(slotsPerRow), dragStyle]}>
         <PressableBase
           testID={testID}
           accessibilityLabel={label}
           aria-selected={isChosen}
-          depth={3}
+          depth={TILE_DEPTH}
           hitSlop={2}
           radius={radii.sm}
           faceColor={isChosen ? CHOSEN_TILE_COLOR : boardColors.tile}
           baseColor={isChosen ? boardColors.entry : boardColors.line}
           borderColor={isChosen ? boardColors.selection : boardColors.recess}
-          faceStyle={styles.face}
+          faceStyle={{ height }}
           onPress={onPress}
         >
           {children}
@@ -81,8 +86,3 @@ export function TrayTile({ onPress, onDrop, ...tileProps }: TrayTileProps): Reac
   const handlers = { onPress: useStableCallback(onPress), onDrop: useStableCallback(onDrop) };
   return <DraggableTile {...tileProps} {...handlers} />;
 }
-
-const styles = StyleSheet.create({
-  tile: { flex: 1 },
-  face: { height: FACE_SIZE },
-});

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions } from 'react-native';
 
 import type { ControlsProps } from '../../boards/boardProps';
 import {
@@ -12,27 +12,37 @@ import {
 import { findWordTarget } from '../../boards/glyphs/wordTargets';
 import { Key } from '../../boards/input/Key';
 import { PencilKey } from '../../boards/input/PencilKey';
+import { TrayGrid } from '../../boards/input/TrayGrid';
+import { TraySummary } from '../../boards/input/TraySummary';
 import { TrayTile } from '../../boards/input/TrayTile';
+import { useAreKeysHidden } from '../../boards/input/useAreKeysHidden';
 import { toolIcons } from '../../boards/shapes/toolIcons';
-import { AppText } from '../../components/AppText';
+import { useIsShortScreen, useReferenceScale } from '../../boards/useBoardScreen';
 import { Icon } from '../../components/Icon';
-import { createRange, splitIntoRows } from '../../engine/arrays';
-import { boardColors, MIN_TOUCH_TARGET, spacing } from '../../theme';
+import { createRange } from '../../engine/arrays';
+import { boardColors, fontFamilies, fontSizes, spacing } from '../../theme';
 import { usePuzzleText } from '../usePuzzleText';
 import { createWordGrid, type CrosswordGivens } from './givens';
+import { getTrayLayout } from './trayLayout';
 
-const MAX_TWO_ROW_WORD_COUNT = 6;
-
-/** The words as tiles, beside the pencil and the eraser. A placed word is struck out. */
+/**
+ * The words as tiles, followed by the pencil and the eraser. A placed word is struck out; on a
+ * short screen it leaves the tray, so that the board gains the vacated rows.
+ */
 export function WordTray(controls: ControlsProps<CrosswordGivens>): ReactElement {
   const { t } = useTranslation('boards');
   const { typeId, givens, input, values } = controls;
   const { getText } = usePuzzleText(typeId);
+  const { width, fontScale } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
+  const areKeysHidden = useAreKeysHidden(controls);
+  const textScale = Math.max(fontScale, useReferenceScale());
+  const { slotsPerRow, fontSize } = getTrayLayout(givens.words, width, textScale);
   const grid = useMemo(() => createWordGrid(givens), [givens]);
   const spelledWords = listSpelledWords(grid, values);
   const selectedSlot = findWordTarget(grid, input.selection.target)?.slot;
-  const wordCount = givens.words.length;
-  const columnCount = Math.ceil(wordCount / (wordCount > MAX_TWO_ROW_WORD_COUNT ? 3 : 2));
+  const words = createRange(givens.words.length);
+  const unusedWords = words.filter((word) => !spelledWords.includes(word));
 
   function pressEraser(): void {
     if (selectedSlot === undefined) input.updateSelection({ tool: undefined });
@@ -50,50 +60,57 @@ export function WordTray(controls: ControlsProps<CrosswordGivens>): ReactElement
           context: isUsed ? 'used' : undefined,
           replace: { spelling },
         })}
+        slotsPerRow={slotsPerRow}
         isChosen={input.selection.tool === getWordTool(grid, word)}
         onPress={() => pressWord(controls, input, grid, selectedSlot, word)}
         onDrop={(point) => input.dropValue(point, word)}
       >
-        <AppText
-          variant={columnCount > 3 ? 'captionBold' : 'bodyBold'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.2}
-          style={isUsed ? styles.usedWord : styles.word}
+        <Text
+          allowFontScaling={false}
+          style={[styles.word, { fontSize }, isUsed && styles.usedWord]}
         >
           {spelling}
-        </AppText>
+        </Text>
       </TrayTile>
     );
   }
 
+  function renderSummary(): ReactElement {
+    const items = unusedWords.map((word) => ({
+      label: givens.words[word],
+      face: (
+        <Text allowFontScaling={false} style={[styles.word, styles.summaryWord]}>
+          {givens.words[word]}
+        </Text>
+      ),
+    }));
+    return <TraySummary items={items} />;
+  }
+
   return (
-    <View style={styles.row}>
-      <View style={styles.words}>
-        {splitIntoRows(createRange(wordCount), columnCount).map((words, row) => (
-          <View key={row} style={styles.row}>
-            {words.map(renderWord)}
-            {createRange(columnCount - words.length, wordCount).map((key) => (
-              <View key={key} style={styles.spacer} />
-            ))}
-          </View>
-        ))}
-      </View>
-      <View style={styles.tools}>
-        <PencilKey input={input} />
-        <Key testID="key-eraser" label={t('clear')} onPress={pressEraser}>
+    <TrayGrid
+      capacity={words.length}
+      slotsPerRow={slotsPerRow}
+      tiles={(isShortScreen ? unusedWords : words).map(renderWord)}
+      summary={areKeysHidden ? renderSummary() : undefined}
+      toolKeys={[
+        <PencilKey key="pencil" input={input} />,
+        <Key key="eraser" testID="key-eraser" label={t('clear')} onPress={pressEraser}>
           {(color) => <Icon icon={toolIcons.eraser} size={22} color={color} />}
-        </Key>
-      </View>
-    </View>
+        </Key>,
+      ]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs },
-  words: { flex: 1, gap: spacing.xs },
-  spacer: { flex: 1 },
-  tools: { width: MIN_TOUCH_TARGET, gap: spacing.xs },
-  word: { color: boardColors.entry, userSelect: 'none' },
-  usedWord: { color: boardColors.pencil, textDecorationLine: 'line-through', userSelect: 'none' },
+  word: {
+    fontFamily: fontFamilies.sansBold,
+    color: boardColors.entry,
+    textAlign: 'center',
+    includeFontPadding: false,
+    userSelect: 'none',
+  },
+  usedWord: { color: boardColors.pencil, textDecorationLine: 'line-through' },
+  summaryWord: { fontSize: fontSizes.sm, lineHeight: 18, paddingHorizontal: spacing.xs - 1 },
 });
