@@ -5,6 +5,8 @@ import type { WordGrid } from '../../engine/techniques/wordGrid';
 import { useIsCompact } from '../../theme';
 import type { BoardHighlights, ControlsProps } from '../boardProps';
 import { Keypad } from '../input/Keypad';
+import { renderScrollingKeys } from '../input/ScrollingKeyRow';
+import { useIsShortScreen } from '../useBoardScreen';
 import { findWordTarget } from './wordTargets';
 
 interface SyllableKeypadProps {
@@ -21,7 +23,8 @@ function isWordExplained(grid: WordGrid, highlights: BoardHighlights): boolean {
 
 /**
  * The keypad of a `WordBoard`, with a key for each syllable. On a compact screen it gives its
- * height to the board while a word is explained, since the word list can enter that word.
+ * height to the board while a word is explained, since the word list can enter that word. On a
+ * short screen its keys scroll in one row.
  */
 export function SyllableKeypad({
   controls,
@@ -30,6 +33,7 @@ export function SyllableKeypad({
 }: SyllableKeypadProps): ReactElement | null {
   const { input, highlights } = controls;
   const isCompact = useIsCompact();
+  const isShortScreen = useIsShortScreen();
   if (isCompact && isWordExplained(grid, highlights)) return null;
   // `Keypad` expects the selected target to be a cell.
   const selection = {
@@ -43,6 +47,7 @@ export function SyllableKeypad({
       copyCount={grid.hasDistinctCells ? 1 : undefined}
       getKeyLabel={(syllable) => grid.syllables[syllable]}
       renderFace={renderFace}
+      renderKeys={isShortScreen ? renderScrollingKeys : undefined}
     />
   );
 }

@@ -15,6 +15,7 @@ import {
   useIsNarrow,
 } from '../../theme';
 import type { ReferenceProps } from '../boardProps';
+import { getScaledTextStyle, useReferenceScale } from '../useBoardScreen';
 import { getWordTool, listSpelledWords, pressWord } from './wordMoves';
 import { findWordTarget } from './wordTargets';
 
@@ -53,6 +54,8 @@ const Word = memo(function Word({
 }: WordProps): ReactElement {
   const styles = useStyles();
   const { getText } = usePuzzleText(typeId);
+  const scale = useReferenceScale();
+  const variant = hasWideColumns ? 'bodyBold' : 'captionBold';
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
   const mutedColor = isChosen ? 'onPrimary' : 'textMuted';
   return (
@@ -68,6 +71,7 @@ const Word = memo(function Word({
       onPress={() => onPress?.(word)}
       style={({ pressed }) => [
         styles.word,
+        { minHeight: scale * MIN_TOUCH_TARGET },
         hasWideColumns && styles.equalWidth,
         isDivided && styles.divided,
         pressed && styles.pressed,
@@ -76,14 +80,19 @@ const Word = memo(function Word({
     >
       <AppText
         {...textProps}
-        variant={hasWideColumns ? 'bodyBold' : 'captionBold'}
+        variant={variant}
         color={isUsed || isChosen ? mutedColor : 'text'}
-        style={isUsed && styles.used}
+        style={[getScaledTextStyle(variant, scale), isUsed && styles.used]}
       >
         {spelling}
       </AppText>
       {gloss !== undefined && isGlossShown && (
-        <AppText {...textProps} variant="small" color={mutedColor} style={styles.gloss}>
+        <AppText
+          {...textProps}
+          variant="small"
+          color={mutedColor}
+          style={[getScaledTextStyle('small', scale), styles.gloss]}
+        >
           {gloss}
         </AppText>
       )}
@@ -156,7 +165,6 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     flexShrink: 1,
     minWidth: MIN_TOUCH_TARGET,
-    minHeight: MIN_TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 2,
