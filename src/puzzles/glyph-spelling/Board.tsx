@@ -23,7 +23,13 @@ import { EMPTY } from '../../engine/model';
 import { listSlotPositions } from '../../engine/techniques/wordLinks';
 import { Cord } from './Cord';
 import { createWordGrid, getSign, getTraceClue, LOST_PART, type SpellingGivens } from './givens';
-import { BOARD_HEIGHT, createBlockLayout, findCordEnds, type BlockLayout } from './layout';
+import {
+  createBlockLayout,
+  findCordEnds,
+  selectPanelSize,
+  type BlockLayout,
+  type PanelSize,
+} from './layout';
 import { Panel } from './Panel';
 import { Trace } from './Trace';
 
@@ -33,8 +39,11 @@ interface SpellingLayout extends BoardLayout, BlockLayout {
   readonly cordEnds: readonly (readonly Point[])[];
 }
 
-function createLayout({ blocks, cords }: SpellingGivens): SpellingLayout {
-  const { blockFrames, slotFrames } = createBlockLayout(blocks.map(({ length }) => length));
+function createLayout({ blocks, cords }: SpellingGivens, size: PanelSize): SpellingLayout {
+  const { blockFrames, slotFrames, height } = createBlockLayout(
+    blocks.map(({ length }) => length),
+    size,
+  );
   const cordEnds = cords.map(
     ([first, second]) => findCordEnds(slotFrames[first], slotFrames[second]) ?? [],
   );
@@ -48,7 +57,7 @@ function createLayout({ blocks, cords }: SpellingGivens): SpellingLayout {
   return {
     ...{ blockFrames, slotFrames, cordEnds },
     width: BOARD_WIDTH,
-    height: BOARD_HEIGHT,
+    height,
     cellFrames: [...slotFrames, ...wordFrames],
     clueFrames: cordFrames,
   };
@@ -57,7 +66,11 @@ function createLayout({ blocks, cords }: SpellingGivens): SpellingLayout {
 export function Board(board: BoardProps<SpellingGivens>): ReactElement {
   const { givens, values, pencilMarks, completedClues } = board;
   const grid = useMemo(() => createWordGrid(givens), [givens]);
-  const layout = useMemo(() => createLayout(givens), [givens]);
+  const { hasFrieze, blockHeight } = selectPanelSize(board);
+  const layout = useMemo(
+    () => createLayout(givens, { hasFrieze, blockHeight }),
+    [givens, hasFrieze, blockHeight],
+  );
   const positions = listSlotPositions(grid);
 
   function describeTarget({ cell, slot, position = 0 }: WordTarget): BoardTarget | undefined {
@@ -98,7 +111,7 @@ export function Board(board: BoardProps<SpellingGivens>): ReactElement {
       )}
       getRelatedFrames={({ cell }) => [layout.blockFrames[positions[cell].slot]]}
     >
-      <Panel blockFrames={layout.blockFrames} />
+      <Panel blockFrames={layout.blockFrames} boardHeight={layout.height} hasFrieze={hasFrieze} />
       {layout.slotFrames.map((frame, cell) => {
         const isEmpty = values[cell] === EMPTY;
         const marks = isEmpty ? pencilMarks[cell] : undefined;

@@ -6,7 +6,6 @@ import { getSteppedFretPath } from '../../boards/shapes/fretPaths';
 import { Tablet } from '../../boards/shapes/Tablet';
 import { createRange } from '../../engine/arrays';
 import { boardColors } from '../../theme';
-import { BOARD_HEIGHT } from './layout';
 
 const FRIEZE = { x: 20, y: 8, width: BOARD_WIDTH - 40, height: 10 };
 const PILASTER_WIDTH = 28;
@@ -24,12 +23,18 @@ function getPilasterPath(x: number, top: number, height: number): string {
   return `M${x} ${top}h${PILASTER_WIDTH}v${height}h${-PILASTER_WIDTH}Z${knots.join('')}`;
 }
 
+interface PanelProps {
+  readonly blockFrames: readonly Frame[];
+  readonly boardHeight: number;
+  readonly hasFrieze: boolean;
+}
+
 /** The carved wall panel, with a sunken bed for each block. */
 export const Panel = memo(function Panel({
   blockFrames,
-}: {
-  readonly blockFrames: readonly Frame[];
-}): ReactElement {
+  boardHeight,
+  hasFrieze,
+}: PanelProps): ReactElement {
   const pilasters = blockFrames
     .filter((frame, block) => frame.y !== blockFrames[block - 1]?.y && frame.x > PILASTER_WIDTH)
     .flatMap(({ x: margin, y, height }) => {
@@ -38,16 +43,19 @@ export const Panel = memo(function Panel({
         getPilasterPath(x, y, height),
       );
     });
+  const ornamentPath = (hasFrieze ? getSteppedFretPath(FRIEZE) : '') + pilasters.join('');
   return (
     <>
-      <Tablet width={BOARD_WIDTH} height={BOARD_HEIGHT} />
-      <Path
-        d={getSteppedFretPath(FRIEZE) + pilasters.join('')}
-        fill="none"
-        stroke={boardColors.line}
-        strokeWidth={1.6}
-        strokeLinejoin="round"
-      />
+      <Tablet width={BOARD_WIDTH} height={boardHeight} />
+      {ornamentPath !== '' && (
+        <Path
+          d={ornamentPath}
+          fill="none"
+          stroke={boardColors.line}
+          strokeWidth={1.6}
+          strokeLinejoin="round"
+        />
+      )}
       <Path d={getFramesPath(blockFrames)} fill={boardColors.tile} transform="translate(0 1.5)" />
       <Path d={getFramesPath(blockFrames)} fill={boardColors.edge} />
     </>
