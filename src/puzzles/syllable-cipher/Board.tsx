@@ -1,5 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react';
-import { G } from 'react-native-svg';
+import { Fragment, memo, useMemo, type ReactElement } from 'react';
 
 import type { BoardProps } from '../../boards/boardProps';
 import type { BoardTarget } from '../../boards/canvas/boardInteraction';
@@ -13,12 +12,13 @@ import { BoardText } from '../../boards/shapes/BoardText';
 import { CandidateList } from '../../boards/shapes/CandidateList';
 import { CellFace, getCellKind, type CellKind } from '../../boards/shapes/CellFace';
 import { COMPLETED_CLUE_OPACITY } from '../../boards/shapes/markPaths';
+import { ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { EMPTY } from '../../engine/model';
 import { SYLLABLE_SEPARATOR } from '../../engine/techniques/wordGrid';
 import { boardColors } from '../../theme';
 import { CodexPage } from './CodexPage';
 import { createWordGrid, getOccurrenceClue, listSigns, type CipherGivens } from './givens';
-import { CAPTION_HEIGHT, createLayout } from './layout';
+import { CAPTION_HEIGHT, createLayout, selectExtraHeight } from './layout';
 
 interface PaintedSignProps {
   readonly sign: number;
@@ -66,10 +66,35 @@ const Reading = memo(function Reading({ frame, kind, syllable }: ReadingProps): 
   );
 });
 
+interface BlockCaptionProps {
+  readonly frame: Frame;
+  readonly text: string;
+  readonly isSpelled: boolean;
+}
+
+const BlockCaption = memo(function BlockCaption({
+  frame,
+  text,
+  isSpelled,
+}: BlockCaptionProps): ReactElement {
+  return (
+    <BoardText
+      x={getCenter(frame).x}
+      y={frame.y + frame.height + CAPTION_HEIGHT / 2}
+      size={16}
+      color={isSpelled ? boardColors.entry : boardColors.pencil}
+      font="sansBoldItalic"
+    >
+      {text}
+    </BoardText>
+  );
+});
+
 export function Board(board: BoardProps<CipherGivens>): ReactElement {
   const { givens, values, pencilMarks } = board;
   const grid = useMemo(() => createWordGrid(givens), [givens]);
-  const layout = useMemo(() => createLayout(grid), [grid]);
+  const extraHeight = selectExtraHeight(board);
+  const layout = useMemo(() => createLayout(grid, extraHeight), [grid, extraHeight]);
   const signs = listSigns(givens.blocks);
   const occurrences = listWordTargets(grid).slice(0, layout.clueFrames.length);
   const spelledWords = listSpelledWords(grid, values);
@@ -107,45 +132,45 @@ export function Board(board: BoardProps<CipherGivens>): ReactElement {
         <BlockBadgeOverlay blockFrames={layout.blockFrames} scale={scale} />
       )}
     >
-      <CodexPage blockFrames={layout.blockFrames} figureFrame={layout.figureFrame} />
-      {occurrences.map(({ cell, slot = 0 }, clue) => (
-        <PaintedSign
-          key={clue}
-          sign={signs[cell]}
-          frame={layout.clueFrames[clue]}
-          isDimmed={spelledWords[slot] !== EMPTY}
-        />
-      ))}
-      {layout.blockFrames.map(({ x, y, width, height }, block) => (
-        <BoardText
+      <CodexPage layout={layout} />
+      <ShapeList>
+        {occurrences.map(({ cell, slot = 0 }, clue) => (
+          <PaintedSign
+            key={clue}
+            sign={signs[cell]}
+            frame={layout.clueFrames[clue]}
+            isDimmed={spelledWords[slot] !== EMPTY}
+          />
+        ))}
+      </ShapeList>
+      {layout.blockFrames.map((frame, block) => (
+        <BlockCaption
           key={block}
-          x={x + width / 2}
-          y={y + height + CAPTION_HEIGHT / 2}
-          size={16}
-          color={spelledWords[block] === EMPTY ? boardColors.pencil : boardColors.entry}
-          font="sansBoldItalic"
-        >
-          {grid.slots[block].cells
+          frame={frame}
+          isSpelled={spelledWords[block] !== EMPTY}
+          text={grid.slots[block].cells
             .map((cell) => grid.syllables[values[cell]] ?? '?')
             .join(SYLLABLE_SEPARATOR)}
-        </BoardText>
+        />
       ))}
-      {layout.readingFrames.map((frame, cell) => {
-        const marks = values[cell] === EMPTY ? pencilMarks[cell] : undefined;
-        return (
-          <G key={cell}>
-            <PaintedSign sign={signs[cell]} frame={layout.tableSignFrames[cell]} />
-            <Reading
-              frame={frame}
-              kind={getCellKind(board, cell)}
-              syllable={grid.syllables[values[cell]]}
-            />
-            {marks && (
-              <CandidateList frame={frame} labels={marks.map((mark) => grid.syllables[mark])} />
-            )}
-          </G>
-        );
-      })}
+      <ShapeList>
+        {layout.readingFrames.map((frame, cell) => {
+          const marks = values[cell] === EMPTY ? pencilMarks[cell] : undefined;
+          return (
+            <Fragment key={cell}>
+              <PaintedSign sign={signs[cell]} frame={layout.tableSignFrames[cell]} />
+              <Reading
+                frame={frame}
+                kind={getCellKind(board, cell)}
+                syllable={grid.syllables[values[cell]]}
+              />
+              {marks && (
+                <CandidateList frame={frame} labels={marks.map((mark) => grid.syllables[mark])} />
+              )}
+            </Fragment>
+          );
+        })}
+      </ShapeList>
     </WordBoard>
   );
 }
