@@ -5,7 +5,9 @@ import type { BoardProps } from '../../boards/boardProps';
 import { BoardCanvas } from '../../boards/canvas/BoardCanvas';
 import { listCellTargets } from '../../boards/canvas/cellTargets';
 import { getFramesPath, insetFrame } from '../../boards/geometry';
+import { hasGuidance } from '../../boards/hasGuidance';
 import { getCellKind } from '../../boards/shapes/CellFace';
+import { MemoizedShapes, ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
@@ -24,11 +26,19 @@ import { PartCell } from './YearCells';
 import { applyKey } from './yearInput';
 
 const COMPLETED_RUN_COLOR = '#C9AE8A';
+/** Below this scale the legend is unreadable, so beside a card the years take its height. */
+const MIN_SCALE_WITH_LEGEND = 0.7;
 
 export function Board(board: BoardProps<YearBearersGivens>): ReactElement {
-  const { givens, values, pencilMarks, completedClues, input } = board;
+  const { givens, values, pencilMarks, completedClues, highlights, input, maxHeight } = board;
   const { mask } = givens;
-  const layout = useMemo(() => createLayout(mask), [mask]);
+  const fullLayout = useMemo(() => createLayout(mask, true), [mask]);
+  const hasCard = input !== undefined && hasGuidance(highlights);
+  const hasLegend = !hasCard || maxHeight / fullLayout.height >= MIN_SCALE_WITH_LEGEND;
+  const layout = useMemo(
+    () => (hasLegend ? fullLayout : createLayout(mask, false)),
+    [hasLegend, fullLayout, mask],
+  );
   const runs = useMemo(() => listRuns(mask), [mask]);
   const positions = useMemo(() => listYearPositions(mask), [mask]);
   const { target, tool } = input?.selection ?? {};
@@ -70,22 +80,26 @@ export function Board(board: BoardProps<YearBearersGivens>): ReactElement {
       selectedFrame={selectedYear === undefined ? undefined : layout.yearFrames[selectedYear]}
     >
       <CodexPage layout={layout} />
-      <Path d={getBandsPath(true)} fill={COMPLETED_RUN_COLOR} />
-      <Path d={getBandsPath(false)} fill={boardColors.clay} />
-      <Path
-        d={getFramesPath(layout.yearFrames.map((frame) => insetFrame(frame, -0.7)))}
-        fill={boardColors.board}
-      />
-      {layout.cellFrames.map((frame, cell) => (
-        <PartCell
-          key={cell}
-          frame={frame}
-          part={getPartOfCell(cell)}
-          kind={getCellKind(board, cell)}
-          value={values[cell]}
-          pencilMarks={pencilMarks[cell]}
+      <MemoizedShapes>
+        <Path d={getBandsPath(true)} fill={COMPLETED_RUN_COLOR} />
+        <Path d={getBandsPath(false)} fill={boardColors.clay} />
+        <Path
+          d={getFramesPath(layout.yearFrames.map((frame) => insetFrame(frame, -0.7)))}
+          fill={boardColors.board}
         />
-      ))}
+      </MemoizedShapes>
+      <ShapeList>
+        {layout.cellFrames.map((frame, cell) => (
+          <PartCell
+            key={cell}
+            frame={frame}
+            part={getPartOfCell(cell)}
+            kind={getCellKind(board, cell)}
+            value={values[cell]}
+            pencilMarks={pencilMarks[cell]}
+          />
+        ))}
+      </ShapeList>
     </BoardCanvas>
   );
 }

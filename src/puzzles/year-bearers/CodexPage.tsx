@@ -116,7 +116,7 @@ export const CodexPage = memo(function CodexPage({
           opacity={0.55}
         />
       ))}
-      <Legend frame={legendFrame} />
+      {legendFrame && <Legend frame={legendFrame} />}
     </>
   );
 });

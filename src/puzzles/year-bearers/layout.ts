@@ -27,7 +27,7 @@ export interface YearBearersLayout extends BoardLayout {
   readonly yearFrames: readonly Frame[];
   /** The grid positions without a year. */
   readonly blankFrames: readonly Frame[];
-  readonly legendFrame: Frame;
+  readonly legendFrame?: Frame;
 }
 
 function splitYearFrame(frame: Frame): Frame[] {
@@ -38,7 +38,7 @@ function splitYearFrame(frame: Frame): Frame[] {
   ];
 }
 
-export function createLayout(mask: readonly string[]): YearBearersLayout {
+export function createLayout(mask: readonly string[], hasLegend: boolean): YearBearersLayout {
   const size = getTextGridSize(mask);
   const columnPitch = (BOARD_WIDTH - 2 * GRID_MARGIN) / Math.max(5, size.columnCount);
   const rowPitch = Math.min(columnPitch * 1.1, MAX_GRID_HEIGHT / size.rowCount);
@@ -55,18 +55,20 @@ export function createLayout(mask: readonly string[]): YearBearersLayout {
   const legendTop = GRID_MARGIN + size.rowCount * rowPitch + 4;
   return {
     width: BOARD_WIDTH,
-    height: legendTop + LEGEND_HEIGHT + PAGE_MARGIN + TABLET_BASE_HEIGHT,
+    height: legendTop + (hasLegend ? LEGEND_HEIGHT : 0) + PAGE_MARGIN + TABLET_BASE_HEIGHT,
     yearFrames,
     cellFrames: yearFrames.flatMap(splitYearFrame),
     clueFrames: listRuns(mask).map(({ years }) =>
       insetFrame(getBoundingFrame(selectFrames(yearFrames, years)), -YEAR_GAP / 2),
     ),
     blankFrames: gridFrames.filter((_, position) => !positions.includes(position)),
-    legendFrame: {
-      x: PAGE_MARGIN,
-      y: legendTop,
-      width: BOARD_WIDTH - 2 * PAGE_MARGIN,
-      height: LEGEND_HEIGHT,
-    },
+    legendFrame: hasLegend
+      ? {
+          x: PAGE_MARGIN,
+          y: legendTop,
+          width: BOARD_WIDTH - 2 * PAGE_MARGIN,
+          height: LEGEND_HEIGHT,
+        }
+      : undefined,
   };
 }

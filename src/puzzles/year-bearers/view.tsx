@@ -11,6 +11,8 @@ import {
   MAX_KEYS_PER_ROW,
 } from '../../boards/input/Key';
 import { PencilKey } from '../../boards/input/PencilKey';
+import { useScrollingKeys } from '../../boards/input/ScrollingKeyRow';
+import { useAreKeysHidden } from '../../boards/input/useAreKeysHidden';
 import { isEditable } from '../../boards/input/valueMoves';
 import { BoardText } from '../../boards/shapes/BoardText';
 import { Numeral } from '../../boards/shapes/Numeral';
@@ -42,9 +44,14 @@ function renderFace(part: YearPart, value: number, color: string): ReactNode {
   );
 }
 
-/** Keys for both parts of the selected year. The bearers stand in calendar order. */
-function Controls(controls: ControlsProps<YearBearersGivens>): ReactElement {
-  const { input } = controls;
+/**
+ * Keys for both parts of the selected year. The bearers stand in calendar order. On a short screen
+ * the numbers scroll in one row while a card takes part of the board's height.
+ */
+function Controls(controls: ControlsProps<YearBearersGivens>): ReactElement | null {
+  const { input, highlights } = controls;
+  const renderScrollingKeys = useScrollingKeys(highlights);
+  const areKeysHidden = useAreKeysHidden(controls);
   const { target, tool } = input.selection;
   const year = target === undefined ? undefined : getYearOfCell(target);
 
@@ -66,7 +73,16 @@ function Controls(controls: ControlsProps<YearBearersGivens>): ReactElement {
         {(color) => renderFace(part, value, color)}
       </Key>
     ));
+  if (areKeysHidden) return null;
   const numberKeys = renderKeys(NUMBER);
+  if (renderScrollingKeys) {
+    return (
+      <View style={styles.keypad}>
+        <KeyRow>{renderKeys(BEARER)}</KeyRow>
+        {renderScrollingKeys(numberKeys, [<PencilKey key="pencil" input={input} />])}
+      </View>
+    );
+  }
   return (
     <View style={styles.keypad}>
       <KeyRow>{renderKeys(BEARER)}</KeyRow>
