@@ -5,6 +5,7 @@ import type { BoardProps } from '../../boards/boardProps';
 import { getCenter, getFramePath, getFramesPath, type Frame } from '../../boards/geometry';
 import { ValueBoard } from '../../boards/input/ValueBoard';
 import { getCellKind } from '../../boards/shapes/CellFace';
+import { MemoizedShapes } from '../../boards/shapes/MemoizedShapes';
 import { Numeral } from '../../boards/shapes/Numeral';
 import { NumeralCell } from '../../boards/shapes/NumeralCell';
 import type { Message } from '../../engine/message';
@@ -65,15 +66,17 @@ export function Board(board: BoardProps<RingGivens>): ReactElement {
   return (
     <ValueBoard {...{ board, layout, getCellLabel, getClueLabel, getRelatedCells }}>
       <Altar />
-      {layout.tags.map(({ tag, cord }) => (
-        <Path
-          key={tag.clue}
-          d={cord}
-          fill="none"
-          stroke={TAG_COLORS[getTagState(tag)].cord}
-          strokeWidth={3.2}
-        />
-      ))}
+      <MemoizedShapes>
+        {layout.tags.map(({ tag, cord }) => (
+          <Path
+            key={tag.clue}
+            d={cord}
+            fill="none"
+            stroke={TAG_COLORS[getTagState(tag)].cord}
+            strokeWidth={3.2}
+          />
+        ))}
+      </MemoizedShapes>
       {layout.cellFrames.map((frame, slot) => (
         <NumeralCell
           key={slot}
@@ -83,12 +86,14 @@ export function Board(board: BoardProps<RingGivens>): ReactElement {
           pencilMarks={pencilMarks[slot]}
         />
       ))}
-      <Path
-        d={getFramesPath(layout.cellFrames)}
-        fill="none"
-        stroke={boardColors.edge}
-        strokeWidth={1.2}
-      />
+      <MemoizedShapes>
+        <Path
+          d={getFramesPath(layout.cellFrames)}
+          fill="none"
+          stroke={boardColors.edge}
+          strokeWidth={1.2}
+        />
+      </MemoizedShapes>
       {layout.tags.map(({ tag, frame }) => (
         <DistanceTag
           key={tag.clue}
