@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import {
+  MESHED_WHEELS_HEIGHT,
   MESHED_WHEELS_WIDTH,
   NUMBER_GEOMETRY,
   SIGN_GEOMETRY,
@@ -12,6 +13,7 @@ import { EMPTY } from '../src/engine/model';
 import { createSession } from '../src/puzzle-session/openSession';
 import { getSessionId } from '../src/puzzle-session/puzzleSource';
 import {
+  givensSchema,
   NUMBER_WHEEL,
   SIGN_WHEEL,
   type OffsetsGivens,
@@ -54,16 +56,27 @@ function createMeshDrag(toothCount: number): Point[] {
   }));
 }
 
-/** Returns an arc below the centre of `wheel` that advances it by `toothCount`. */
-function createArcDrag(wheel: WheelGeometry, toothCount: number): Point[] {
+/** Returns an arc around `wheel`, by default from its lowest point, that advances it by `toothCount`. */
+function createArcDrag(wheel: WheelGeometry, toothCount: number, startDegrees = 180): Point[] {
   const toothDegrees = 360 / wheel.toothCount;
   return createRange(toothCount + 1).map((tooth) =>
-    getPointOnCircle(wheel.center, DRAG_RADIUS, 180 - wheel.direction * tooth * toothDegrees),
+    getPointOnCircle(
+      wheel.center,
+      DRAG_RADIUS,
+      startDegrees - wheel.direction * tooth * toothDegrees,
+    ),
   );
 }
 
 function dragOnWheels(page: Page, points: readonly Point[]): Promise<void> {
   return dragOnSvg(page, { testId: 'meshed-wheels', viewBoxWidth: MESHED_WHEELS_WIDTH }, points);
+}
+
+/** Returns the board units that are cropped from the top of the wheels. */
+async function readCroppedHeight(page: Page): Promise<number> {
+  const box = await page.getByTestId('meshed-wheels').filter({ visible: true }).boundingBox();
+  if (!box) throw new Error('No visible element has testID "meshed-wheels"');
+  return Math.round(MESHED_WHEELS_HEIGHT - (box.height * MESHED_WHEELS_WIDTH) / box.width) / 2;
 }
 
 function selectDate(page: Page, date: number): Promise<void> {
@@ -113,4 +126,33 @@ test('a given sign locks its wheel during a drag at the mesh', async ({ page }) 
   await dragOnWheels(page, createMeshDrag(2));
 
   await expect.poll(() => readDate(page, GIVEN_SIGN_DATE)).toEqual({ number: 3, sign: 14 });
+});
+
+test('the list of signs sets a sign in one tap', async ({ page }) => {
+  await selectDate(page, EMPTY_DATE);
+
+  await page.getByTestId('key-sign-choose').click();
+  await page.getByTestId('tooth-sign-11').click();
+
+  await expect.poll(() => readDate(page, EMPTY_DATE)).toEqual({ number: EMPTY, sign: 11 });
+});
+
+test('a drag on the cropped wheels of a small phone turns the wheel under it', async ({ page }) => {
+  const session = createDailySession(TYPE_ID, 4);
+  const { dates } = givensSchema.parse(session.variant.givens);
+  const date = dates.findIndex(({ number }) => number === null);
+  await openBoard(page, { session });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect.poll(() => readCroppedHeight(page)).toBeGreaterThan(0);
+  await selectDate(page, date);
+  const croppedHeight = await readCroppedHeight(page);
+  // The arc starts left of the centre, because the crop hides the wheel's lower part.
+  const points = createArcDrag(NUMBER_GEOMETRY, 3, 270);
+
+  await dragOnWheels(
+    page,
+    points.map(({ x, y }) => ({ x, y: y - croppedHeight })),
+  );
+
+  await expect.poll(() => readDate(page, date)).toMatchObject({ number: 4 });
 });

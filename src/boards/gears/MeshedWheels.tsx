@@ -9,12 +9,11 @@ import { useHaptics } from '../../services/useHaptics';
 import { boardColors, fontFamilies, radii } from '../../theme';
 import { getFrameStyle } from '../canvas/frameStyle';
 import { usePointerGesture } from '../canvas/usePointerGesture';
-import { createCenteredFrame, type Point } from '../geometry';
+import { createCenteredFrame, type Frame, type Point } from '../geometry';
 import { GearWheel } from './GearWheel';
 import {
   getDragTurns,
   MESHED_WHEELS_HEIGHT,
-  MESHED_WHEELS_WIDTH,
   SIGN_GEOMETRY,
   type WheelTurns,
 } from './wheelGeometry';
@@ -26,8 +25,8 @@ interface WheelValues {
 }
 
 interface MeshedWheelsProps {
-  /** The top left corner in board units. */
-  readonly origin: Point;
+  /** A frame lower than `MESHED_WHEELS_HEIGHT` crops the wheels above and below the mesh. */
+  readonly frame: Frame;
   readonly scale: number;
   /** Undefined while no date is selected. */
   readonly values: WheelValues | undefined;
@@ -49,7 +48,7 @@ const READOUT_FRAME = createCenteredFrame({ ...SIGN_GEOMETRY.center, x: 284 }, 1
 
 /** A 13-wheel meshed with a 20-wheel. A drag at the mesh turns both; elsewhere, one. */
 export function MeshedWheels({
-  origin,
+  frame,
   scale,
   values,
   isNumberLocked,
@@ -60,6 +59,8 @@ export function MeshedWheels({
   const haptics = useHaptics();
   const drag = useRef<Drag | undefined>(undefined);
   const [draggedValues, setDraggedValues] = useState<WheelValues>();
+  const croppedHeight = (MESHED_WHEELS_HEIGHT - frame.height) / 2;
+  const toWheelPoint = ({ x, y }: Point): Point => ({ x: x / scale, y: y / scale + croppedHeight });
   const shownValues = draggedValues ?? values;
 
   function applyTurns({ number, sign }: WheelValues, turns: WheelTurns): WheelValues {
@@ -74,13 +75,13 @@ export function MeshedWheels({
   }
 
   const gesture = usePointerGesture('wheels-gesture', {
-    onPress({ x, y }) {
-      const point = { x: x / scale, y: y / scale };
+    onPress(viewPoint) {
+      const point = toWheelPoint(viewPoint);
       drag.current = { origin: point, point, turns: { number: 0, sign: 0 } };
     },
-    onMove({ x, y }) {
+    onMove(viewPoint) {
       if (!drag.current || !values) return;
-      const point = { x: x / scale, y: y / scale };
+      const point = toWheelPoint(viewPoint);
       const step = getDragTurns(drag.current.origin, drag.current.point, point);
       const { number, sign } = drag.current.turns;
       const turns = { number: number + step.number, sign: sign + step.sign };
@@ -98,25 +99,32 @@ export function MeshedWheels({
   });
 
   const { number = EMPTY, sign = EMPTY } = shownValues ?? {};
-  const frame = { ...origin, width: MESHED_WHEELS_WIDTH, height: MESHED_WHEELS_HEIGHT };
+  const wheelsFrame = { ...frame, x: 0, y: -croppedHeight, height: MESHED_WHEELS_HEIGHT };
   return (
     <View aria-hidden style={[getFrameStyle({ ...frame, radius: radii.lg }, scale), styles.well]}>
-      <GearWheel
-        kind="number"
-        toothIndex={Math.max(0, number - 1)}
-        isSet={number !== EMPTY}
-        scale={scale}
-      />
-      <GearWheel kind="sign" toothIndex={Math.max(0, sign)} isSet={sign !== EMPTY} scale={scale} />
-      <View style={[getFrameStyle(READOUT_FRAME, scale), styles.readout]}>
-        {shownValues && (
-          <Text allowFontScaling={false} style={[styles.date, { fontSize: 19 * scale }]}>
-            {`${number === EMPTY ? '?' : number} ${sign === EMPTY ? '?' : getDaySignName(sign)}`}
+      <View style={getFrameStyle(wheelsFrame, scale)}>
+        <GearWheel
+          kind="number"
+          toothIndex={Math.max(0, number - 1)}
+          isSet={number !== EMPTY}
+          scale={scale}
+        />
+        <GearWheel
+          kind="sign"
+          toothIndex={Math.max(0, sign)}
+          isSet={sign !== EMPTY}
+          scale={scale}
+        />
+        <View style={[getFrameStyle(READOUT_FRAME, scale), styles.readout]}>
+          {shownValues && (
+            <Text allowFontScaling={false} style={[styles.date, { fontSize: 19 * scale }]}>
+              {`${number === EMPTY ? '?' : number} ${sign === EMPTY ? '?' : getDaySignName(sign)}`}
+            </Text>
+          )}
+          <Text allowFontScaling={false} style={[styles.caption, { fontSize: 14 * scale }]}>
+            {t(shownValues ? 'wheels.dragToTurn' : 'wheels.selectDate')}
           </Text>
-        )}
-        <Text allowFontScaling={false} style={[styles.caption, { fontSize: 14 * scale }]}>
-          {t(shownValues ? 'wheels.dragToTurn' : 'wheels.selectDate')}
-        </Text>
+        </View>
       </View>
       <GestureDetector gesture={gesture}>
         <View testID="meshed-wheels" collapsable={false} style={StyleSheet.absoluteFill} />

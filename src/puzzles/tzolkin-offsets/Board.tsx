@@ -10,21 +10,20 @@ import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
 import { Connectors, DateSlot, LinkTag } from './DateGraph';
 import { getDateOfCell, getTray, listLinks, WHEELS, type OffsetsGivens } from './givens';
-import { createLayout } from './layout';
+import { createLayout, selectWheelsHeight } from './layout';
 
 /** Below this scale the wheels would make the dates unreadable, so only the steppers turn them. */
-const MIN_SCALE_WITH_WHEELS = 0.7;
+const MIN_SCALE_WITH_WHEELS = 0.68;
 /** An explanation refers to the dates and the links, so they take priority over the wheels. */
 const MIN_EXPLAINED_SCALE_WITH_WHEELS = 0.85;
 
 export function Board(board: BoardProps<OffsetsGivens>): ReactElement {
-  const { givens, values, pencilMarks, highlights, input, maxHeight } = board;
+  const { givens, values, pencilMarks, highlights, input } = board;
   const dateCount = givens.dates.length;
   const isExplained = highlights.targetCells !== undefined && !highlights.isLesson;
   const minScale = isExplained ? MIN_EXPLAINED_SCALE_WITH_WHEELS : MIN_SCALE_WITH_WHEELS;
-  const hasWheels =
-    input !== undefined && maxHeight / createLayout(dateCount, true).height >= minScale;
-  const layout = useMemo(() => createLayout(dateCount, hasWheels), [dateCount, hasWheels]);
+  const wheelsHeight = input ? selectWheelsHeight(dateCount, board, minScale) : 0;
+  const layout = useMemo(() => createLayout(dateCount, wheelsHeight), [dateCount, wheelsHeight]);
   const links = useMemo(() => listLinks(givens), [givens]);
   const selectedCell = input?.selection.target;
   const selectedDate = selectedCell === undefined ? undefined : getDateOfCell(givens, selectedCell);
@@ -45,12 +44,12 @@ export function Board(board: BoardProps<OffsetsGivens>): ReactElement {
   }
 
   function renderWheels(scale: number): ReactNode {
-    if (!layout.wheelsOrigin) return null;
+    if (!layout.wheelsFrame) return null;
     const [numberCell, signCell] = WHEELS.map((wheel) => wheel.getCell(selectedDate ?? 0));
     const dateValues = { number: values[numberCell], sign: values[signCell] };
     return (
       <MeshedWheels
-        origin={layout.wheelsOrigin}
+        frame={layout.wheelsFrame}
         scale={scale}
         values={selectedDate === undefined ? undefined : dateValues}
         isNumberLocked={!isEditable(board, numberCell)}

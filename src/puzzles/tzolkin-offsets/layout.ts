@@ -1,12 +1,13 @@
+import type { BoardProps } from '../../boards/boardProps';
+import { MESHED_WHEELS_HEIGHT, MESHED_WHEELS_WIDTH } from '../../boards/gears/wheelGeometry';
 import {
   BOARD_WIDTH,
   createCenteredFrame,
   type BoardLayout,
   type Frame,
-  type Point,
 } from '../../boards/geometry';
 import { TABLET_BASE_HEIGHT } from '../../boards/shapes/Tablet';
-import { MESHED_WHEELS_HEIGHT } from '../../boards/gears/wheelGeometry';
+import { getSpareHeight } from '../../boards/spareHeight';
 
 const MARGIN = 10;
 const DATE_WIDTH = 108;
@@ -14,6 +15,11 @@ const DATE_HEIGHT = 58;
 const SLOT_SIZE = 49;
 const TAG_WIDTH = 90;
 const TAG_HEIGHT = 42;
+
+/** Shows the tooth at the mesh and both of its neighbours. */
+const MIN_WHEELS_HEIGHT = 94;
+/** At this scale the dates are large enough for the wheels to be shown whole. */
+const WHOLE_WHEELS_SCALE = 0.9;
 
 const LEFT = MARGIN + DATE_WIDTH / 2;
 const MIDDLE = BOARD_WIDTH / 2;
@@ -45,16 +51,18 @@ const POSITIONS: Record<number, { dates: Position[]; tags: Position[] }> = {
 export interface OffsetsLayout extends BoardLayout {
   readonly cellFrames: readonly Frame[];
   readonly dateFrames: readonly Frame[];
-  /** The top left corner of the meshed wheels, if they are shown. */
-  readonly wheelsOrigin?: Point;
+  /** The window onto the meshed wheels, if they are shown. */
+  readonly wheelsFrame?: Frame;
 }
 
-export function createLayout(dateCount: number, hasWheels: boolean): OffsetsLayout {
+/** A `wheelsHeight` of 0 omits the wheels. */
+export function createLayout(dateCount: number, wheelsHeight: number): OffsetsLayout {
   const { dates, tags } = POSITIONS[dateCount];
   const graphHeight = dates[dateCount - 1][1] + DATE_HEIGHT / 2 + MARGIN;
+  const hasWheels = wheelsHeight > 0;
   return {
     width: BOARD_WIDTH,
-    height: graphHeight + (hasWheels ? MESHED_WHEELS_HEIGHT + MARGIN : 0) + TABLET_BASE_HEIGHT,
+    height: graphHeight + (hasWheels ? wheelsHeight + MARGIN : 0) + TABLET_BASE_HEIGHT,
     dateFrames: dates.map(([x, y]) => ({
       ...createCenteredFrame({ x, y }, DATE_WIDTH, DATE_HEIGHT),
       radius: 14,
@@ -68,6 +76,26 @@ export function createLayout(dateCount: number, hasWheels: boolean): OffsetsLayo
       ...tags.map(([x, y]) => createCenteredFrame({ x, y }, TAG_WIDTH, TAG_HEIGHT)),
     ],
     clueFrames: [],
-    wheelsOrigin: hasWheels ? { x: MARGIN, y: graphHeight } : undefined,
+    wheelsFrame: hasWheels
+      ? { x: MARGIN, y: graphHeight, width: MESHED_WHEELS_WIDTH, height: wheelsHeight }
+      : undefined,
   };
+}
+
+/**
+ * Returns the height of the window onto the wheels: whatever the dates leave of `area`, or 0 if
+ * even the smallest window would reduce the board below `minScale`.
+ */
+export function selectWheelsHeight(
+  dateCount: number,
+  area: Pick<BoardProps, 'maxWidth' | 'maxHeight'>,
+  minScale: number,
+): number {
+  const minBoardHeight = createLayout(dateCount, MIN_WHEELS_HEIGHT).height;
+  if (area.maxHeight / minBoardHeight < minScale) return 0;
+  const spareHeight = Math.max(0, getSpareHeight(area, minBoardHeight));
+  const height = MIN_WHEELS_HEIGHT + spareHeight;
+  const canFitWholeWheels =
+    area.maxHeight / createLayout(dateCount, MESHED_WHEELS_HEIGHT).height >= WHOLE_WHEELS_SCALE;
+  return canFitWholeWheels ? MESHED_WHEELS_HEIGHT : Math.min(height, MESHED_WHEELS_HEIGHT);
 }
