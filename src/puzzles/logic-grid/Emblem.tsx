@@ -8,6 +8,8 @@ import { rulerEmblems } from '../../art/rulerEmblems';
 import { getCenter, type Frame, type Point } from '../../boards/geometry';
 import { BoardText } from '../../boards/shapes/BoardText';
 import { CellFace } from '../../boards/shapes/CellFace';
+import { CondensedText } from '../../boards/shapes/CondensedText';
+import { estimateTextWidth } from '../../boards/shapes/textWidth';
 import { EMPTY } from '../../engine/model';
 import { boardColors } from '../../theme';
 import { ITEM_KEYS, RULER_COUNT } from './givens';
@@ -23,8 +25,7 @@ const ITEM_ART: Record<(typeof ITEM_KEYS)[number], Art> = {
 
 const CITY_DISC_COLOR = '#A9D3C6';
 
-/** The average width of a letter of a name, in ems. */
-const LETTER_WIDTH = 0.5;
+const CAPTION_SIZE = 14;
 const PENCIL_COLUMN_COUNT = 3;
 
 interface EmblemProps extends Point {
@@ -68,25 +69,25 @@ export const EmblemSlot = memo(function EmblemSlot({
   pencilMarks = [],
 }: EmblemSlotProps): ReactElement {
   const { x, y } = getCenter(frame);
-  const captionSize = Math.min(14, (frame.width - 2) / (LETTER_WIDTH * caption.length));
   if (item !== EMPTY) {
     const size = frame.height - 21;
     return (
       <>
         <CellFace frame={frame} kind="entry" />
         <Emblem item={item} x={x} y={y - 7.5} size={size} color={boardColors.entry} />
-        <BoardText
+        <CondensedText
           x={x}
           y={y + size / 2}
-          size={captionSize}
-          color={boardColors.entry}
-          font="sansBoldItalic"
+          size={CAPTION_SIZE}
+          maxWidth={frame.width - 4}
+          isEntry
         >
           {caption}
-        </BoardText>
+        </CondensedText>
       </>
     );
   }
+  const captionSize = Math.min(CAPTION_SIZE, (frame.width - 2) / estimateTextWidth(caption));
   const markPitch = Math.min(frame.width / PENCIL_COLUMN_COUNT, frame.height / 2) - 1;
   const rowCount = Math.ceil(pencilMarks.length / PENCIL_COLUMN_COUNT);
   return (

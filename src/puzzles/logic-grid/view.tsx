@@ -1,28 +1,31 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, type ReactElement } from 'react';
 
 import type { ControlsProps, PuzzleView } from '../../boards/boardProps';
-import { FACE_CENTER, MAX_KEYS_PER_ROW } from '../../boards/input/Key';
 import { TileTray } from '../../boards/input/TileTray';
-import { boardColors } from '../../theme';
+import { getEvenRowLength } from '../../boards/input/trayRows';
 import { usePuzzleText } from '../usePuzzleText';
 import { Board } from './Board';
-import { Emblem } from './Emblem';
+import { EMBLEM_FACE_WIDTH, EmblemFace } from './EmblemFace';
 import { getItemName, listTrays, type LogicGridGivens } from './givens';
 
-function renderEmblemFace(item: number): ReactNode {
-  return <Emblem {...FACE_CENTER} item={item} size={36} color={boardColors.entry} />;
-}
+/** A seventh tile would leave no room for the names. */
+const MAX_SLOTS_PER_ROW = 6;
 
 function Controls(controls: ControlsProps<LogicGridGivens>): ReactElement {
   const { getText } = usePuzzleText(controls.typeId);
-  const keyCount = controls.values.length + 1;
+  const getTileLabel = useCallback((item: number) => getText(getItemName(item).key), [getText]);
+  const renderFace = useCallback(
+    (item: number) => <EmblemFace item={item} name={getTileLabel(item)} />,
+    [getTileLabel],
+  );
   return (
     <TileTray
       controls={controls}
       trays={listTrays(controls.givens)}
-      slotsPerRow={Math.ceil(keyCount / Math.ceil(keyCount / MAX_KEYS_PER_ROW))}
-      getTileLabel={(item) => getText(getItemName(item).key)}
-      renderFace={renderEmblemFace}
+      slotsPerRow={getEvenRowLength(controls.values.length + 1, MAX_SLOTS_PER_ROW)}
+      getTileLabel={getTileLabel}
+      faceWidth={EMBLEM_FACE_WIDTH}
+      renderFace={renderFace}
     />
   );
 }
