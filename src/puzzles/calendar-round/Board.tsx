@@ -8,6 +8,7 @@ import { BoardText } from '../../boards/shapes/BoardText';
 import { CandidateList } from '../../boards/shapes/CandidateList';
 import { CellFace, getCellKind, type CellKind } from '../../boards/shapes/CellFace';
 import { COMPLETED_CLUE_OPACITY, getArrowheadPath } from '../../boards/shapes/markPaths';
+import { ShapeList } from '../../boards/shapes/MemoizedShapes';
 import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
 import { boardColors } from '../../theme';
@@ -31,7 +32,7 @@ interface SlotProps {
   readonly frame: Frame;
   readonly kind: CellKind;
   readonly value: number;
-  readonly caption: string;
+  readonly cycleName: string;
   readonly pencilMarks?: readonly number[];
 }
 
@@ -39,9 +40,10 @@ const Slot = memo(function Slot({
   frame,
   kind,
   value,
-  caption,
+  cycleName,
   pencilMarks,
 }: SlotProps): ReactElement {
+  const { getText } = usePuzzleText('calendar-round');
   return (
     <>
       {kind !== 'given' && <CellFace frame={frame} kind={kind} />}
@@ -51,7 +53,7 @@ const Slot = memo(function Slot({
           <CandidateList frame={frame} labels={pencilMarks.map(formatValue)} />
         ) : (
           <BoardText {...getCenter(frame)} size={13} color={boardColors.pencil} font="sansItalic">
-            {caption}
+            {getText(`captions.${cycleName}`)}
           </BoardText>
         ))}
     </>
@@ -152,16 +154,18 @@ export function Board(board: BoardProps<CalendarRoundGivens>): ReactElement {
           isCompleted={completedClues.has(date)}
         />
       ))}
-      {layout.slotFrames.map((frame, cell) => (
-        <Slot
-          key={cell}
-          frame={frame}
-          kind={getCellKind(board, cell)}
-          value={values[cell]}
-          caption={getText(`captions.${getCycleName(cell)}`)}
-          pencilMarks={pencilMarks[cell]}
-        />
-      ))}
+      <ShapeList>
+        {layout.slotFrames.map((frame, cell) => (
+          <Slot
+            key={cell}
+            frame={frame}
+            kind={getCellKind(board, cell)}
+            value={values[cell]}
+            cycleName={getCycleName(cell)}
+            pencilMarks={pencilMarks[cell]}
+          />
+        ))}
+      </ShapeList>
     </TileBoard>
   );
 }

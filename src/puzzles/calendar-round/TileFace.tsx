@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from 'react';
-import { Circle, G, Path } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 
 import { ArtShape } from '../../art/ArtShape';
 import { daySigns } from '../../art/daySigns';
 import { getCenter, type Frame } from '../../boards/geometry';
 import { BoardText } from '../../boards/shapes/BoardText';
+import { CondensedText } from '../../boards/shapes/CondensedText';
 import { Numeral } from '../../boards/shapes/Numeral';
 import { getHaabDate, getHaabMonthName } from '../../calendar/haab';
-import { getSum } from '../../engine/arrays';
 import { boardColors } from '../../theme';
 import { formatValue, getCycleOfValue, getOrdinal, getResidueClass, NUMBER, SIGN } from './cycles';
 
@@ -22,16 +22,6 @@ const SYMBOL_STYLES = [
 
 const TEXT_SIZE = 13.5;
 const BADGE_RADIUS = 8;
-const LETTER_WIDTH_RATIO = 0.48;
-const APOSTROPHE_WIDTH_RATIO = 0.2;
-
-/** A name that is wider than its tile is condensed, so that its letters keep their height. */
-function estimateNameWidth(name: string): number {
-  const ratios = [...name].map((character) =>
-    character === '’' ? APOSTROPHE_WIDTH_RATIO : LETTER_WIDTH_RATIO,
-  );
-  return TEXT_SIZE * getSum(ratios);
-}
 
 interface TileFaceProps {
   readonly frame: Frame;
@@ -55,7 +45,6 @@ export const TileFace = memo(function TileFace({
   const index = value - cycle.firstValue;
   const { day, monthIndex } = getHaabDate(index);
   const name = cycle === SIGN ? formatValue(value) : getHaabMonthName(monthIndex);
-  const nameScale = Math.min(1, (width - 1) / estimateNameWidth(name));
   // The symbol and the badge share a column on the left, clear of the figure.
   const columnX = x + BADGE_RADIUS + width * 0.03;
   const badgeCenter = { x: columnX, y: y + height * 0.48 };
@@ -69,11 +58,15 @@ export const TileFace = memo(function TileFace({
           {day}
         </BoardText>
       )}
-      <G transform={`translate(${center.x} ${y + height * 0.83}) scale(${nameScale} 1)`}>
-        <BoardText x={0} y={0} size={TEXT_SIZE} {...{ color, font }}>
-          {name}
-        </BoardText>
-      </G>
+      <CondensedText
+        x={center.x}
+        y={y + height * 0.83}
+        size={TEXT_SIZE}
+        maxWidth={width - 1}
+        isEntry={isEntry}
+      >
+        {name}
+      </CondensedText>
       <Circle cx={badgeCenter.x} cy={badgeCenter.y} r={BADGE_RADIUS} fill={boardColors.pencil} />
       <BoardText {...badgeCenter} size={TEXT_SIZE} color={boardColors.tile}>
         {getOrdinal(value)}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 
 import type { ControlsProps, PuzzleView } from '../../boards/boardProps';
 import { FACE_SIZE } from '../../boards/input/Key';
@@ -17,11 +17,13 @@ function renderTileFace(value: number): ReactNode {
 
 function Controls(controls: ControlsProps<CalendarRoundGivens>): ReactElement {
   const { getText } = usePuzzleText(controls.typeId);
+  const getLabel = useCallback((value: number) => getTileLabel(getText, value), [getText]);
   return (
     <TileTray
       controls={controls}
       trays={listTrays(controls.givens)}
-      getTileLabel={(value) => getTileLabel(getText, value)}
+      getTileLabel={getLabel}
+      faceWidth={FACE_SIZE}
       renderFace={renderTileFace}
     />
   );
