@@ -12,10 +12,11 @@ import { getDigitCells, KIN_PERIOD, PERIOD_COUNT } from '../../puzzles/stela/dig
 import { usePuzzleText } from '../../puzzles/usePuzzleText';
 import { createThemedStyles, radii, spacing, useIsCompact, useTheme } from '../../theme';
 import type { ReferenceProps } from '../boardProps';
+import { getScaledTextStyle, useReferenceScale } from '../useBoardScreen';
 import { DIGIT_SEPARATOR, listReferenceTables, type ReferenceColumn } from './referenceTables';
 
-/** Nine columns have no room to grow; the label of the strip carries the whole table. */
-const MAX_FONT_SCALE = 1.1;
+const MAX_COLUMN_WIDTH = 92;
+const MAX_TITLE_FONT_SCALE = 1.1;
 
 type StelaReferenceProps = ReferenceProps<{ readonly dates: readonly DateClues[] }>;
 
@@ -55,18 +56,36 @@ const Column = memo(function Column({ column, isShaded }: ColumnProps): ReactEle
   const { colors } = useTheme();
   const isCompact = useIsCompact();
   const { art, heading, digits, isActive } = column;
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  const scale = useReferenceScale();
+  // Nine columns have no room to grow; the label of the strip carries the whole table.
+  const textProps = { numberOfLines: 1, allowFontScaling: false };
+  const digitsVariant = isCompact ? 'smallBold' : 'captionBold';
   const headingColor = isActive ? 'text' : 'textMuted';
   return (
-    <View style={[styles.column, isShaded && styles.shadedColumn, isActive && styles.activeColumn]}>
-      <View style={[styles.heading, { height: isCompact ? 16 : 22 }]}>
-        <AppText variant="smallBold" color={headingColor} {...textProps}>
+    <View
+      style={[
+        styles.column,
+        { maxWidth: scale * MAX_COLUMN_WIDTH },
+        isShaded && styles.shadedColumn,
+        isActive && styles.activeColumn,
+      ]}
+    >
+      <View style={[styles.heading, { height: scale * (isCompact ? 16 : 22) }]}>
+        <AppText
+          variant="smallBold"
+          color={headingColor}
+          style={getScaledTextStyle('smallBold', scale)}
+          {...textProps}
+        >
           {heading}
         </AppText>
-        {art && <ArtIcon art={art} size={isCompact ? 16 : 21} color={colors[headingColor]} />}
+        {art && (
+          <ArtIcon art={art} size={scale * (isCompact ? 16 : 21)} color={colors[headingColor]} />
+        )}
       </View>
       <AppText
-        variant={isCompact ? 'smallBold' : 'captionBold'}
+        variant={digitsVariant}
+        style={getScaledTextStyle(digitsVariant, scale)}
         color={isActive ? 'primary' : 'text'}
         {...textProps}
       >
@@ -76,6 +95,45 @@ const Column = memo(function Column({ column, isShaded }: ColumnProps): ReactEle
   );
 }, isEqual);
 
+interface TitleRowProps {
+  readonly text: string;
+  /** The table's position among several, such as "2/4". */
+  readonly position?: string;
+}
+
+const TitleRow = memo(function TitleRow({ text, position }: TitleRowProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const scale = useReferenceScale();
+  const variant = useIsCompact() ? 'small' : 'caption';
+  return (
+    <View style={styles.titleRow}>
+      <RichText
+        variant={variant}
+        color="textMuted"
+        boldColor="text"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        style={[getScaledTextStyle(variant, scale), styles.title]}
+      >
+        {text}
+      </RichText>
+      {position !== undefined && (
+        <>
+          <AppText
+            variant="smallBold"
+            color="primary"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            style={getScaledTextStyle('smallBold', scale)}
+          >
+            {position}
+          </AppText>
+          <Icon icon="chevron-forward" size={13 * scale} color={colors.primary} />
+        </>
+      )}
+    </View>
+  );
+});
+
 /**
  * Converts signs to k'ins and Lords to winals. It follows the selection, and a tap switches tables.
  * It is hidden during an explanation that does not use it, which enlarges the board.
@@ -83,7 +141,6 @@ const Column = memo(function Column({ column, isShaded }: ColumnProps): ReactEle
 export function ReferenceStrip(props: StelaReferenceProps): ReactElement | null {
   const { typeId, givens, values } = props;
   const styles = useStyles();
-  const { colors } = useTheme();
   const isCompact = useIsCompact();
   const { getText, formatMessage } = usePuzzleText(typeId);
   const focus = findFocus(props);
@@ -119,29 +176,14 @@ export function ReferenceStrip(props: StelaReferenceProps): ReactElement | null 
         pressed && styles.pressed,
       ]}
     >
-      <View style={styles.titleRow}>
-        <RichText
-          variant={isCompact ? 'small' : 'caption'}
-          color="textMuted"
-          boldColor="text"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.title}
-        >
-          {titleText}
-        </RichText>
-        {canSwitch && (
-          <>
-            <AppText variant="smallBold" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {`${tableIndex + 1}/${tables.length}`}
-            </AppText>
-            <Icon icon="chevron-forward" size={13} color={colors.primary} />
-          </>
-        )}
-      </View>
+      <TitleRow
+        text={titleText}
+        position={canSwitch ? `${tableIndex + 1}/${tables.length}` : undefined}
+      />
       <View style={styles.columns}>
         {columns.map((column, index) => (
           <Column
-            key={column.heading}
+            key={index}
             column={column}
             isShaded={dateIndex !== undefined && index % 2 === 0}
           />
@@ -166,7 +208,6 @@ const useStyles = createThemedStyles((colors) => ({
   columns: { flexDirection: 'row', justifyContent: 'center' },
   column: {
     flexGrow: 1,
-    maxWidth: 92,
     alignItems: 'center',
     borderRadius: radii.sm - 2,
     borderWidth: 1,

@@ -8,6 +8,7 @@ import { getCenter } from '../../boards/geometry';
 import { TileBoard } from '../../boards/input/TileBoard';
 import { BoardText } from '../../boards/shapes/BoardText';
 import { getArrowheadPath } from '../../boards/shapes/markPaths';
+import { ShapeList } from '../../boards/shapes/MemoizedShapes';
 import {
   BaktunNumeral,
   DateClueGlyphs,
@@ -101,9 +102,10 @@ const Inscription = memo(function Inscription({
 export function Board(board: BoardProps<DigitsGivens>): ReactElement {
   const { typeId, givens, values, pencilMarks, completedClues, maxWidth, maxHeight } = board;
   const { dates } = givens;
-  const hasCrown = hasRoomForCrown(maxWidth, maxHeight, createLayout(dates.length, true).height);
+  const crownedHeight = useMemo(() => createLayout(dates.length, true).height, [dates.length]);
+  const hasCrown = hasRoomForCrown(maxWidth, maxHeight, crownedHeight);
   const layout = useMemo(() => createLayout(dates.length, hasCrown), [dates.length, hasCrown]);
-  const digits = listDigits(dates);
+  const digits = useMemo(() => listDigits(dates), [dates]);
 
   function getCellLabel(cell: number): Message {
     const date = Math.floor(cell / PERIOD_COUNT) + 1;
@@ -119,15 +121,17 @@ export function Board(board: BoardProps<DigitsGivens>): ReactElement {
       getClueLabel={(clue) => getDateClueLabel(dates, clue)}
     >
       <Inscription typeId={typeId} layout={layout} hasCrown={hasCrown} />
-      {layout.cellFrames.map((frame, cell) => (
-        <ErodedDigit
-          key={cell}
-          frame={frame}
-          digit={digits[cell]}
-          value={values[cell]}
-          pencilMarks={pencilMarks[cell]}
-        />
-      ))}
+      <ShapeList>
+        {layout.cellFrames.map((frame, cell) => (
+          <ErodedDigit
+            key={cell}
+            frame={frame}
+            digit={digits[cell]}
+            value={values[cell]}
+            pencilMarks={pencilMarks[cell]}
+          />
+        ))}
+      </ShapeList>
       <DateClueGlyphs
         dates={dates}
         clueFrames={layout.clueFrames}

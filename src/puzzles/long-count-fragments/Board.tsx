@@ -9,6 +9,7 @@ import { placeTile } from '../../boards/input/tileMoves';
 import { createEraseMove } from '../../boards/input/valueMoves';
 import { BoardText } from '../../boards/shapes/BoardText';
 import { getArrowheadPath } from '../../boards/shapes/markPaths';
+import { ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { DateClueGlyphs, GlyphBlocks, PeriodLabel } from '../../boards/stela/Carvings';
 import { RowNumeral } from '../../boards/stela/RowNumeral';
 import { CROWN_HEIGHT, hasRoomForCrown, StelaSlab } from '../../boards/stela/StelaSlab';
@@ -122,7 +123,7 @@ export function Board(board: BoardProps<FragmentsGivens>): ReactElement {
     [givens, hasCrown, rowPitch],
   );
   const digits = listDigits(givens.dates);
-  const tray = getFragmentTray(givens);
+  const tray = useMemo(() => getFragmentTray(givens), [givens]);
   const fragmentBoard = toFragmentBoard(board, tray);
   const input = board.input && toFragmentInput(board.input);
   const { target, tool } = input?.selection ?? {};
@@ -167,10 +168,14 @@ export function Board(board: BoardProps<FragmentsGivens>): ReactElement {
       formatNote={(value, cell) => (cell < digits.length ? value : formatCandidate(value))}
     >
       <Inscription typeId={typeId} layout={layout} hasCrown={hasCrown} />
-      {digits.map(
-        (digit, cell) =>
-          digit !== null && <RowNumeral key={cell} frame={layout.cellFrames[cell]} value={digit} />,
-      )}
+      <ShapeList>
+        {digits.map(
+          (digit, cell) =>
+            digit !== null && (
+              <RowNumeral key={cell} frame={layout.cellFrames[cell]} value={digit} />
+            ),
+        )}
+      </ShapeList>
       {tray.cells.map((cell, index) => (
         <Gap
           key={cell}
