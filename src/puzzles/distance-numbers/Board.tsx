@@ -6,6 +6,7 @@ import { listCellTargets } from '../../boards/canvas/cellTargets';
 import { getCenter, selectFrames } from '../../boards/geometry';
 import { createValueMove, isEditable } from '../../boards/input/valueMoves';
 import { getCellKind } from '../../boards/shapes/CellFace';
+import { ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { BaktunNumeral, GlyphBlocks, PeriodLabel } from '../../boards/stela/Carvings';
 import { ErodedDigit } from '../../boards/stela/ErodedDigit';
 import { CROWN_HEIGHT, hasRoomForCrown, StelaSlab } from '../../boards/stela/StelaSlab';
@@ -140,15 +141,17 @@ export function Board(board: BoardProps<DistanceGivens>): ReactElement {
           direction={values[directionCell]}
         />
       ))}
-      {digits.map((digit, cell) => (
-        <ErodedDigit
-          key={cell}
-          frame={layout.cellFrames[cell]}
-          digit={digit}
-          value={values[cell]}
-          pencilMarks={pencilMarks[cell]}
-        />
-      ))}
+      <ShapeList>
+        {digits.map((digit, cell) => (
+          <ErodedDigit
+            key={cell}
+            frame={layout.cellFrames[cell]}
+            digit={digit}
+            value={values[cell]}
+            pencilMarks={pencilMarks[cell]}
+          />
+        ))}
+      </ShapeList>
     </BoardCanvas>
   );
 }

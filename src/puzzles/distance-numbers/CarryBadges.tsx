@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { getCenter, getFramePath } from '../../boards/geometry';
 import { BoardText } from '../../boards/shapes/BoardText';
+import { MemoizedShapes } from '../../boards/shapes/MemoizedShapes';
 import { boardColors } from '../../theme';
 import type { DistanceLayout } from './layout';
 
@@ -29,7 +30,7 @@ export function CarryBadges({
         {[...new Set([...carriedCells, ...targetCells])].map((cell) => {
           const isTarget = targetCells.includes(cell);
           return (
-            <G key={cell}>
+            <MemoizedShapes key={cell}>
               <Path
                 d={getFramePath(cellFrames[cell])}
                 fill={isTarget ? boardColors.evidence : boardColors.clay}
@@ -38,7 +39,7 @@ export function CarryBadges({
               <BoardText {...getCenter(cellFrames[cell])} size={13} color={boardColors.tile}>
                 {isTarget ? '+?' : '+1'}
               </BoardText>
-            </G>
+            </MemoizedShapes>
           );
         })}
       </Svg>
