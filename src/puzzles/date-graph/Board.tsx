@@ -9,6 +9,7 @@ import { TileBoard } from '../../boards/input/TileBoard';
 import { BoardText } from '../../boards/shapes/BoardText';
 import { getCellKind } from '../../boards/shapes/CellFace';
 import { HighlightHalo } from '../../boards/shapes/HighlightHalo';
+import { MemoizedShapes } from '../../boards/shapes/MemoizedShapes';
 import { NumeralCell } from '../../boards/shapes/NumeralCell';
 import type { Message } from '../../engine/message';
 import { EMPTY } from '../../engine/model';
@@ -61,20 +62,22 @@ export function Board(board: BoardProps<DateGraphGivens>): ReactElement {
   return (
     <TileBoard {...{ board, layout, getCellLabel, getClueLabel }} trays={[getTray(givens)]}>
       <ForestMap layout={layout} />
-      <Path d={getFramePath(LEGEND_FRAME)} fill={boardColors.board} stroke={boardColors.edge} />
-      <ArtShape art={periodSigns.tun} x={31} y={LEGEND_Y} size={21} color={boardColors.clay} />
-      <BoardText x={47} y={LEGEND_Y} size={17} anchor="start" font="serifBold">
-        {formatDigits([givens.katun, EMPTY, 0, 0])}
-      </BoardText>
-      <BoardText
-        x={BOARD_WIDTH - 22}
-        y={LEGEND_Y}
-        size={14}
-        anchor="end"
-        color={boardColors.pencil}
-      >
-        {getText('board.legend')}
-      </BoardText>
+      <MemoizedShapes>
+        <Path d={getFramePath(LEGEND_FRAME)} fill={boardColors.board} stroke={boardColors.edge} />
+        <ArtShape art={periodSigns.tun} x={31} y={LEGEND_Y} size={21} color={boardColors.clay} />
+        <BoardText x={47} y={LEGEND_Y} size={17} anchor="start" font="serifBold">
+          {formatDigits([givens.katun, EMPTY, 0, 0])}
+        </BoardText>
+        <BoardText
+          x={BOARD_WIDTH - 22}
+          y={LEGEND_Y}
+          size={14}
+          anchor="end"
+          color={boardColors.pencil}
+        >
+          {getText('board.legend')}
+        </BoardText>
+      </MemoizedShapes>
       <HighlightHalo highlights={board.highlights} layout={layout} />
       {givens.links.map((link, clue) => (
         <LinkTag

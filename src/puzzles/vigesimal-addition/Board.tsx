@@ -8,6 +8,7 @@ import { BoardText } from '../../boards/shapes/BoardText';
 import { getCellKind } from '../../boards/shapes/CellFace';
 import { getArrowheadPath, getCheckPath } from '../../boards/shapes/markPaths';
 import { LargeDigitCell } from '../../boards/shapes/LargeDigitCell';
+import { MemoizedShapes } from '../../boards/shapes/MemoizedShapes';
 import type { Message } from '../../engine/message';
 import { boardColors } from '../../theme';
 import { appendForcedCarries, getCarryIn, isColumnComplete } from './carries';
@@ -96,15 +97,17 @@ export function Board(board: BoardProps<VigesimalAdditionGivens>): ReactElement 
             <Carry key={carryOut} frame={cellFrames[carryOut]} sourceFrame={cellFrames[upper]} />
           ),
       )}
-      {checksPath !== '' && (
-        <Path
-          d={checksPath}
-          fill="none"
-          stroke={boardColors.entry}
-          strokeWidth={1.6}
-          strokeLinecap="round"
-        />
-      )}
+      <MemoizedShapes>
+        {checksPath !== '' && (
+          <Path
+            d={checksPath}
+            fill="none"
+            stroke={boardColors.entry}
+            strokeWidth={1.6}
+            strokeLinecap="round"
+          />
+        )}
+      </MemoizedShapes>
     </TileBoard>
   );
 }
