@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { PHONE, setWindowSizeForSuite, TABLET } from '../../test/windowSizes';
+import { setWindowSize } from '../../test/setWindowSize';
 import { fontSizes } from '../theme';
 import { Columns } from './Columns';
 import { Prose } from './Prose';
@@ -15,7 +15,7 @@ function renderColumns(): Promise<unknown> {
 }
 
 describe('on a tablet', () => {
-  setWindowSizeForSuite(TABLET);
+  setWindowSize(820, 1180);
 
   test('Columns lays its children out in a row', async () => {
     await renderColumns();
@@ -29,10 +29,10 @@ describe('on a tablet', () => {
 });
 
 describe.each([
-  ['a phone', PHONE],
-  ['a tablet with the largest system font', { ...TABLET, fontScale: 2 }],
-])('on %s', (_, windowSize) => {
-  setWindowSizeForSuite(windowSize);
+  ['a phone', 390, 844, 1],
+  ['a tablet with the largest system font', 820, 1180, 2],
+])('on %s', (_, width, height, fontScale) => {
+  setWindowSize(width, height, fontScale);
 
   test('Columns stacks its children', async () => {
     await renderColumns();
