@@ -2,37 +2,42 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Card, Icon, RichText, Screen, TopBar } from '../components';
+import { AppText, Card, Icon, Prose, Screen, TopBar } from '../components';
 import type { ScreenProps } from '../navigation/routes';
 import { DOCUMENTS } from '../settings/documents';
 import { Ornament } from '../settings/Ornament';
-import { spacing, useTheme } from '../theme';
+import { spacing, useIsTextLarge, useIsWide, useTheme, WIDE_CONTENT_WIDTH } from '../theme';
 
 export function DocumentScreen({ navigation, route }: ScreenProps<'Document'>): ReactElement {
   const { t } = useTranslation('settings');
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
+  const isWide = useIsWide();
   const { documentId } = route.params;
   const { icon, sections } = DOCUMENTS[documentId];
   return (
     <Screen
       testID="document-screen"
+      maxWidth={WIDE_CONTENT_WIDTH}
       header={<TopBar title={t(`documents.${documentId}.title`)} onBack={navigation.goBack} />}
     >
       <Card style={styles.summary}>
-        <Icon icon={icon} size={30} color={colors.primary} />
-        <AppText style={styles.summaryText}>{t(`documents.${documentId}.summary`)}</AppText>
+        {!isTextLarge && <Icon icon={icon} size={30} color={colors.primary} />}
+        <AppText variant={isWide ? 'bodyLarge' : 'body'} style={styles.summaryText}>
+          {t(`documents.${documentId}.summary`)}
+        </AppText>
       </Card>
       {sections.map((section) => (
         <View key={section} style={styles.section}>
-          <AppText variant="heading" accessibilityRole="header">
+          <AppText variant={isWide ? 'title' : 'heading'} accessibilityRole="header">
             {t(`sections.${section}.title`)}
           </AppText>
           {t(`sections.${section}.text`)
             .split('\n')
             .map((paragraph) => (
-              <RichText key={paragraph} variant="prose" selectable>
+              <Prose key={paragraph} selectable>
                 {paragraph}
-              </RichText>
+              </Prose>
             ))}
         </View>
       ))}

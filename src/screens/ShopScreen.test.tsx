@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../test/fakes/fakeServices';
 import { pressButton } from '../../test/pressButton';
 import { renderApp, type RenderedApp } from '../../test/renderApp';
+import { setWindowSize } from '../../test/setWindowSize';
 import { createUnavailableAds } from '../services/adapters/unavailableAds';
 import { createUnavailableBilling } from '../services/adapters/unavailableBilling';
 
@@ -84,5 +85,19 @@ describe('the Shop', () => {
       await pressButton('Watch an ad for 5 Ink');
     }
     expect(screen.getByTestId('watch-ad')).toBeDisabled();
+  });
+});
+
+describe('ShopScreen on a tablet', () => {
+  setWindowSize(820, 1180);
+
+  it('shows the Lantern, Remove Ads and the rewarded ad as cards', async () => {
+    await openShop();
+    expect(screen.getAllByTestId('product-card')).toHaveLength(3);
+  });
+
+  it('offers all six products', async () => {
+    await openShop();
+    expect(await screen.findAllByText(/^\$\d/)).toHaveLength(6);
   });
 });

@@ -12,13 +12,14 @@ import { ShopNoticeCard } from '../shop/ShopNoticeCard';
 import { noticeDismissed } from '../shop/shopSlice';
 import { StoreUnavailableCard } from '../shop/StoreUnavailableCard';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
-import { spacing, useTheme } from '../theme';
+import { spacing, useIsWide, useTheme, WIDE_CONTENT_WIDTH } from '../theme';
 import { InkMeter } from '../wallet/InkMeter';
 import { INK_CHEST_INK, INK_POT_INK } from '../wallet/inkRules';
 
 export function ShopScreen({ navigation }: ScreenProps<'Shop'>): ReactElement {
   const { t } = useTranslation('shop');
   const { colors } = useTheme();
+  const isWide = useIsWide();
   const dispatch = useAppDispatch();
   const { catalogStatus, activeRequest, notice } = useAppSelector((state) => state.shop);
 
@@ -40,6 +41,7 @@ export function ShopScreen({ navigation }: ScreenProps<'Shop'>): ReactElement {
           trailing={<InkMeter />}
         />
       }
+      maxWidth={WIDE_CONTENT_WIDTH}
       overlay={notice && <ShopNoticeCard notice={notice} />}
     >
       {catalogStatus === 'unavailable' && (
@@ -50,7 +52,7 @@ export function ShopScreen({ navigation }: ScreenProps<'Shop'>): ReactElement {
       </EnterView>
       <EnterView index={1}>
         <SectionHeader title={t('bottled')} />
-        <View style={styles.inkCards}>
+        <View style={[styles.inkCards, isWide && styles.wideInkCards]}>
           <InkProductCard productId="inkPot" ink={INK_POT_INK} />
           <InkProductCard productId="inkChest" ink={INK_CHEST_INK} />
         </View>
@@ -75,6 +77,7 @@ export function ShopScreen({ navigation }: ScreenProps<'Shop'>): ReactElement {
 
 const styles = StyleSheet.create({
   inkCards: { flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.md + 4 },
+  wideInkCards: { gap: spacing.md },
   restore: {
     flexDirection: 'row',
     justifyContent: 'center',

@@ -6,13 +6,21 @@ import { selectProfile } from '../account/accountSlice';
 import { AppText, Icon, PressableBase } from '../components';
 import { selectSolvedDayIndexes } from '../progress/selectors';
 import { useAppSelector } from '../state/hooks';
-import { radii, spacing, useIsNarrow, useIsTextLarge, useTheme } from '../theme';
+import { radii, spacing, useIsNarrow, useIsTextLarge, useIsWide, useTheme } from '../theme';
 import { WheelGraphic } from '../wheel/WheelGraphic';
+
+function useWheelSize(): number {
+  const isNarrow = useIsNarrow();
+  const isWide = useIsWide();
+  if (isWide) return 460;
+  return isNarrow ? 170 : 220;
+}
 
 export function AccountCard({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation('settings');
   const { colors } = useTheme();
-  const wheelSize = useIsNarrow() ? 170 : 220;
+  const wheelSize = useWheelSize();
+  const isWide = useIsWide();
   const isTextLarge = useIsTextLarge();
   const profile = useAppSelector(selectProfile);
   const solvedDayIndexes = useAppSelector(selectSolvedDayIndexes);
@@ -33,7 +41,7 @@ export function AccountCard({ onPress }: { onPress: () => void }): ReactElement 
       faceColor={colors.surface}
       borderColor={colors.border}
       radius={radii.xl}
-      faceStyle={styles.face}
+      faceStyle={[styles.face, isWide && styles.wideFace]}
       testID="settings-account"
     >
       {!isTextLarge && (
@@ -42,12 +50,16 @@ export function AccountCard({ onPress }: { onPress: () => void }): ReactElement 
         </View>
       )}
       <View style={[styles.texts, { marginRight: isTextLarge ? spacing.md : wheelSize * 0.67 }]}>
-        <AppText variant="title">{t('account.title')}</AppText>
-        <AppText variant="caption" color="textMuted">
+        <AppText variant={isWide ? 'display' : 'title'}>{t('account.title')}</AppText>
+        <AppText variant={isWide ? 'bodyLarge' : 'caption'} color="textMuted">
           {getSummary()}
         </AppText>
         <View style={styles.action}>
-          <AppText variant="bodyBold" color="primary" style={styles.actionLabel}>
+          <AppText
+            variant={isWide ? 'button' : 'bodyBold'}
+            color="primary"
+            style={styles.actionLabel}
+          >
             {action}
           </AppText>
           <Icon icon="chevron-forward" size={16} color={colors.primary} />
@@ -59,6 +71,7 @@ export function AccountCard({ onPress }: { onPress: () => void }): ReactElement 
 
 const styles = StyleSheet.create({
   face: { minHeight: 128, alignItems: 'stretch', overflow: 'hidden' },
+  wideFace: { minHeight: 264, paddingLeft: spacing.md },
   // The rotation brings the first act, which is restored first, into the visible quarter.
   wheel: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
   texts: { paddingLeft: spacing.md + 4, paddingVertical: 12 },

@@ -3,28 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useRewardedAd } from '../ads/useRewardedAd';
-import type { Art } from '../art/art';
 import { shopArt } from '../art/shopArt';
 import { AppText, Icon, ListGroup, PressableBase } from '../components';
 import { formatCountdown } from '../i18n/format';
 import { useAppSelector } from '../state/hooks';
 import { useNow } from '../state/useNow';
-import { spacing, useTheme } from '../theme';
+import { spacing, useIsWide, useTheme } from '../theme';
 import { LANTERN_DURATION_MS, LANTERN_HOURS, REWARDED_AD_INK } from '../wallet/inkRules';
 import { ProgressBar } from '../wallet/ProgressBar';
 import { selectIsLanternActive, selectLanternUntil } from '../wallet/selectors';
-import { PRICE_BUTTON_WIDTH, PriceButton } from './PriceButton';
+import { PRICE_BUTTON_WIDTH, PriceButton, REGULAR_PRICE_BUTTON_HEIGHT } from './PriceButton';
 import { ProductRow } from './ProductRow';
-
-const VIDEO_ART: Art = {
-  paths: [
-    {
-      d: 'M14 13h20a5 5 0 0 1 5 5v12a5 5 0 0 1-5 5H14a5 5 0 0 1-5-5V18a5 5 0 0 1 5-5Zm7 6.5v9l8-4.5Z',
-      fill: 'none',
-      strokeWidth: 2.2,
-    },
-  ],
-};
 
 function LanternTime({ endsAt }: { endsAt: number }): ReactElement {
   const { t } = useTranslation('shop');
@@ -85,10 +74,11 @@ function RemoveAdsRow(): ReactElement {
 function RewardedAdRow(): ReactElement {
   const { t } = useTranslation('shop');
   const { colors } = useTheme();
+  const isWide = useIsWide();
   const ad = useRewardedAd();
   return (
     <ProductRow
-      art={VIDEO_ART}
+      art={shopArt.rewardedAd}
       title={t('rewardedAd.title', { ink: REWARDED_AD_INK })}
       description={ad.caption}
     >
@@ -98,13 +88,13 @@ function RewardedAdRow(): ReactElement {
         isDisabled={ad.isExhausted}
         onPress={() => void ad.watchAd()}
         borderColor={colors.border}
-        faceStyle={styles.watchFace}
+        faceStyle={[styles.watchFace, isWide && styles.wideWatchFace]}
         testID="watch-ad"
       >
         {ad.isLoading ? (
           <ActivityIndicator color={colors.text} />
         ) : (
-          <AppText variant="bodyBold" maxFontSizeMultiplier={1.3}>
+          <AppText variant={isWide ? 'button' : 'bodyBold'} maxFontSizeMultiplier={1.3}>
             {t('rewardedAd.watch')}
           </AppText>
         )}
@@ -115,17 +105,21 @@ function RewardedAdRow(): ReactElement {
 
 /** The Lantern, Remove Ads and the rewarded ad. */
 export function ExtrasList(): ReactElement {
+  const isWide = useIsWide();
+  const Group = isWide ? View : ListGroup;
   return (
-    <ListGroup>
+    <Group style={isWide && styles.cards}>
       <LanternRow />
       <RemoveAdsRow />
       <RewardedAdRow />
-    </ListGroup>
+    </Group>
   );
 }
 
 const styles = StyleSheet.create({
+  cards: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.md },
   lanternTime: { gap: 3, marginRight: spacing.xs },
+  wideWatchFace: { minHeight: REGULAR_PRICE_BUTTON_HEIGHT },
   owned: { minWidth: PRICE_BUTTON_WIDTH, alignItems: 'center' },
   watchFace: { minWidth: PRICE_BUTTON_WIDTH, minHeight: 40, paddingHorizontal: spacing.sm - 2 },
 });

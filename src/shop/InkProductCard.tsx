@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ArtIcon } from '../art/ArtIcon';
 import { shopArt } from '../art/shopArt';
 import { AppText, Card } from '../components';
-import { radii, spacing, useIsNarrow, useIsTextLarge } from '../theme';
+import { radii, spacing, useIsNarrow, useIsTextLarge, useIsWide } from '../theme';
 import { PriceButton } from './PriceButton';
 
 interface InkProductCardProps {
@@ -17,6 +17,23 @@ export function InkProductCard({ productId, ink }: InkProductCardProps): ReactEl
   const { t } = useTranslation('shop');
   const isNarrow = useIsNarrow();
   const isTextLarge = useIsTextLarge();
+  const isWide = useIsWide();
+  const name = t(`products.${productId}`);
+
+  if (isWide) {
+    return (
+      <Card style={styles.wideCard}>
+        <ArtIcon art={shopArt[productId]} size={156} />
+        <View style={styles.texts}>
+          <AppText variant="heading">{name}</AppText>
+          <AppText variant="display" color="ink">
+            +{ink}
+          </AppText>
+          <PriceButton productId={productId} style={styles.widePrice} />
+        </View>
+      </Card>
+    );
+  }
   return (
     <Card style={styles.card}>
       <View style={!isTextLarge && styles.summary}>
@@ -27,7 +44,7 @@ export function InkProductCard({ productId, ink }: InkProductCardProps): ReactEl
             color="textMuted"
             maxFontSizeMultiplier={isTextLarge ? 1.6 : 1.2}
           >
-            {t(`products.${productId}`)}
+            {name}
           </AppText>
           <AppText variant="title" color="ink">
             +{ink}
@@ -47,6 +64,8 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radii.lg,
   },
+  wideCard: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  widePrice: { marginTop: spacing.sm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm - 2 },
   texts: { flex: 1 },
 });

@@ -4,14 +4,16 @@ import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } f
 
 import { AppText, Icon, PressableBase } from '../components';
 import type { ProductId } from '../services/billing';
-import { spacing, useTheme } from '../theme';
+import { spacing, useIsWide, useTheme } from '../theme';
 import { useOffer } from './useOffer';
 
 export const PRICE_BUTTON_WIDTH = 76;
+export const REGULAR_PRICE_BUTTON_HEIGHT = 54;
 
 interface PriceButtonProps {
   productId: ProductId;
   caption?: string;
+  /** A tablet always shows the regular size. */
   size?: 'regular' | 'small';
   isPrimary?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -28,7 +30,8 @@ export function PriceButton({
   const { t } = useTranslation('shop');
   const { colors } = useTheme();
   const offer = useOffer(productId);
-  const isSmall = size === 'small';
+  const isWide = useIsWide();
+  const isSmall = size === 'small' && !isWide;
   const isFilled = isPrimary && offer.displayPrice !== undefined;
   const contentColor = isFilled ? 'onPrimary' : 'text';
   const isBusy = offer.status === 'loading' || offer.status === 'purchasing';
@@ -85,6 +88,6 @@ export function PriceButton({
 const styles = StyleSheet.create({
   button: { minWidth: PRICE_BUTTON_WIDTH },
   face: { minHeight: 40, paddingHorizontal: spacing.sm - 2, paddingVertical: 2 },
-  regularFace: { minHeight: 54 },
+  regularFace: { minHeight: REGULAR_PRICE_BUTTON_HEIGHT },
   price: { minHeight: 21, justifyContent: 'center' },
 });

@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Art } from '../art/art';
 import { ArtIcon } from '../art/ArtIcon';
-import { AppText, RichText } from '../components';
-import { spacing, useIsNarrow, useIsTextLarge, useTheme } from '../theme';
+import { AppText, Card, RichText } from '../components';
+import { spacing, useIsNarrow, useIsTextLarge, useIsWide } from '../theme';
 
 interface ProductRowProps {
-  /** Paths without a fill of their own are drawn in the Ink colour. */
   art: Art;
   /** `**bold**` spans take the Ink colour. */
   title: string;
@@ -18,6 +17,7 @@ interface ProductRowProps {
   children: ReactNode;
 }
 
+/** A row of a list, or on a tablet an upright card. */
 export function ProductRow({
   art,
   title,
@@ -25,20 +25,43 @@ export function ProductRow({
   details,
   children,
 }: ProductRowProps): ReactElement {
-  const { colors } = useTheme();
   const isNarrow = useIsNarrow();
   const isTextLarge = useIsTextLarge();
+  const isWide = useIsWide();
+  const align = isWide ? 'center' : undefined;
+  const texts = (
+    <>
+      <RichText variant={isWide ? 'heading' : 'bodyBold'} boldColor="ink" align={align}>
+        {title}
+      </RichText>
+      <AppText
+        variant={isWide ? 'body' : 'caption'}
+        color="textMuted"
+        align={align}
+        accessibilityLiveRegion="polite"
+      >
+        {description}
+      </AppText>
+      {details}
+    </>
+  );
+
+  if (isWide) {
+    return (
+      <Card style={styles.card} testID="product-card">
+        <View style={styles.cardArt}>
+          <ArtIcon art={art} size={136} />
+        </View>
+        <View style={styles.cardTexts}>{texts}</View>
+        {children}
+      </Card>
+    );
+  }
   return (
     <View style={styles.row}>
-      <ArtIcon art={art} size={isNarrow ? 40 : 48} color={colors.ink} />
+      <ArtIcon art={art} size={isNarrow ? 40 : 48} />
       <View style={styles.texts}>
-        <RichText variant="bodyBold" boldColor="ink">
-          {title}
-        </RichText>
-        <AppText variant="caption" color="textMuted" accessibilityLiveRegion="polite">
-          {description}
-        </AppText>
-        {details}
+        {texts}
         {isTextLarge && <View style={styles.stackedControl}>{children}</View>}
       </View>
       {!isTextLarge && children}
@@ -55,6 +78,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: spacing.sm,
   },
+  card: { flex: 1, gap: spacing.sm },
+  cardArt: { alignItems: 'center' },
+  cardTexts: { flexGrow: 1, gap: 2 },
   texts: { flex: 1 },
   stackedControl: { marginTop: spacing.sm },
 });
