@@ -8,7 +8,7 @@ import { getPuzzleType } from '../puzzles/registry';
 import { usePuzzleText } from '../puzzles/usePuzzleText';
 import { useAppSelector } from '../state/hooks';
 import type { LocalDate } from '../state/localDate';
-import { spacing } from '../theme';
+import { spacing, useIsCompact, useIsTextLarge } from '../theme';
 import { selectDailyRecord, selectDailyStatus, type DailyStatus } from './selectors';
 
 const PLATE_SIZE = 52;
@@ -28,9 +28,10 @@ interface SummaryProps {
 }
 
 function Summary({ plate, title, caption }: SummaryProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <View accessible style={styles.summary}>
-      {plate}
+      {!isTextLarge && plate}
       <View style={styles.texts}>
         <AppText variant="heading">{title}</AppText>
         <AppText variant="caption" color="textMuted">
@@ -63,10 +64,11 @@ export function DailyCard({
   children?: ReactNode;
 }): ReactElement {
   const { t } = useTranslation('daily');
+  const isCompact = useIsCompact();
   const status = useAppSelector((state) => selectDailyStatus(state, date));
   const record = useAppSelector((state) => selectDailyRecord(state, date));
   return (
-    <Card style={styles.card} testID="daily-card">
+    <Card style={[styles.card, isCompact && styles.compactCard]} testID="daily-card">
       {status === 'locked' ? (
         <Summary
           plate={<Plate art={icons.dailySun} size={PLATE_SIZE} variant="outlined" />}
@@ -83,6 +85,7 @@ export function DailyCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm + 2 },
+  compactCard: { paddingVertical: spacing.sm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
 });

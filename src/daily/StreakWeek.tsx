@@ -10,7 +10,7 @@ import { useLocale } from '../i18n/useLocale';
 import { selectLocalDate } from '../state/clockSlice';
 import { useAppSelector } from '../state/hooks';
 import { addDays } from '../state/localDate';
-import { spacing, useIsNarrow, useTheme } from '../theme';
+import { spacing, useIsNarrow, useIsWide, useTheme } from '../theme';
 import { getMayaDate } from './mayaDate';
 import {
   selectDailyRecords,
@@ -28,10 +28,17 @@ const PLATE_VARIANTS: Record<WeekDayStatus, PlateVariant> = {
   upcoming: 'dim',
 };
 
+function usePlateSize(): number {
+  const isNarrow = useIsNarrow();
+  const isWide = useIsWide();
+  if (isWide) return 62;
+  return isNarrow ? 38 : 44;
+}
+
 function WeekDayPlate({ day, isToday }: { day: WeekDay; isToday: boolean }): ReactElement {
   const { t } = useTranslation('daily');
   const locale = useLocale();
-  const isNarrow = useIsNarrow();
+  const plateSize = usePlateSize();
   const { dayName, signIndex } = getMayaDate(day.date);
   const date = formatDate(day.date, locale, 'weekdayDayMonth');
   return (
@@ -41,11 +48,7 @@ function WeekDayPlate({ day, isToday }: { day: WeekDay; isToday: boolean }): Rea
       style={styles.day}
     >
       <View style={day.status === 'upcoming' && styles.upcoming}>
-        <Plate
-          art={daySigns[signIndex]}
-          size={isNarrow ? 38 : 44}
-          variant={PLATE_VARIANTS[day.status]}
-        />
+        <Plate art={daySigns[signIndex]} size={plateSize} variant={PLATE_VARIANTS[day.status]} />
       </View>
       <AppText
         variant={isToday ? 'captionBold' : 'caption'}

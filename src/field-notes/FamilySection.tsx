@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { AppText, EnterView, Icon, TypePlate } from '../components';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { usePuzzleText } from '../puzzles/usePuzzleText';
-import { createThemedStyles, spacing, useIsTextLarge, useTheme } from '../theme';
+import { createThemedStyles, spacing, useIsTextLarge, useIsWide, useTheme } from '../theme';
 import type { FamilyEntry } from './families';
 import { NumeralIcon } from './NumeralIcon';
 
@@ -14,6 +14,7 @@ function TypeButton({ typeId, isMet }: { typeId: string; isMet: boolean }): Reac
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isTextLarge = useIsTextLarge();
+  const isWide = useIsWide();
   const name = usePuzzleText(typeId).getText('name');
   return (
     <Pressable
@@ -22,12 +23,13 @@ function TypeButton({ typeId, isMet }: { typeId: string; isMet: boolean }): Reac
       onPress={() => navigation.navigate('PuzzleGuide', { typeId })}
       style={({ pressed }) => [
         styles.type,
-        isTextLarge && styles.wideType,
+        isTextLarge && styles.largeTextType,
+        isWide && styles.wideType,
         pressed && styles.typePressed,
       ]}
       testID={`type-${typeId}`}
     >
-      <TypePlate typeId={typeId} size={52} variant={isMet ? 'limestone' : 'dim'} />
+      <TypePlate typeId={typeId} size={isWide ? 76 : 52} variant={isMet ? 'limestone' : 'dim'} />
       <AppText
         variant="caption"
         color={isMet ? 'text' : 'textMuted'}
@@ -83,7 +85,7 @@ export function FamilySection({
         />
       </Pressable>
       {isExpanded && (
-        <EnterView style={styles.types}>
+        <EnterView style={styles.types} testID="family-types">
           {entry.typeIds.map((typeId) => (
             <TypeButton key={typeId} typeId={typeId} isMet={metTypeIds.includes(typeId)} />
           ))}
@@ -106,6 +108,7 @@ const useStyles = createThemedStyles((colors) => ({
   name: { flex: 1 },
   types: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, paddingBottom: spacing.md },
   type: { width: '33.3%', alignItems: 'center', gap: spacing.xs, paddingHorizontal: 1 },
-  wideType: { width: '50%' },
+  largeTextType: { width: '50%' },
+  wideType: { width: '16.6%' },
   typePressed: { opacity: 0.6 },
 }));

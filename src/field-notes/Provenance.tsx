@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, RichText } from '../components';
+import { AppText, Prose } from '../components';
 import { createThemedStyles, radii, spacing } from '../theme';
+
+/** Keeps a citation's web address on one line of a small phone. */
+const MAX_SOURCE_FONT_SCALE = 1.3;
 
 interface ProvenanceProps {
   invented: string;
@@ -21,7 +24,7 @@ export function Provenance({ invented, sources }: ProvenanceProps): ReactElement
         <AppText variant="overline" accessibilityRole="header">
           {t('invented')}
         </AppText>
-        <RichText variant="prose">{invented}</RichText>
+        <Prose>{invented}</Prose>
       </View>
       {sources.length > 0 && (
         <View style={styles.sources}>
@@ -29,7 +32,12 @@ export function Provenance({ invented, sources }: ProvenanceProps): ReactElement
             {t('sources')}
           </AppText>
           {sources.map((source) => (
-            <AppText key={source} variant="caption" color="textMuted">
+            <AppText
+              key={source}
+              variant="caption"
+              color="textMuted"
+              maxFontSizeMultiplier={MAX_SOURCE_FONT_SCALE}
+            >
               {source}
             </AppText>
           ))}

@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
-import { MAX_CONTENT_WIDTH, useScreenMargin } from '../theme';
+import { useScreenMargin } from '../theme';
 
-/** Returns the width of a `Screen`'s content between its default margins. */
-export function useContentWidth(): number {
-  return Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * useScreenMargin();
+/** Returns the width between the default margins of a `Screen` with this `maxWidth`. */
+export function useContentWidth(maxWidth: number): number {
+  return Math.min(useWindowDimensions().width, maxWidth) - 2 * useScreenMargin();
 }

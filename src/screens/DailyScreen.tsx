@@ -22,7 +22,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { selectLocalDate } from '../state/clockSlice';
 import { useAppSelector } from '../state/hooks';
 import { addDays } from '../state/localDate';
-import { spacing, useIsCompact } from '../theme';
+import { MAX_CONTENT_WIDTH, spacing, useIsCompact } from '../theme';
 
 /** Below this height the stela's captions are smaller than 12 pt. */
 const MIN_STELA_HEIGHT = 310;
@@ -36,7 +36,7 @@ const LONG_COUNT_HEIGHT = 32;
 /** Returns the stela if the window has room for it, and otherwise the lintel. */
 function useMonument(hasYesterdayRow: boolean): { monument: Monument; height: number } {
   const { top, bottom } = useSafeAreaInsets();
-  const contentWidth = useContentWidth();
+  const contentWidth = useContentWidth(MAX_CONTENT_WIDTH);
   const usedHeight = top + bottom + CONTENT_HEIGHT + (hasYesterdayRow ? YESTERDAY_ROW_HEIGHT : 0);
   const freeHeight = useWindowDimensions().height - usedHeight;
   if (freeHeight >= MIN_STELA_HEIGHT) {

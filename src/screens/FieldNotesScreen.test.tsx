@@ -49,3 +49,18 @@ describe('FieldNotesScreen', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });
+
+describe('an article', () => {
+  const articleRoute = { name: 'Article', params: { articleId: 'keystones' } } as const;
+
+  it('links to another article', async () => {
+    await renderApp({ route: articleRoute });
+    await fireEvent.press(screen.getByTestId('article-dayCount'));
+    expect(screen.getByText(/Today is 6 Kab’an/)).toBeOnTheScreen();
+  });
+
+  it('does not link to itself', async () => {
+    await renderApp({ route: articleRoute });
+    expect(screen.queryByTestId('article-keystones')).toBeNull();
+  });
+});

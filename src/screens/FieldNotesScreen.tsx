@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { AppText, ListGroup, Screen, SectionHeader, TopBar } from '../components';
-import { ARTICLE_IDS } from '../field-notes/articles/articleIndex';
-import { ArticleRow } from '../field-notes/articles/ArticleRow';
+import { AppText, ListGroup, Screen, TopBar } from '../components';
+import { ArticleList } from '../field-notes/articles/ArticleList';
 import { Codex } from '../field-notes/Codex';
 import { groupTypesByFamily } from '../field-notes/families';
 import { FamilySection } from '../field-notes/FamilySection';
@@ -16,7 +15,7 @@ import { selectMetTypeIds } from '../progress/selectors';
 import type { PuzzleFamily } from '../puzzles/puzzleType';
 import { PUZZLE_TYPES } from '../puzzles/registry';
 import { useAppSelector } from '../state/hooks';
-import { spacing, useIsCompact } from '../theme';
+import { spacing, useIsCompact, WIDE_CONTENT_WIDTH } from '../theme';
 
 const MIN_HORIZON_Y = 210;
 /** The skyline's height grows with the window's width. */
@@ -27,7 +26,7 @@ const ROW_HEIGHT = 55;
 
 export function FieldNotesScreen({ navigation }: ScreenProps<'FieldNotes'>): ReactElement {
   const { t } = useTranslation('fieldNotes');
-  const contentWidth = useContentWidth();
+  const contentWidth = useContentWidth(WIDE_CONTENT_WIDTH);
   const { width } = useWindowDimensions();
   const isCompact = useIsCompact();
   const isMotionReduced = useReducedMotion();
@@ -53,11 +52,13 @@ export function FieldNotesScreen({ navigation }: ScreenProps<'FieldNotes'>): Rea
     <Screen
       header={<TopBar title={t('title')} onBack={() => navigation.goBack()} />}
       contentStyle={styles.content}
+      maxWidth={WIDE_CONTENT_WIDTH}
       scrollRef={scrollRef}
       testID="field-notes-screen"
     >
       <HorizonSection horizonY={Math.max(MIN_HORIZON_Y, width * HORIZON_WIDTH_RATIO)}>
         <AppText
+          variant={isCompact ? 'caption' : 'body'}
           color="textMuted"
           align="center"
           maxFontSizeMultiplier={1.4}
@@ -88,12 +89,7 @@ export function FieldNotesScreen({ navigation }: ScreenProps<'FieldNotes'>): Rea
           );
         })}
       </ListGroup>
-      <SectionHeader title={t('articlesTitle')} />
-      <ListGroup>
-        {ARTICLE_IDS.map((articleId) => (
-          <ArticleRow key={articleId} articleId={articleId} />
-        ))}
-      </ListGroup>
+      <ArticleList />
     </Screen>
   );
 }

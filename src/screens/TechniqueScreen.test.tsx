@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { renderApp, type RenderedApp } from '../../test/renderApp';
+import { setWindowSize } from '../../test/setWindowSize';
 import { stripMarkup } from '../components';
 import { skyscrapers } from '../puzzles/skyscrapers';
 import texts from '../puzzles/skyscrapers/locales/en.json';
@@ -48,5 +49,18 @@ describe('TechniqueScreen', () => {
       name: 'PuzzleGuide',
       params: { typeId: skyscrapers.id },
     });
+  });
+});
+
+describe.each([
+  ['a small phone', 320, 568, 280],
+  ['a tablet', 820, 1180, 580],
+])('TechniqueScreen on %s', (_, windowWidth, windowHeight, minBoardWidth) => {
+  setWindowSize(windowWidth, windowHeight);
+
+  it(`draws the board at least ${minBoardWidth} pt wide`, async () => {
+    await renderTechnique();
+    const { width } = StyleSheet.flatten(screen.getByTestId('board').props.style);
+    expect(width).toBeGreaterThanOrEqual(minBoardWidth);
   });
 });

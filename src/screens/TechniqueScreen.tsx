@@ -2,20 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  ListGroup,
-  ListRow,
-  RichText,
-  Screen,
-  SectionHeader,
-  TopBar,
-  TypePlate,
-} from '../components';
+import { ListGroup, ListRow, Prose, Screen, SectionHeader, TopBar, TypePlate } from '../components';
 import { TechniqueChips } from '../field-notes/guide/TechniqueChips';
 import { WorkedPosition } from '../field-notes/guide/WorkedPosition';
 import type { ScreenProps } from '../navigation/routes';
 import { usePuzzleText } from '../puzzles/usePuzzleText';
-import { spacing, useIsCompact } from '../theme';
+import { spacing, useIsCompact, WIDE_CONTENT_WIDTH } from '../theme';
 
 export function TechniqueScreen({ navigation, route }: ScreenProps<'Technique'>): ReactElement {
   const { typeId, techniqueKey } = route.params;
@@ -25,13 +17,9 @@ export function TechniqueScreen({ navigation, route }: ScreenProps<'Technique'>)
   // On a small screen the summary would push the explanation out of view, so it follows it.
   const isCompact = useIsCompact();
   const summary = (
-    <RichText
-      variant="prose"
-      align="center"
-      style={isCompact ? styles.summaryLast : styles.summaryFirst}
-    >
+    <Prose align="center" style={isCompact ? styles.summaryLast : styles.summaryFirst}>
       {text.getText(`techniques.${techniqueKey}.summary`)}
-    </RichText>
+    </Prose>
   );
   return (
     <Screen
@@ -44,6 +32,7 @@ export function TechniqueScreen({ navigation, route }: ScreenProps<'Technique'>)
           onBack={() => navigation.goBack()}
         />
       }
+      maxWidth={WIDE_CONTENT_WIDTH}
       testID="technique-screen"
     >
       {!isCompact && summary}

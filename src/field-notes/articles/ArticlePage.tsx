@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen, TopBar } from '../../components';
 import type { ArticleId } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { spacing } from '../../theme';
+import { spacing, WIDE_CONTENT_WIDTH } from '../../theme';
+import { ArticleList } from './ArticleList';
 import { DayCountArticle } from './DayCountArticle';
 import { InkArticle } from './InkArticle';
 import { KeystonesArticle } from './KeystonesArticle';
@@ -24,6 +25,8 @@ export function ArticlePage({ articleId }: { articleId: ArticleId }): ReactEleme
   const Article = ARTICLES[articleId];
   return (
     <Screen
+      // Another article starts at the top of the page.
+      key={articleId}
       header={
         <TopBar
           overline={t('title')}
@@ -31,12 +34,15 @@ export function ArticlePage({ articleId }: { articleId: ArticleId }): ReactEleme
           onBack={() => navigation.goBack()}
         />
       }
-      contentStyle={styles.content}
+      maxWidth={WIDE_CONTENT_WIDTH}
       testID="article-screen"
     >
-      <Article />
+      <View style={styles.article}>
+        <Article />
+      </View>
+      <ArticleList excludedId={articleId} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.lg } });
+const styles = StyleSheet.create({ article: { gap: spacing.lg } });

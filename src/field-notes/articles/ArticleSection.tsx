@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, RichText } from '../../components';
-import { spacing } from '../../theme';
+import { AppText, Prose } from '../../components';
+import { spacing, useIsWide } from '../../theme';
 
 export function ArticleSection({ title, body }: { title: string; body: string }): ReactElement {
+  const isWide = useIsWide();
   return (
     <View style={styles.section}>
-      <AppText variant="heading" accessibilityRole="header">
+      <AppText variant={isWide ? 'title' : 'heading'} accessibilityRole="header">
         {title}
       </AppText>
-      <RichText variant="prose">{body}</RichText>
+      <Prose>{body}</Prose>
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { AppText, Plate, RichText } from '../../components';
 import { getMayaDate } from '../../daily/mayaDate';
 import { selectLocalDate } from '../../state/clockSlice';
 import { useAppSelector } from '../../state/hooks';
-import { spacing, useIsCompact } from '../../theme';
+import { spacing, useIsCompact, useIsWide } from '../../theme';
 import { DayRings } from '../illustrations/DayRings';
 import { Provenance } from '../Provenance';
 import { ArticleSection } from './ArticleSection';
@@ -18,15 +18,23 @@ const SOURCES = [
   'H. Kettunen & C. Helmke, Introduction to Maya Hieroglyphs (2011)',
 ];
 
+function useRingsSize(): number {
+  const isCompact = useIsCompact();
+  const isWide = useIsWide();
+  if (isWide) return 480;
+  return isCompact ? 240 : 310;
+}
+
 export function DayCountArticle(): ReactElement {
   const { t } = useTranslation('fieldNotes', { keyPrefix: 'dayCount' });
-  const isCompact = useIsCompact();
+  const isWide = useIsWide();
+  const ringsSize = useRingsSize();
   const { number, signIndex, dayName } = getMayaDate(useAppSelector(selectLocalDate));
   const glosses = t('glosses', { returnObjects: true });
   return (
     <>
       <View style={styles.figure}>
-        <DayRings number={number} signIndex={signIndex} size={isCompact ? 240 : 310} />
+        <DayRings number={number} signIndex={signIndex} size={ringsSize} />
         <RichText color="textMuted" boldColor="primary">
           {t('today', { dayName })}
         </RichText>
@@ -35,8 +43,12 @@ export function DayCountArticle(): ReactElement {
       <ArticleSection title={t('signs.title')} body={t('signs.body')} />
       <View style={styles.signs}>
         {daySigns.map((art, index) => (
-          <View key={index} accessible style={styles.sign}>
-            <Plate art={art} size={52} variant={index === signIndex ? 'jade' : 'limestone'} />
+          <View key={index} accessible style={[styles.sign, isWide && styles.wideSign]}>
+            <Plate
+              art={art}
+              size={isWide ? 72 : 52}
+              variant={index === signIndex ? 'jade' : 'limestone'}
+            />
             <AppText variant="captionBold" align="center" maxFontSizeMultiplier={1.3}>
               {getDaySignName(index)}
             </AppText>
@@ -56,4 +68,5 @@ const styles = StyleSheet.create({
   figure: { alignItems: 'center', gap: spacing.sm },
   signs: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   sign: { width: '25%', alignItems: 'center', gap: 1 },
+  wideSign: { width: '20%' },
 });

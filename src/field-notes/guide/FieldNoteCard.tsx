@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { icons } from '../../art/icons';
-import { AppText, Card, Icon, RichText } from '../../components';
+import { AppText, Card, Icon, Prose } from '../../components';
 import { usePuzzleText } from '../../puzzles/usePuzzleText';
 import { spacing, useTheme } from '../../theme';
 import { TypeIllustration } from '../illustrations/TypeIllustration';
@@ -21,9 +21,7 @@ export function FieldNoteCard({ typeId }: { typeId: string }): ReactElement {
           {text.getText('fieldNotes.title')}
         </AppText>
       </View>
-      <RichText variant="prose" style={styles.body}>
-        {text.getText('fieldNotes.body')}
-      </RichText>
+      <Prose style={styles.body}>{text.getText('fieldNotes.body')}</Prose>
       <Provenance
         invented={text.getText('fieldNotes.invented')}
         sources={text.getList('fieldNotes.sources')}

@@ -3,32 +3,33 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useBoardState } from '../../boards/useBoardState';
 import { getPuzzleType } from '../../puzzles/registry';
-import { spacing } from '../../theme';
+import { spacing, WIDE_CONTENT_WIDTH } from '../../theme';
 import { useContentWidth } from '../useContentWidth';
 import type { ExampleBoard } from './exampleBoard';
 import type { Frame } from './frames';
 
 const MIN_BOARD_HEIGHT = 240;
-const MAX_BOARD_HEIGHT = 420;
-/** Leaves room for the stepper and an explanation under the board. */
-const BOARD_HEIGHT_RATIO = 0.4;
 const NO_CLUES: ReadonlySet<number> = new Set();
 
 interface FrameBoardProps {
   board: ExampleBoard;
   frame: Frame;
+  /** The fraction of the window's height that the board may take. */
+  heightRatio: number;
   /** Shown directly under the board, so that a tall reference cannot push it off the screen. */
   explanation?: ReactNode;
 }
 
 /** A read-only board, with its reference strip if the type has one. */
-export function FrameBoard({ board, frame, explanation }: FrameBoardProps): ReactElement {
+export function FrameBoard({
+  board,
+  frame,
+  heightRatio,
+  explanation,
+}: FrameBoardProps): ReactElement {
   const { height } = useWindowDimensions();
-  const maxWidth = useContentWidth();
-  const maxHeight = Math.min(
-    MAX_BOARD_HEIGHT,
-    Math.max(MIN_BOARD_HEIGHT, height * BOARD_HEIGHT_RATIO),
-  );
+  const maxWidth = useContentWidth(WIDE_CONTENT_WIDTH);
+  const maxHeight = Math.max(MIN_BOARD_HEIGHT, height * heightRatio);
   const { Board, Reference } = getPuzzleType(board.typeId).loadView();
   const state = useBoardState(board, frame.values);
   // Completed clues dim, which on a solved board would dim every clue.

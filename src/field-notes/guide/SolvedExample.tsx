@@ -10,6 +10,9 @@ import { FrameBoard } from './FrameBoard';
 import { getDeductionFrames, type Frame } from './frames';
 import { StepCard } from './StepCard';
 
+/** Leaves room for the first rules under the board. */
+const BOARD_HEIGHT_RATIO = 0.42;
+
 interface Walkthrough {
   readonly frames: readonly Frame[];
   readonly index: number;
@@ -44,6 +47,7 @@ export function SolvedExample({ typeId }: { typeId: string }): ReactElement {
       <FrameBoard
         board={board}
         frame={walkthrough ? walkthrough.frames[walkthrough.index] : solvedFrame}
+        heightRatio={BOARD_HEIGHT_RATIO}
         explanation={walkthrough && renderStep(walkthrough)}
       />
       {walkthrough ? (

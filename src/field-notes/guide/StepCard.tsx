@@ -7,7 +7,7 @@ import type { HintPage } from '../../engine/hints';
 import { useAnnouncement } from '../../puzzle-session/useAnnouncement';
 import { getPuzzleType } from '../../puzzles/registry';
 import { usePuzzleText } from '../../puzzles/usePuzzleText';
-import { createThemedStyles, spacing, useIsCompact } from '../../theme';
+import { createThemedStyles, spacing, useIsCompact, useIsTextLarge, useIsWide } from '../../theme';
 
 interface StepCardProps {
   typeId: string;
@@ -31,6 +31,8 @@ export function StepCard({
   const { t } = useTranslation('fieldNotes');
   const styles = useStyles();
   const isCompact = useIsCompact();
+  const isWide = useIsWide();
+  const isDiagramBelow = useIsTextLarge() || isCompact;
   const text = usePuzzleText(typeId);
   const { HintDiagram } = getPuzzleType(typeId).loadView();
   const title = page
@@ -73,8 +75,12 @@ export function StepCard({
       <View style={styles.track}>
         <View style={[styles.progress, { width: `${(100 * (index + 1)) / stepCount}%` }]} />
       </View>
-      <View style={styles.explanation}>
-        <RichText style={styles.fill} testID="step-explanation">
+      <View style={[styles.explanation, isDiagramBelow && styles.stackedExplanation]}>
+        <RichText
+          variant={isWide ? 'bodyLarge' : 'body'}
+          style={isDiagramBelow ? styles.stackedText : styles.fill}
+          testID="step-explanation"
+        >
           {explanation}
         </RichText>
         {HintDiagram && page?.diagram !== undefined && (
@@ -93,4 +99,6 @@ const useStyles = createThemedStyles((colors) => ({
   track: { height: 3, borderRadius: 2, backgroundColor: colors.border, overflow: 'hidden' },
   progress: { height: 3, backgroundColor: colors.ink },
   explanation: { minHeight: 42, flexDirection: 'row', gap: spacing.sm },
+  stackedExplanation: { flexDirection: 'column', alignItems: 'center' },
+  stackedText: { alignSelf: 'stretch' },
 }));

@@ -6,6 +6,9 @@ import { FrameBoard } from './FrameBoard';
 import { getTechniqueFrames } from './frames';
 import { StepCard } from './StepCard';
 
+/** Lets a square board span a small phone, with the stepper and an explanation under it. */
+const BOARD_HEIGHT_RATIO = 0.52;
+
 interface WorkedPositionProps {
   typeId: string;
   techniqueKey: string;
@@ -26,6 +29,7 @@ export function WorkedPosition({ typeId, techniqueKey }: WorkedPositionProps): R
     <FrameBoard
       board={board}
       frame={frames[index]}
+      heightRatio={BOARD_HEIGHT_RATIO}
       explanation={
         <StepCard
           typeId={typeId}
