@@ -6,6 +6,7 @@ import { createSampleDailies } from '../../test/sampleSaves';
 import { pieceSolved } from '../puzzle-session/actions';
 import { getPiece, getPieceVariants } from '../puzzles/content';
 import { addDays, getLocalDate } from '../state/localDate';
+import { goldRamp } from '../theme';
 import { createFakeClock } from '../../test/fakes/fakeDeviceServices';
 
 const ANIMATION_TIMEOUT = { timeout: 10_000 };
@@ -95,6 +96,13 @@ describe('the gilding', () => {
   test('starts from the solved board', async () => {
     await renderSolve(5);
     expect(screen.getByTestId('sealed-board', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('shows that board in gold', async () => {
+    await renderSolve(5);
+    expect(screen.getByTestId('sealed-board-gilding', { includeHiddenElements: true })).toHaveStyle(
+      { backgroundColor: goldRamp.main },
+    );
   });
 
   test('plays a medium haptic when the gold has risen', async () => {
