@@ -5,14 +5,16 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useRewardedAd } from '../ads/useRewardedAd';
 import { icons } from '../art/icons';
 import { AppText, Icon, PressableBase } from '../components';
-import { spacing, useTheme } from '../theme';
+import { spacing, useIsTextLarge, useTheme } from '../theme';
 import { REWARDED_AD_INK } from './inkRules';
 
 /** The low-Ink sheet's two ways to get Ink at once: a rewarded ad and the Shop. */
 export function LowInkOffers({ onOpenShop }: { onOpenShop: () => void }): ReactElement {
   const { t } = useTranslation('wallet');
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const ad = useRewardedAd();
+  const adColor = ad.isExhausted ? 'textMuted' : 'onPrimary';
   return (
     <>
       <PressableBase
@@ -21,27 +23,29 @@ export function LowInkOffers({ onOpenShop }: { onOpenShop: () => void }): ReactE
         aria-busy={ad.isLoading}
         isDisabled={ad.isExhausted}
         onPress={() => void ad.watchAd()}
-        faceColor={colors.primary}
-        baseColor={colors.primaryBase}
+        faceColor={ad.isExhausted ? colors.surface : colors.primary}
+        baseColor={ad.isExhausted ? colors.surface : colors.primaryBase}
+        borderColor={ad.isExhausted ? colors.border : undefined}
+        style={styles.ad}
         faceStyle={styles.face}
         testID="low-ink-watch-ad"
       >
         {ad.isLoading ? (
-          <ActivityIndicator color={colors.onPrimary} style={styles.spinner} />
+          <ActivityIndicator color={colors[adColor]} style={styles.spinner} />
         ) : (
-          <Icon icon="play-circle-outline" size={26} color={colors.onPrimary} />
+          !isTextLarge && <Icon icon="play-circle-outline" size={26} color={colors[adColor]} />
         )}
         <View style={styles.texts}>
-          <AppText variant="bodyBold" color="onPrimary">
+          <AppText variant="bodyBold" color={adColor}>
             {t('lowInk.watchAd')}
           </AppText>
-          <AppText variant="caption" color="onPrimary">
+          <AppText variant="caption" color={adColor}>
             {ad.caption}
           </AppText>
         </View>
         <View style={styles.reward}>
-          <Icon icon={icons.inkDrop} size={18} color={colors.onPrimary} />
-          <AppText variant="button" color="onPrimary">
+          <Icon icon={icons.inkDrop} size={18} color={colors[adColor]} />
+          <AppText variant="button" color={adColor}>
             +{REWARDED_AD_INK}
           </AppText>
         </View>
@@ -53,7 +57,7 @@ export function LowInkOffers({ onOpenShop }: { onOpenShop: () => void }): ReactE
         faceStyle={styles.face}
         testID="low-ink-shop"
       >
-        <Icon icon={icons.inkPot} size={26} color={colors.text} />
+        {!isTextLarge && <Icon icon={icons.inkPot} size={26} color={colors.text} />}
         <View style={styles.texts}>
           <AppText variant="bodyBold">{t('lowInk.shop')}</AppText>
           <AppText variant="caption" color="textMuted">
@@ -74,6 +78,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
+  // Stays opaque while disabled, because its caption says when ads return.
+  ad: { opacity: 1 },
   spinner: { width: 26 },
   texts: { flex: 1 },
   reward: { flexDirection: 'row', alignItems: 'center', gap: 2 },

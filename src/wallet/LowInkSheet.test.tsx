@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { createFakeClock } from '../../test/fakes/fakeDeviceServices';
 import {
   pressHint,
   pressTestId,
@@ -8,6 +9,7 @@ import {
   type RenderedPuzzle,
 } from '../../test/puzzleHelpers';
 import { MINUTE_MS } from '../services/timeUnits';
+import { initialWallet } from './walletSlice';
 
 /** Longer than the countdown's one-second update. */
 const COUNTDOWN_TIMEOUT = { timeout: 10_000 };
@@ -38,6 +40,24 @@ describe('LowInkSheet', () => {
     await requestUnaffordableReveal();
     await pressTestId('low-ink-watch-ad');
     expect(await screen.findByText('You have enough Ink')).toBeOnTheScreen();
+  });
+
+  it('keeps the disabled ad button opaque after the last ad of the day', async () => {
+    const rewardedAds = { date: '2027-01-14', usedCount: 5 };
+    await renderPuzzle({
+      savedState: {
+        wallet: {
+          ...initialWallet,
+          inkwell: 0,
+          lastRefillAt: createFakeClock().getNow(),
+          rewardedAds,
+        },
+      },
+    });
+    await pressHint('reveal');
+    const adButton = await screen.findByTestId('low-ink-watch-ad');
+    expect(adButton).toBeDisabled();
+    expect(adButton).toHaveStyle({ opacity: 1 });
   });
 
   it('closes and opens the Shop', async () => {

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Button, RichText, Sheet, TextButton } from '../components';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useAppSelector } from '../state/hooks';
-import { spacing, useIsCompact } from '../theme';
+import { spacing, useIsCompact, useIsTextLarge } from '../theme';
 import { InkMeter } from './InkMeter';
 import { InkwellIllustration } from './InkwellIllustration';
 import { LowInkOffers } from './LowInkOffers';
@@ -32,6 +32,8 @@ export function LowInkSheet({
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompact();
+  // With large text the sheet fills the window, so it drops its pictures to keep the offers in view.
+  const isTextLarge = useIsTextLarge();
   const balance = useAppSelector(selectInkBalance);
   const isShopRequested = useRef(false);
   const hasEnoughInk = balance >= requiredInk;
@@ -67,14 +69,16 @@ export function LowInkSheet({
       isVisible={isVisible}
       onClose={onClose}
       onHidden={openRequestedShop}
-      overlay={highlightedMeter}
+      overlay={!isTextLarge && highlightedMeter}
       testID="low-ink-sheet"
     >
       <View style={[styles.summary, isCompact && styles.compactSummary]}>
-        <InkwellIllustration
-          size={isCompact ? 60 : 104}
-          level={balance / Math.max(1, requiredInk)}
-        />
+        {!isTextLarge && (
+          <InkwellIllustration
+            size={isCompact ? 60 : 104}
+            level={balance / Math.max(1, requiredInk)}
+          />
+        )}
         <AppText
           variant={isCompact ? 'heading' : 'title'}
           align="center"

@@ -7,7 +7,7 @@ import { AppText, Icon, RichText } from '../components';
 import { formatCountdown } from '../i18n/format';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { useNow } from '../state/useNow';
-import { createThemedStyles, radii, spacing, useTheme } from '../theme';
+import { createThemedStyles, radii, spacing, useIsTextLarge, useTheme } from '../theme';
 import { getRefillTime } from './inkwell';
 import { selectInkBalance, type InkAction } from './prices';
 import { refreshWallet } from './refreshWallet';
@@ -43,6 +43,7 @@ export function RefillCountdown({
   const { t } = useTranslation('wallet');
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const isTextLarge = useIsTextLarge();
   const now = useNow();
   const wallet = useAppSelector((state) => state.wallet);
   const plan = useAppSelector(selectRefillPlan);
@@ -60,11 +61,13 @@ export function RefillCountdown({
   const fractionalBalance = balance + 1 - (nextInkAt - now) / plan.intervalMs;
   return (
     <View style={styles.panel}>
-      <View style={styles.drops}>
-        {Array.from({ length: requiredInk }, (_, index) => (
-          <InkDrop key={index} fraction={fractionalBalance - index} />
-        ))}
-      </View>
+      {!isTextLarge && (
+        <View style={styles.drops}>
+          {Array.from({ length: requiredInk }, (_, index) => (
+            <InkDrop key={index} fraction={fractionalBalance - index} />
+          ))}
+        </View>
+      )}
       <View style={styles.texts}>
         <RichText boldColor="ink">
           {t('lowInk.nextInk', { time: formatCountdown(nextInkAt - now) })}

@@ -11,6 +11,7 @@ import {
   radii,
   spacing,
   useIsCompact,
+  useIsTextLarge,
   useTheme,
 } from '../../theme';
 import { getTrecenaName } from '../dayNames';
@@ -46,7 +47,9 @@ export function NoticeCard({
   const { t } = useTranslation(['wheel', 'common']);
   const { colors } = useTheme();
   const styles = useStyles();
-  const isCompact = useIsCompact();
+  const isTextLarge = useIsTextLarge();
+  // With large text the regular card would cover the sector that it points to.
+  const isCompact = useIsCompact() || isTextLarge;
   const isFocused = useIsFocused();
   const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
   const sectorCentre = getPolarPoint(width * POINTER_RANGE, getTrecenaCentreAngle(trecena));

@@ -2,7 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Icon, PressableBase } from '../../components';
-import { createThemedStyles, radii, spacing, useIsCompact, useTheme } from '../../theme';
+import {
+  createThemedStyles,
+  radii,
+  spacing,
+  useIsCompact,
+  useIsTextLarge,
+  useTheme,
+} from '../../theme';
 import { MAX_FONT_SCALE } from './constants';
 
 interface PlayCardProps {
@@ -26,6 +33,7 @@ export function PlayCard({
   const { colors } = useTheme();
   const styles = useStyles();
   const isCompact = useIsCompact();
+  const isTextLarge = useIsTextLarge();
   const playSize = isCompact ? 40 : 52;
   const line = {
     numberOfLines: 1,
@@ -40,10 +48,10 @@ export function PlayCard({
       faceColor={colors.surface}
       borderColor={colors.border}
       radius={isCompact ? radii.lg : radii.xl}
-      faceStyle={[styles.face, isCompact && styles.compactFace]}
+      faceStyle={[styles.face, isCompact && styles.compactFace, isTextLarge && styles.textOnlyFace]}
       testID={testID}
     >
-      {renderPlate(isCompact ? 44 : 60)}
+      {!isTextLarge && renderPlate(isCompact ? 44 : 60)}
       <View style={styles.texts}>
         {!isCompact && (
           <AppText {...line} variant="overline" color="primary">
@@ -67,6 +75,7 @@ export function PlayCard({
 const useStyles = createThemedStyles((colors) => ({
   face: { flexDirection: 'row', gap: spacing.md, padding: spacing.md - 1 },
   compactFace: { gap: spacing.sm, paddingVertical: spacing.sm - 1, paddingHorizontal: spacing.sm },
+  textOnlyFace: { paddingLeft: spacing.md },
   texts: { flex: 1 },
   play: {
     alignItems: 'center',

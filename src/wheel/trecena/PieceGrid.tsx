@@ -28,7 +28,7 @@ export function PieceGrid({ trecena, bottomInset }: PieceGridProps): ReactElemen
   return (
     <View style={[styles.panel, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>
       {rows.map((row, rowIndex) => (
-        <EnterView key={row[0]} index={rowIndex} style={styles.row}>
+        <EnterView key={rowIndex} index={rowIndex} style={styles.row}>
           {row.map((dayIndex) => (
             <View key={dayIndex} style={styles.cell}>
               <PieceTile dayIndex={dayIndex} />
