@@ -70,7 +70,7 @@ function groupTexts(translation: object): TextsByKey {
   return texts;
 }
 
-function flattenTexts(node: object, keyPrefix: string): [key: string, text: string][] {
+export function flattenTexts(node: object, keyPrefix: string): [key: string, text: string][] {
   return Object.entries(node).flatMap(([key, value]): [string, string][] =>
     typeof value === 'object'
       ? flattenTexts(value, `${keyPrefix}${key}.`)
