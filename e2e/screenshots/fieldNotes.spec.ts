@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { ARTICLE_IDS } from '../../src/field-notes/articles/articleIndex';
 import { groupTypesByFamily } from '../../src/field-notes/families';
 import { getPuzzleType, PUZZLE_TYPES } from '../../src/puzzles/registry';
@@ -13,11 +11,6 @@ const ACT_ONE_SEEN = Object.fromEntries(
     { hash: { firstSeenAt: 0, lastSeenAt: 0 } },
   ]),
 );
-
-async function scrollToEnd(page: Page, screenTestId: string): Promise<void> {
-  await page.getByTestId(screenTestId).hover();
-  await page.mouse.wheel(0, 5000);
-}
 
 test('Field Notes on a fresh install', async ({ page }) => {
   await openApp(page, { route: { name: 'FieldNotes' } });
@@ -34,8 +27,7 @@ for (const locale of ['en', 'de', 'bg'] as const) {
     });
     await expect(page.getByTestId('field-notes-screen')).toBeVisible();
     await captureScene(page, `field-notes-${locale}`);
-    await scrollToEnd(page, 'field-notes-screen');
-    await captureScene(page, `field-notes-${locale}-end`);
+    await captureScene(page, `field-notes-${locale}-end`, page.getByTestId('article-list'));
   });
 
   test(`articles in ${locale}`, async ({ page }) => {
@@ -44,8 +36,11 @@ for (const locale of ['en', 'de', 'bg'] as const) {
       await openRoute(page, { name: 'Article', params: { articleId } });
       await expect(page.getByTestId('article-screen')).toBeVisible();
       await captureScene(page, `article-${articleId}-${locale}`);
-      await scrollToEnd(page, 'article-screen');
-      await captureScene(page, `article-${articleId}-${locale}-end`);
+      await captureScene(
+        page,
+        `article-${articleId}-${locale}-end`,
+        page.getByTestId('article-list'),
+      );
     }
   });
 }
@@ -60,8 +55,7 @@ for (const { typeIds } of groupTypesByFamily(PUZZLE_TYPES, [])) {
     await page.getByTestId('start-walkthrough').click();
     await expect(page.getByTestId('step-explanation')).not.toBeEmpty();
     await captureScene(page, `guide-${typeId}-step`);
-    await page.getByTestId('field-note').evaluate((element) => element.scrollIntoView());
-    await captureScene(page, `guide-${typeId}-note`);
+    await captureScene(page, `guide-${typeId}-note`, page.getByTestId('field-note'));
   });
 
   test(`hardest technique of ${typeId}`, async ({ page }) => {

@@ -22,8 +22,7 @@ for (const locale of ['en', 'de', 'es', 'fr', 'bg'] satisfies Locale[]) {
     await page.getByTestId('settings-reminder').click();
     await page.getByTestId('settings-tracking').click();
     await expect(page.getByTestId('reminder-denied')).toBeVisible();
-    await page.getByTestId('settings-credits').scrollIntoViewIfNeeded();
-    await captureScene(page, `settings-denied-${locale}`);
+    await captureScene(page, `settings-denied-${locale}`, page.getByTestId('settings-reminder'));
 
     await openRoute(page, { name: 'Language' });
     await captureScene(page, `language-${locale}`);

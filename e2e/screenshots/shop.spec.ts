@@ -29,13 +29,6 @@ async function dismissNotice(page: Page): Promise<void> {
   await page.getByTestId('shop-notice').getByRole('button').click();
 }
 
-/** `captureScene` resizes the window, which resets the scroll position of a small screen. */
-async function captureSmallScreenEnd(page: Page, name: string): Promise<void> {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await page.getByTestId('restore-purchases').scrollIntoViewIfNeeded();
-  await page.screenshot({ path: `screenshots/320x568-dark/${name}.png` });
-}
-
 for (const locale of ['en', 'de', 'es', 'fr', 'bg'] satisfies Locale[]) {
   test(`shop in ${locale}`, async ({ page }) => {
     await openShop(page, { locale });
@@ -48,7 +41,7 @@ for (const locale of ['en', 'de', 'es', 'fr', 'bg'] satisfies Locale[]) {
     }
     await page.getByTestId('pass-card').scrollIntoViewIfNeeded();
     await captureScene(page, `shop-owned-${locale}`);
-    await captureSmallScreenEnd(page, `shop-owned-end-${locale}`);
+    await captureScene(page, `shop-owned-end-${locale}`, page.getByTestId('restore-purchases'));
   });
 }
 

@@ -91,7 +91,7 @@ test('trecena-scrolled', async ({ page }) => {
   await openScene(page, SCENES['trecena-keystone']);
   await page.getByTestId('piece-64').scrollIntoViewIfNeeded();
   await expect(page.getByTestId('collapsed-header')).toBeVisible();
-  await captureScene(page, 'trecena-scrolled');
+  await captureScene(page, 'trecena-scrolled', page.getByTestId('piece-64'));
 });
 
 for (const locale of ['de', 'es', 'fr', 'bg'] as const) {

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 const DISPLAYS = [
   { width: 390, height: 844, colorScheme: 'dark' },
@@ -17,8 +17,13 @@ const LAYOUT_WAIT_MS = 150;
  * Writes screenshots/<width>x<height>-<theme>/<name>.png for each display, then restores the page.
  * SCREENSHOT_DISPLAYS is a regular expression that selects displays by that directory name, such as
  * `820x1180` for the tablet. It defaults to both phone sizes in both themes.
+ * `scrollTarget` is scrolled to the top of the window in each display.
  */
-export async function captureScene(page: Page, name: string): Promise<void> {
+export async function captureScene(
+  page: Page,
+  name: string,
+  scrollTarget?: Locator,
+): Promise<void> {
   const displayPattern = new RegExp(process.env.SCREENSHOT_DISPLAYS ?? DEFAULT_DISPLAY_PATTERN);
   const initialViewport = page.viewportSize();
   await page.waitForTimeout(ENTRANCE_WAIT_MS);
@@ -28,6 +33,10 @@ export async function captureScene(page: Page, name: string): Promise<void> {
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(LAYOUT_WAIT_MS);
+    if (scrollTarget) {
+      await scrollTarget.evaluate((element) => element.scrollIntoView());
+      await page.waitForTimeout(LAYOUT_WAIT_MS);
+    }
     await page.screenshot({ path: `screenshots/${displayName}/${name}.png` });
   }
   await page.emulateMedia({ colorScheme: 'dark' });
