@@ -26,8 +26,6 @@ interface TileTrayProps {
   readonly renderFace?: (value: number) => ReactNode;
   /** The width that `renderFace` needs. A narrower tile scales its face down. */
   readonly faceWidth?: number;
-  /** Default: true. */
-  readonly hasPencil?: boolean;
   /** Default: a full row. Fewer make the tiles wider. */
   readonly slotsPerRow?: number;
 }
@@ -83,7 +81,6 @@ export function TileTray({
   getTileLabel = String,
   renderFace = renderNumeralFace,
   faceWidth = DEFAULT_FACE_WIDTH,
-  hasPencil = true,
   slotsPerRow = MAX_KEYS_PER_ROW,
 }: TileTrayProps): ReactElement {
   const areKeysHidden = useAreKeysHidden(controls);
@@ -132,7 +129,7 @@ export function TileTray({
       slotsPerRow={slotsPerRow}
       tiles={tiles.map(renderTile)}
       summary={areKeysHidden ? renderSummary() : undefined}
-      toolKeys={hasPencil ? [<PencilKey key="pencil" input={input} />] : []}
+      toolKeys={[<PencilKey key="pencil" input={input} />]}
     />
   );
 }

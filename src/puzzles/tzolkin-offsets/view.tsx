@@ -2,7 +2,7 @@ import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ControlsProps, PuzzleView } from '../../boards/boardProps';
-import { FACE_CENTER, FACE_SIZE, KeyRow, MAX_KEYS_PER_ROW } from '../../boards/input/Key';
+import { FACE_CENTER, FACE_SIZE, KeyRow } from '../../boards/input/Key';
 import { TileTray } from '../../boards/input/TileTray';
 import { useAreKeysHidden } from '../../boards/input/useAreKeysHidden';
 import { BoardText } from '../../boards/shapes/BoardText';
@@ -48,7 +48,6 @@ function Controls(controls: ControlsProps<OffsetsGivens>): ReactElement {
       <TileTray
         controls={controls}
         trays={[tray]}
-        hasPencil={tray.cells.length < MAX_KEYS_PER_ROW}
         faceWidth={FACE_SIZE - 4}
         getTileLabel={getTileLabel}
         renderFace={renderLengthFace}
