@@ -8,7 +8,7 @@ import { Icon, IconButton } from '../../components';
 import type { HintStep } from '../../engine/hints';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { usePuzzleText } from '../../puzzles/usePuzzleText';
-import { MIN_TOUCH_TARGET, spacing, useIsCompact, useTheme } from '../../theme';
+import { MIN_TOUCH_TARGET, spacing, useIsCompact, useIsTextLarge, useTheme } from '../../theme';
 import { useAnnouncement } from '../useAnnouncement';
 import type { HintOffer } from '../useHintOffers';
 import type { PuzzleCommands } from '../usePuzzleCommands';
@@ -45,6 +45,7 @@ export function ExplainCard({
   const navigation = useAppNavigation();
   const { colors } = useTheme();
   const isCompact = useIsCompact();
+  const isTextLarge = useIsTextLarge();
   const { getText, formatMessage } = usePuzzleText(typeId);
   const { techniqueKey, explanation, diagram } = step.pages[pageIndex];
   const name = getText(`techniques.${techniqueKey}.name`);
@@ -67,7 +68,9 @@ export function ExplainCard({
           style={({ pressed }) => [styles.technique, pressed && styles.pressed]}
           testID="hint-technique"
         >
-          {!isCompact && <Icon icon={icons.hintExplain} size={24} color={colors.ink} />}
+          {!isCompact && !isTextLarge && (
+            <Icon icon={icons.hintExplain} size={24} color={colors.ink} />
+          )}
           <CardTitle color="ink">{name}</CardTitle>
           <Icon icon="chevron-forward" size={14} color={colors.ink} />
         </Pressable>
@@ -89,11 +92,12 @@ export function ExplainCard({
         )}
         {!hasHeaderPager && (
           <CardPill
-            label={revealOffer.label}
+            label={isTextLarge ? undefined : revealOffer.label}
             accessibilityLabel={revealOffer.accessibilityLabel}
             onPress={() => commands.requestHint('reveal')}
             testID="hint-reveal"
           >
+            {isTextLarge && <Icon icon={revealOffer.icon} size={22} color={colors.text} />}
             <HintPrice price={revealOffer.price} />
           </CardPill>
         )}

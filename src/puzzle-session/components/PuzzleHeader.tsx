@@ -73,7 +73,7 @@ export const PuzzleTopBar = memo(function PuzzleTopBar({
           <AppText
             variant="heading"
             numberOfLines={2}
-            maxFontSizeMultiplier={isCompact ? 1 : MAX_FONT_SCALE}
+            maxFontSizeMultiplier={1}
             style={isCompact ? styles.compactName : styles.dayName}
           >
             {isCompact ? name : title}
