@@ -28,7 +28,8 @@ interface PaletteProps {
 export function Palette({ input, tools, initialTool }: PaletteProps): ReactElement {
   const { t } = useTranslation('boards');
   const allTools = [...tools, { value: EMPTY, label: t('clear'), icon: toolIcons.eraser }];
-  const hasLabels = allTools.length <= (useIsNarrow() ? 3 : 4);
+  const isNarrow = useIsNarrow();
+  const hasLabels = allTools.length <= (isNarrow ? 3 : 4);
   return (
     <KeyRow>
       {allTools.map(({ value, label, icon }) => (
@@ -47,7 +48,7 @@ export function Palette({ input, tools, initialTool }: PaletteProps): ReactEleme
                   variant={allTools.length > 3 ? 'captionBold' : 'bodyBold'}
                   numberOfLines={1}
                   adjustsFontSizeToFit
-                  maxFontSizeMultiplier={1.2}
+                  maxFontSizeMultiplier={isNarrow ? 1.1 : 1.2}
                   style={{ color, flexShrink: 1 }}
                 >
                   {label}

@@ -22,6 +22,8 @@ const DAY_WIDTH = 56;
 const DAY_HEIGHT = 58;
 /** How many days stay visible before the current one. */
 const LEADING_DAY_COUNT = 1.4;
+/** Keeps the title and the position on one line, so that the board keeps its height. */
+const MAX_FONT_SCALE = 1.2;
 
 interface StripDayProps {
   readonly typeId: string;
@@ -114,10 +116,16 @@ export function DayStrip({
     <View style={!isCompact && styles.card}>
       {!isCompact && (
         <View style={styles.header}>
-          <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.title}>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.title}
+          >
             {getText('strip.title')}
           </AppText>
-          <AppText variant="captionBold">
+          <AppText variant="captionBold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {getText('strip.position', {
               days: currentSteps.map((step) => step + 1).join(' / '),
               dayCount,
