@@ -1,8 +1,10 @@
 import { memo, type ComponentProps, type ReactElement } from 'react';
 
-import { getCenter } from '../geometry';
-import { CellFace } from './CellFace';
+import type { BoardState } from '../boardProps';
+import { getCenter, type Frame } from '../geometry';
+import { CellFace, getCellKind } from './CellFace';
 import { LargeDigitNumeral } from './LargeDigitNumeral';
+import { ShapeList } from './MemoizedShapes';
 import { NumeralCell } from './NumeralCell';
 
 const MIN_DIGIT_SIZE = 18;
@@ -27,3 +29,25 @@ export const LargeDigitCell = memo(function LargeDigitCell(
     </>
   );
 });
+
+interface LargeDigitCellsProps {
+  readonly board: BoardState;
+  /** One frame per entry cell. */
+  readonly frames: readonly Frame[];
+}
+
+export function LargeDigitCells({ board, frames }: LargeDigitCellsProps): ReactElement {
+  return (
+    <ShapeList>
+      {frames.map((frame, cell) => (
+        <LargeDigitCell
+          key={cell}
+          frame={frame}
+          kind={getCellKind(board, cell)}
+          value={board.values[cell]}
+          pencilMarks={board.pencilMarks[cell]}
+        />
+      ))}
+    </ShapeList>
+  );
+}

@@ -20,10 +20,10 @@ export const MemoizedShapes = memo(function MemoizedShapes({
  */
 export function ShapeList({ children }: { readonly children: readonly ReactNode[] }): ReactElement {
   return (
-    <MemoizedShapes>
+    <>
       {splitIntoRows(children, GROUP_SIZE).map((group, index) => (
         <MemoizedShapes key={index}>{group}</MemoizedShapes>
       ))}
-    </MemoizedShapes>
+    </>
   );
 }

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import type { BoardProps } from '../../boards/boardProps';
 import { ValueBoard } from '../../boards/input/ValueBoard';
 import { getCellKind } from '../../boards/shapes/CellFace';
-import { LargeDigitCell } from '../../boards/shapes/LargeDigitCell';
+import { LargeDigitCells } from '../../boards/shapes/LargeDigitCell';
 import { ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { getGridSize, getPositionParams } from '../../engine/grid';
 import type { Message } from '../../engine/message';
@@ -15,7 +15,7 @@ import { createLayout } from './layout';
 import { Stall } from './Stall';
 
 export function Board(board: BoardProps<CalcudokuGivens>): ReactElement {
-  const { givens, values, pencilMarks, completedClues } = board;
+  const { givens, values, completedClues } = board;
   const hasDigit = useAppSelector(selectShowsArabicDigits);
   const layout = useMemo(() => createLayout(givens, hasDigit), [givens, hasDigit]);
   const cages = useMemo(() => listCages(givens), [givens]);
@@ -43,17 +43,7 @@ export function Board(board: BoardProps<CalcudokuGivens>): ReactElement {
   return (
     <ValueBoard {...{ board, layout, getCellLabel, getClueLabel }}>
       <Stall layout={layout} />
-      <ShapeList>
-        {layout.cellFrames.map((frame, cell) => (
-          <LargeDigitCell
-            key={cell}
-            frame={frame}
-            kind={getCellKind(board, cell)}
-            value={values[cell]}
-            pencilMarks={pencilMarks[cell]}
-          />
-        ))}
-      </ShapeList>
+      <LargeDigitCells board={board} frames={layout.cellFrames} />
       <ShapeList>
         {cages.map(({ clue, operation, total }) => (
           <CageTag

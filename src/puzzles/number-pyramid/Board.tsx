@@ -5,7 +5,7 @@ import type { BoardProps } from '../../boards/boardProps';
 import { getCenter, getFramePath, getFramesPath, type Frame } from '../../boards/geometry';
 import { ValueBoard } from '../../boards/input/ValueBoard';
 import { getCellKind } from '../../boards/shapes/CellFace';
-import { LargeDigitCell } from '../../boards/shapes/LargeDigitCell';
+import { LargeDigitCells } from '../../boards/shapes/LargeDigitCell';
 import { MemoizedShapes, ShapeList } from '../../boards/shapes/MemoizedShapes';
 import { getSortedUnique } from '../../engine/arrays';
 import type { Message } from '../../engine/message';
@@ -47,7 +47,7 @@ const Joint = memo(function Joint({
 });
 
 export function Board(board: BoardProps<NumberPyramidGivens>): ReactElement {
-  const { givens, values, pencilMarks } = board;
+  const { givens, values } = board;
   const rowCount = givens.rows.length;
   const layout = useMemo(() => createLayout(rowCount), [rowCount]);
   const triangles = useMemo(() => listTriangles(rowCount), [rowCount]);
@@ -82,17 +82,7 @@ export function Board(board: BoardProps<NumberPyramidGivens>): ReactElement {
   return (
     <ValueBoard {...{ board, layout, getCellLabel, getRelatedCells }}>
       <Facade terraces={layout.terraceFrames} paintedRows={givens.paintedRows} />
-      <ShapeList>
-        {layout.cellFrames.map((frame, cell) => (
-          <LargeDigitCell
-            key={cell}
-            frame={frame}
-            kind={getCellKind(board, cell)}
-            value={values[cell]}
-            pencilMarks={pencilMarks[cell]}
-          />
-        ))}
-      </ShapeList>
+      <LargeDigitCells board={board} frames={layout.cellFrames} />
       <MemoizedShapes>
         {washedFrames.length > 0 && (
           <Path
