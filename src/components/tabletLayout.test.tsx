@@ -30,6 +30,7 @@ describe('on a tablet', () => {
 
 describe.each([
   ['a phone', 390, 844, 1],
+  ['a tablet below 720 pt of width', 640, 960, 1],
   ['a tablet with the largest system font', 820, 1180, 2],
 ])('on %s', (_, width, height, fontScale) => {
   setWindowSize(width, height, fontScale);

@@ -6,12 +6,13 @@ import { AppText, Backdrop, Icon, ListGroup, ListRow, Screen, TopBar } from '../
 import { LOCALE_NAMES, LOCALES, type Locale } from '../i18n/locales';
 import { useLocale } from '../i18n/useLocale';
 import type { ScreenProps } from '../navigation/routes';
+import { LanguageIllustration } from '../settings/LanguageIllustration';
 import { settingsChanged } from '../settings/settingsSlice';
 import { selectDeviceLocale } from '../state/deviceSlice';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
-import { spacing, useTheme } from '../theme';
+import { spacing, useIsTextLarge, useIsWide, useTheme, WIDE_CONTENT_WIDTH } from '../theme';
 
-/** On a short screen the skyline lies below the window, so that no text is drawn over it. */
+/** Keeps the skyline below the text, at the default font size. */
 const MIN_HORIZON_Y = 800;
 
 interface LocaleRowProps {
@@ -48,14 +49,18 @@ export function LanguageScreen({ navigation }: ScreenProps<'Language'>): ReactEl
   const { t } = useTranslation('settings');
   const deviceLocale = useAppSelector(selectDeviceLocale);
   const currentLocale = useLocale();
-  const { height } = useWindowDimensions();
+  const isWide = useIsWide();
+  const { height, fontScale } = useWindowDimensions();
+  const minHorizonY = MIN_HORIZON_Y * (useIsTextLarge() ? fontScale : 1);
   return (
     <Screen
       testID="language-screen"
       header={<TopBar title={t('language.title')} onBack={navigation.goBack} />}
-      backdrop={<Backdrop horizonY={Math.max(height, MIN_HORIZON_Y)} />}
+      maxWidth={WIDE_CONTENT_WIDTH}
+      backdrop={!isWide && <Backdrop horizonY={Math.max(height, minHorizonY)} />}
       contentStyle={styles.content}
     >
+      {isWide && <LanguageIllustration />}
       <ListGroup>
         <LocaleRow
           locale={null}

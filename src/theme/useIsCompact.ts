@@ -5,7 +5,7 @@ import { spacing } from './tokens';
 const NARROW_WIDTH = 360;
 const SHORT_HEIGHT = 700;
 const MIN_SCALED_WIDTH = 270;
-const WIDE_SCALED_WIDTH = 640;
+const WIDE_SCALED_WIDTH = 720;
 
 /** True below 360 pt of width. */
 export function useIsNarrow(): boolean {
