@@ -35,7 +35,7 @@ export async function captureScene(
     await page.waitForTimeout(LAYOUT_WAIT_MS);
     if (scrollTarget) {
       await scrollTarget.evaluate((element) => element.scrollIntoView());
-      await page.waitForTimeout(LAYOUT_WAIT_MS);
+      await page.waitForTimeout(ENTRANCE_WAIT_MS);
     }
     await page.screenshot({ path: `screenshots/${displayName}/${name}.png` });
   }

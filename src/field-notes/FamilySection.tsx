@@ -14,6 +14,8 @@ function TypeButton({ typeId, isMet }: { typeId: string; isMet: boolean }): Reac
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isTextLarge = useIsTextLarge();
+  // In the light theme a dim plate has nearly the colour of a limestone one.
+  const isFaded = useTheme().scheme === 'light' && !isMet;
   const isWide = useIsWide();
   const name = usePuzzleText(typeId).getText('name');
   return (
@@ -29,7 +31,9 @@ function TypeButton({ typeId, isMet }: { typeId: string; isMet: boolean }): Reac
       ]}
       testID={`type-${typeId}`}
     >
-      <TypePlate typeId={typeId} size={isWide ? 76 : 52} variant={isMet ? 'limestone' : 'dim'} />
+      <View style={isFaded && styles.fadedPlate}>
+        <TypePlate typeId={typeId} size={isWide ? 76 : 52} variant={isMet ? 'limestone' : 'dim'} />
+      </View>
       <AppText
         variant="caption"
         color={isMet ? 'text' : 'textMuted'}
@@ -110,5 +114,6 @@ const useStyles = createThemedStyles((colors) => ({
   type: { width: '33.3%', alignItems: 'center', gap: spacing.xs, paddingHorizontal: 1 },
   largeTextType: { width: '50%' },
   wideType: { width: '16.6%' },
+  fadedPlate: { opacity: 0.55 },
   typePressed: { opacity: 0.6 },
 }));

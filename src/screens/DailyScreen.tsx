@@ -22,7 +22,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { selectLocalDate } from '../state/clockSlice';
 import { useAppSelector } from '../state/hooks';
 import { addDays } from '../state/localDate';
-import { MAX_CONTENT_WIDTH, spacing, useIsCompact } from '../theme';
+import { MAX_CONTENT_WIDTH, spacing, useIsCompact, useIsTextLarge } from '../theme';
 
 /** Below this height the stela's captions are smaller than 12 pt. */
 const MIN_STELA_HEIGHT = 310;
@@ -51,6 +51,8 @@ export function DailyScreen({ navigation }: ScreenProps<'Daily'>): ReactElement 
   const { t } = useTranslation('daily');
   const locale = useLocale();
   const isCompact = useIsCompact();
+  // The main action moves to the footer where the card would be out of view.
+  const isActionInFooter = useIsTextLarge() || isCompact;
   const today = useAppSelector(selectLocalDate);
   const yesterdayRecord = useAppSelector(selectUnfinishedYesterdayRecord);
   const { monument, height } = useMonument(yesterdayRecord !== undefined);
@@ -85,7 +87,7 @@ export function DailyScreen({ navigation }: ScreenProps<'Daily'>): ReactElement 
   return (
     <Screen
       header={header}
-      footer={isCompact && action}
+      footer={isActionInFooter && action}
       contentStyle={styles.content}
       testID="daily-screen"
     >
@@ -107,8 +109,8 @@ export function DailyScreen({ navigation }: ScreenProps<'Daily'>): ReactElement 
         </View>
       </HorizonSection>
       <StreakWeek />
-      <EnterView style={[styles.cards, isCompact && styles.compactCards]}>
-        <DailyCard date={today}>{!isCompact && action}</DailyCard>
+      <EnterView style={[styles.cards, isActionInFooter && styles.compactCards]}>
+        <DailyCard date={today}>{!isActionInFooter && action}</DailyCard>
         {yesterdayRecord && (
           <YesterdayRow date={addDays(today, -1)} typeId={yesterdayRecord.typeId} />
         )}

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createSingleSolve } from '../../test/dailyFixtures';
 import { renderApp } from '../../test/renderApp';
 import { PUZZLE_TYPES } from '../puzzles/registry';
+import { settingsChanged } from '../settings/settingsSlice';
 
 const route = { name: 'FieldNotes' } as const;
 const savedState = { solvedPieces: createSingleSolve('skyscrapers') };
@@ -21,6 +22,13 @@ describe('FieldNotesScreen', () => {
     expect(
       screen.getByRole('button', { name: 'Temple Heights, not played yet' }),
     ).toBeOnTheScreen();
+  });
+
+  it('fades the plate of an unplayed type in the light theme', async () => {
+    const { store } = await renderApp({ route });
+    await act(async () => store.dispatch(settingsChanged({ theme: 'light' })));
+    const [plate] = screen.getByTestId('type-bar-and-dot').children;
+    expect(plate).toHaveStyle({ opacity: 0.55 });
   });
 
   it('collapses the expanded family from its row', async () => {

@@ -64,3 +64,15 @@ describe.each([
     expect(width).toBeGreaterThanOrEqual(minBoardWidth);
   });
 });
+
+describe.each([
+  [320, 568, 'column'],
+  [390, 844, 'row'],
+] as const)('TechniqueScreen at %i x %i', (windowWidth, windowHeight, flexDirection) => {
+  setWindowSize(windowWidth, windowHeight);
+
+  it(`lays out the explanation and its diagram in a ${flexDirection}`, async () => {
+    await renderTechnique();
+    expect(screen.getByTestId('step-explanation').parent).toHaveStyle({ flexDirection });
+  });
+});

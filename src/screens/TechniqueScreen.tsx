@@ -7,17 +7,22 @@ import { TechniqueChips } from '../field-notes/guide/TechniqueChips';
 import { WorkedPosition } from '../field-notes/guide/WorkedPosition';
 import type { ScreenProps } from '../navigation/routes';
 import { usePuzzleText } from '../puzzles/usePuzzleText';
-import { spacing, useIsCompact, WIDE_CONTENT_WIDTH } from '../theme';
+import { spacing, useIsCompact, useIsTextLarge, WIDE_CONTENT_WIDTH } from '../theme';
 
 export function TechniqueScreen({ navigation, route }: ScreenProps<'Technique'>): ReactElement {
   const { typeId, techniqueKey } = route.params;
   const { t } = useTranslation('fieldNotes');
   const text = usePuzzleText(typeId);
   const typeName = text.getText('name');
-  // On a small screen the summary would push the explanation out of view, so it follows it.
-  const isCompact = useIsCompact();
+  const isTextLarge = useIsTextLarge();
+  // Where the summary would push the explanation out of view, it follows it.
+  const isSummaryLast = useIsCompact() || isTextLarge;
   const summary = (
-    <Prose align="center" style={isCompact ? styles.summaryLast : styles.summaryFirst}>
+    <Prose
+      testID="technique-summary"
+      align="center"
+      style={isSummaryLast ? styles.summaryLast : styles.summaryFirst}
+    >
       {text.getText(`techniques.${techniqueKey}.summary`)}
     </Prose>
   );
@@ -35,9 +40,9 @@ export function TechniqueScreen({ navigation, route }: ScreenProps<'Technique'>)
       maxWidth={WIDE_CONTENT_WIDTH}
       testID="technique-screen"
     >
-      {!isCompact && summary}
+      {!isSummaryLast && summary}
       <WorkedPosition typeId={typeId} techniqueKey={techniqueKey} />
-      {isCompact && summary}
+      {isSummaryLast && summary}
       <SectionHeader title={t('technique.all')} />
       <TechniqueChips
         typeId={typeId}

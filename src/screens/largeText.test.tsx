@@ -4,11 +4,12 @@ import { createSingleSolve } from '../../test/dailyFixtures';
 import { pressHint, renderPuzzle } from '../../test/puzzleHelpers';
 import { renderApp } from '../../test/renderApp';
 import { setWindowSize } from '../../test/setWindowSize';
+import { skyscrapers } from '../puzzles/skyscrapers';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
 function countDrawings(testId: string): number {
-  return screen.getByTestId(testId).queryAll(({ type }) => type === 'RNSVGSvgView').length;
+  return screen.getByTestId(testId).queryAll(({ type }) => type.startsWith('RNSVGSvgView')).length;
 }
 
 describe.each([
@@ -26,6 +27,24 @@ describe.each([
     const savedState = { solvedPieces: createSingleSolve('skyscrapers') };
     await renderApp({ route: { name: 'Daily' }, savedState });
     expect(countDrawings('daily-card')).toBe(expectedCount);
+  });
+
+  test(`the Daily card has ${expectedCount} buttons`, async () => {
+    await renderApp({ route: { name: 'Daily' } });
+    const card = within(screen.getByTestId('daily-card'));
+    expect(card.queryAllByTestId('daily-action')).toHaveLength(expectedCount);
+  });
+
+  test(`a technique has ${expectedCount} summaries above its board`, async () => {
+    const params = {
+      typeId: skyscrapers.id,
+      techniqueKey: skyscrapers.loadLogic().techniqueKeys[0],
+    };
+    await renderApp({ route: { name: 'Technique', params } });
+    const testIds = screen
+      .getAllByTestId(/^(example-board|technique-summary)$/)
+      .map(({ props }) => props.testID);
+    expect(testIds.indexOf('example-board')).toBe(expectedCount);
   });
 
   test(`a locked trecena's notice has ${expectedCount} overlines`, async () => {

@@ -8,7 +8,7 @@ import { useContentWidth } from '../useContentWidth';
 import type { ExampleBoard } from './exampleBoard';
 import type { Frame } from './frames';
 
-const MIN_BOARD_HEIGHT = 240;
+const MIN_BOARD_HEIGHT = 280;
 const NO_CLUES: ReadonlySet<number> = new Set();
 
 interface FrameBoardProps {

@@ -147,6 +147,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  action: { flex: 1, justifyContent: 'flex-start' },
+  action: { flex: 1, justifyContent: 'flex-start', paddingVertical: spacing.xs },
   close: { marginRight: -spacing.sm },
 }));
