@@ -15,6 +15,8 @@ logger = logging.getLogger(__name__)
 
 CONNECTION_PRAGMAS = (
     "busy_timeout = 5000",
+    # Halves the time to write a large backup. It applies only to a new database file.
+    "page_size = 16384",
     "journal_mode = WAL",
     "synchronous = NORMAL",
     "foreign_keys = ON",

@@ -76,4 +76,4 @@ def serialize_backup(backup: Backup) -> bytes:
         revision=backup.revision, updated_at=backup.updated_at, schema_version=backup.schema_version
     )
     metadata_json = to_json(metadata, by_alias=True)
-    return b'{"payload":%b,%b' % (backup.payload_json, metadata_json.removeprefix(b"{"))
+    return b"".join([b'{"payload":', backup.payload_json, b",", metadata_json.removeprefix(b"{")])

@@ -42,9 +42,15 @@ def parse_upload(body: bytes) -> SerializedUpload:
     except (ValueError, RecursionError):
         raise ApiError(ErrorCode.INVALID_REQUEST) from None
     payload_json = bytes(envelope.payload)
-    if not payload_json.startswith(b"{") or get_nesting_depth(body) > MAX_NESTING_DEPTH:
+    if not payload_json.startswith(b"{"):
         raise ApiError(ErrorCode.INVALID_REQUEST)
     return SerializedUpload(payload_json, envelope.schema_version)
+
+
+def require_bounded_nesting(upload: SerializedUpload) -> None:
+    """Raise INVALID_REQUEST if the payload is nested deeper than MAX_NESTING_DEPTH."""
+    if get_nesting_depth(upload.payload_json) > MAX_NESTING_DEPTH:
+        raise ApiError(ErrorCode.INVALID_REQUEST)
 
 
 def get_nesting_depth(document: bytes) -> int:
@@ -53,5 +59,6 @@ def get_nesting_depth(document: bytes) -> int:
     delimiters = unescaped.translate(DEPTH_CHANGE_TABLE, NON_DELIMITER_BYTES)
     # Removing pairs of quotes first leaves only the strings that contain a bracket to split on.
     outside_strings = delimiters.replace(b'""', b"").split(b'"')[::2]
-    depth_changes = memoryview(b"".join(outside_strings)).cast("b")
-    return max(accumulate(depth_changes), default=0)
+    # A closing bracket and the opening one after it cancel out, and leave the maximum unchanged.
+    depth_changes = b"".join(outside_strings).replace(b"\xff\x01", b"")
+    return max(accumulate(memoryview(depth_changes).cast("b")), default=0)
