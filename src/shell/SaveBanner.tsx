@@ -13,6 +13,9 @@ import {
 import { flushSavedState } from '../state/persistence/thunks';
 import { MAX_CONTENT_WIDTH, spacing, useTheme } from '../theme';
 
+/** The banner cannot scroll, and must leave the screen below it usable. */
+const MAX_FONT_SCALE = 1.3;
+
 interface NoticeProps {
   kind: 'writeFailed' | 'unreadable';
   onClose: () => void;
@@ -66,10 +69,19 @@ function Notice({ kind, onClose, onRetry }: NoticeProps): ReactElement {
         <Icon icon="alert-circle" size={24} color={colors.error} />
       </View>
       <View style={styles.text}>
-        <AppText variant="bodyBold" accessibilityRole="alert">
+        <AppText
+          variant="bodyBold"
+          accessibilityRole="alert"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {title}
         </AppText>
-        <AppText variant="caption" color="textMuted" style={!onRetry && styles.lastLine}>
+        <AppText
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={!onRetry && styles.lastLine}
+        >
           {t(`saveNotice.${kind}.message`)}
         </AppText>
         {onRetry && (

@@ -56,7 +56,8 @@ const Word = memo(function Word({
   const { getText } = usePuzzleText(typeId);
   const scale = useReferenceScale();
   const variant = hasWideColumns ? 'bodyBold' : 'captionBold';
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  // On a narrow phone the longest words fill their columns at the default size.
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: useIsNarrow() ? 1 : MAX_FONT_SCALE };
   const mutedColor = isChosen ? 'onPrimary' : 'textMuted';
   return (
     <Pressable
