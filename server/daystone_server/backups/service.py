@@ -50,7 +50,7 @@ def load_revision(database: Database, session: SessionClaims) -> str | None:
     """Return the stored revision, or raise SESSION_EXPIRED if `session` is revoked."""
     with database.read() as transaction:
         require_stored_session(transaction, session)
-        return transaction.scalar(SELECT_VERSIONS, {"owner_id": session.user_id})
+        return transaction.scalar(select(Backup.revision).where(Backup.user_id == session.user_id))
 
 
 def store_backup(
