@@ -31,6 +31,8 @@ export async function captureScene(
     const displayName = `${width}x${height}-${colorScheme}`;
     if (!displayPattern.test(displayName)) continue;
     await page.setViewportSize({ width, height });
+    // The page can miss a change of colour scheme that coincides with a resize.
+    await page.waitForTimeout(LAYOUT_WAIT_MS);
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(LAYOUT_WAIT_MS);
     if (scrollTarget) {
@@ -40,7 +42,6 @@ export async function captureScene(
     await page.screenshot({ path: `screenshots/${displayName}/${name}.png` });
   }
   await page.emulateMedia({ colorScheme: 'dark' });
-  // The page can miss a change of colour scheme that coincides with a resize.
   await page.waitForTimeout(LAYOUT_WAIT_MS);
   if (initialViewport) await page.setViewportSize(initialViewport);
 }
