@@ -9,6 +9,7 @@ import {
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useBoardInput } from '../../boards/useBoardInput';
+import { useIsShortScreen } from '../../boards/useBoardScreen';
 import { useBoardState } from '../../boards/useBoardState';
 import { useLocale } from '../../i18n/useLocale';
 import { getPuzzleType } from '../../puzzles/registry';
@@ -76,6 +77,7 @@ export function ActivePuzzle({
   const boardInput = isGilding ? undefined : input;
 
   const isCompact = useIsCompact();
+  const isShortScreen = useIsShortScreen();
   const isTextLarge = useIsTextLarge();
   const [hasTrayOverflowed, reportTrayOverflow] = useTrayOverflow();
   const layout = getPuzzleLayout({ guidance, isCompact, isTextLarge, hasTrayOverflowed });
@@ -103,7 +105,7 @@ export function ActivePuzzle({
     <PuzzleFrame
       source={source}
       typeId={layer.typeId}
-      isSummaryVisible={layout.hasBoardNotes}
+      isSummaryVisible={layout.hasBoardNotes && !(isKeystone && isShortScreen)}
       overlay={
         isGilding && (
           <GildingOverlay
