@@ -33,11 +33,12 @@ export function getPuzzleLayout({
   const hasCard = guidance !== undefined && guidance.kind !== 'reveal';
   const hasTallCard = isTallCard(guidance);
   const hasHintButton = isCompact || hasTrayOverflowed;
+  const isCrowded = isCompact || isTextLarge;
   return {
     hasHintTray: !hasHintButton && !hasTallCard,
     hasHintButton,
-    hasActionBar: !(isCompact && hasTallCard),
-    hasBoardNotes: !((isCompact || isTextLarge) && hasCard),
+    hasActionBar: !(isCrowded && hasTallCard),
+    hasBoardNotes: !(isCrowded && hasCard),
     referenceShare: hasCard ? 0.32 : 0.45,
   };
 }

@@ -82,12 +82,13 @@ export function ActivePuzzle({
   const [hasTrayOverflowed, reportTrayOverflow] = useTrayOverflow();
   const layout = getPuzzleLayout({ guidance, isCompact, isTextLarge, hasTrayOverflowed });
 
-  // On a compact screen an explanation starts without a selection, which hides a tall keypad.
+  // Where space is short an explanation starts without a selection, which hides a tall keypad.
   const { updateSelection } = input;
   const { hint } = guidanceState;
   useLayoutEffect(() => {
-    if (isCompact && hint?.kind === 'explain') updateSelection({ target: undefined });
-  }, [hint, isCompact, updateSelection]);
+    if ((isCompact || isTextLarge) && hint?.kind === 'explain')
+      updateSelection({ target: undefined });
+  }, [hint, isCompact, isTextLarge, updateSelection]);
 
   function renderBelowBoard(stageHeight: number): ReactNode {
     if (!layout.hasBoardNotes) return null;
